@@ -1,0 +1,57 @@
+import { type } from 'arktype';
+import { normalizePhone } from '../formats/phone.ts';
+
+// An issue that users can cause carries a snake_case code as its `message`, which the app translates.
+// `expected` completes the English sentence "<field> must be …" in API and import errors.
+
+export const MAX_AMOUNT = 999_999_999_999;
+const MAX_EMAIL_LENGTH = 254;
+const MAX_RAW_PHONE_LENGTH = 40;
+
+export const emptySchema = type({ '+': 'reject' });
+
+export const idSchema = type('string.uuid');
+
+export const idInputSchema = type({ id: idSchema, '+': 'reject' });
+
+/** Whole roubles. */
+export const amountSchema = type('number.integer').narrow(
+  (amount, context) =>
+    (amount > 0 && amount <= MAX_AMOUNT) ||
+    context.reject({ message: 'invalid_amount', expected: `from 1 to ${MAX_AMOUNT}` }),
+);
+
+/** Trimmed text of at most `maxLength` characters, possibly empty. PostgreSQL cannot store NUL. */
+export function createTextSchema(maxLength: number) {
+  return type('string').pipe((rawText, context) => {
+    const text = rawText.trim();
+    if (text.length > maxLength) {
+      return context.error({ message: 'too_long', expected: `at most ${maxLength} characters` });
+    }
+    if (text.includes('\0')) {
+      return context.error({ message: 'invalid_character', expected: 'free of NUL characters' });
+    }
+    return text;
+  });
+}
+
+export function createRequiredTextSchema(maxLength: number) {
+  return createTextSchema(maxLength).pipe((text, context) =>
+    text === '' ? context.error({ message: 'required', expected: 'non-empty' }) : text,
+  );
+}
+
+const emailFormatSchema = type('string.email');
+
+/** Accepts any case and outer spaces; the result is lower case. */
+export const emailSchema = createRequiredTextSchema(MAX_EMAIL_LENGTH).pipe((email, context) =>
+  emailFormatSchema.allows(email)
+    ? email.toLowerCase()
+    : context.error({ message: 'invalid_email', expected: 'an e-mail address' }),
+);
+
+/** Accepts national and international spellings; the result is E.164. */
+export const phoneSchema = createRequiredTextSchema(MAX_RAW_PHONE_LENGTH).pipe(
+  (text, context) =>
+    normalizePhone(text) ?? context.error({ message: 'invalid_phone', expected: 'a phone number' }),
+);
