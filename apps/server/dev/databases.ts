@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import { withDatabase } from '../src/database/with-database.ts';
+
+export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/realtor_dev';
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Returns the URL of the database `name` on the PostgreSQL server of `databaseUrl`. */
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+export async function createDatabaseIfMissing(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  await withDatabase(replaceDatabaseName(databaseUrl, 'postgres'), async (database) => {
+    const { rows } = await sql`SELECT FROM pg_database WHERE datname = ${name}`.execute(database);
+    if (rows.length === 0) {
+      await sql`CREATE DATABASE ${sql.id(name)} TEMPLATE ${sql.id(templateName)} ENCODING 'UTF8'`.execute(
+        database,
+      );
+    }
+  });
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await withDatabase(replaceDatabaseName(databaseUrl, 'postgres'), (database) =>
+    sql`DROP DATABASE IF EXISTS ${sql.id(getDatabaseName(databaseUrl))} WITH (FORCE)`.execute(database),
+  );
+}

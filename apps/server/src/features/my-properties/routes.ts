@@ -1,0 +1,4 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { Router } from '../../http/router.ts';
+
+export function registerMyPropertyRoutes(_router: Router, _dependencies: Dependencies): void {}

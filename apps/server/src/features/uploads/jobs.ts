@@ -1,0 +1,3 @@
+import type { Job } from '../../jobs/job-queue.ts';
+
+export const uploadJobs: Job[] = [];

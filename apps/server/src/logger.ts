@@ -1,0 +1,26 @@
+import { type DestinationStream, type Logger, pino } from 'pino';
+import type { FastifyRequest } from 'fastify';
+import pg from 'pg';
+
+/** Logs the route pattern, because URLs hold signatures, link tokens and search text. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+/** Omits the message of errors from PostgreSQL and SMTP, which can quote row values and addresses. */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) {
+    return { type: typeof error };
+  }
+  const frames = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
+  if (error instanceof pg.DatabaseError) {
+    const { code, table, column, constraint, routine } = error;
+    return { type: 'DatabaseError', code, table, column, constraint, routine, frames };
+  }
+  const code = 'code' in error ? error.code : undefined;
+  return { type: error.name, code, message: 'responseCode' in error ? undefined : error.message, frames };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
+}
