@@ -16,9 +16,9 @@ test.each(['', '1e3', '12abc', '1,200,000', '0x10'])('parses %j as null', (text)
   expect(parseNumber(text)).toBeNull();
 });
 
-test('parses every formatted amount back to itself', () => {
+test('parses every formatted amount back to itself', async () => {
   const amounts = fc.integer({ min: 0, max: 999_999_999_999 });
-  fc.assert(
+  await fc.assert(
     fc.property(amounts, (amount) => {
       expect(parseNumber(formatRoubles(amount))).toBe(amount);
     }),
