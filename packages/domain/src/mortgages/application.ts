@@ -1,0 +1,23 @@
+import { type } from 'arktype';
+import { borrowerCategorySchema } from './program.ts';
+
+export const APPLICATION_STATUSES = ['submitted', 'approved', 'rejected'] as const;
+export const applicationStatusSchema = type.enumerated(...APPLICATION_STATUSES);
+export type ApplicationStatus = typeof applicationStatusSchema.infer;
+
+/** An application as its client request holds it. The bank, name and rate are those at submission. */
+export const mortgageApplicationSchema = type({
+  id: 'string',
+  status: applicationStatusSchema,
+  bank: 'string',
+  programName: 'string',
+  rate: 'number',
+  price: 'number',
+  downPayment: 'number',
+  termYears: 'number',
+  borrowerCategory: borrowerCategorySchema,
+  decisionNote: 'string',
+  createdAt: 'string',
+  decidedAt: 'string | null',
+});
+export type MortgageApplication = typeof mortgageApplicationSchema.infer;
