@@ -1,0 +1,76 @@
+import type { Selection } from '@realtor/domain/selections/selection';
+import { type Expression, expressionBuilder, type InferResult } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { DB } from '../../database/generated-types.ts';
+import { getImagePath, getPagePath } from './selection-links.ts';
+import type { Database } from '../../database/database.ts';
+
+const SELECTION_COLUMNS = [
+  'selections.id',
+  'selections.token',
+  'selections.channel',
+  'selections.message',
+  'selections.createdAt',
+  'selections.sentAt',
+  'selections.revokedAt',
+] as const;
+
+function selectItems() {
+  const builder = expressionBuilder<DB, 'selections'>();
+  return jsonArrayFrom(
+    builder
+      .selectFrom('selectionItems')
+      .innerJoin('properties', 'properties.id', 'selectionItems.propertyId')
+      .select(['reaction', 'note', 'reactedAt', 'properties.id', 'properties.status', 'properties.dealType'])
+      .select(['properties.type', 'properties.address', 'price', 'properties.rooms', 'area'])
+      .select((item) =>
+        item
+          .selectFrom('media')
+          .select('media.id')
+          .whereRef('media.propertyId', '=', 'properties.id')
+          .where('kind', '=', 'photo')
+          .orderBy('media.position')
+          .limit(1)
+          .as('photoId'),
+      )
+      .whereRef('selectionItems.selectionId', '=', 'selections.id')
+      .orderBy('selectionItems.position'),
+  ).as('items');
+}
+
+export function selectSelections(database: Database) {
+  return database.selectFrom('selections').select([...SELECTION_COLUMNS, selectItems()]);
+}
+
+export type SelectionRow = InferResult<ReturnType<typeof selectSelections>>[number];
+
+/** A JSON subquery of a request's sent selections, newest first. Map its rows with `toSelection`. */
+export function selectRequestSelections(requestId: Expression<string>) {
+  return jsonArrayFrom(
+    expressionBuilder<DB>()
+      .selectFrom('selections')
+      .select([...SELECTION_COLUMNS, selectItems()])
+      .where('selections.requestId', '=', requestId)
+      .where('selections.sentAt', 'is not', null)
+      .orderBy('selections.sentAt', 'desc')
+      .orderBy('selections.id'),
+  );
+}
+
+/** Photos go through the link, because a signed URL would expire in a phone's cache. */
+export function toSelection({ token, items, ...selection }: SelectionRow, publicUrl: string): Selection {
+  const toPhoto = (id: string | null) =>
+    id === null || selection.revokedAt !== null
+      ? null
+      : { id, url: publicUrl + getImagePath(token, id, 'card') };
+  return {
+    ...selection,
+    url: publicUrl + getPagePath(token),
+    items: items.map(({ reaction, note, reactedAt, photoId, ...property }) => ({
+      property: { ...property, photo: toPhoto(photoId) },
+      reaction,
+      note,
+      reactedAt,
+    })),
+  };
+}

@@ -1,0 +1,53 @@
+import { type } from 'arktype';
+import type { Endpoint } from '../api/endpoint.ts';
+import { pageFields } from '../api/pagination.ts';
+import { languageSchema } from '../formats/language.ts';
+import { idInputSchema, idSchema } from '../validation/field-schemas.ts';
+import { MAX_SELECTION_SIZE, selectionMessageSchema, selectionSchema } from './selection.ts';
+
+export const createSelectionEndpoint = {
+  method: 'POST',
+  path: '/selections',
+  summary: 'Create a selection and its link, not yet marked sent; repeating an id returns the same selection',
+  input: type({
+    id: idSchema,
+    'requestId?': idSchema.or('null'),
+    propertyIds: idSchema.array().atLeastLength(1).atMostLength(MAX_SELECTION_SIZE),
+    message: selectionMessageSchema.default(''),
+    language: languageSchema.default('en'),
+    '+': 'reject',
+  }),
+  output: selectionSchema,
+} satisfies Endpoint;
+
+export const markSelectionSharedEndpoint = {
+  method: 'POST',
+  path: '/selections/:id/shared',
+  summary: 'Record that the link was handed to the share sheet',
+  input: idInputSchema,
+  output: selectionSchema,
+} satisfies Endpoint;
+
+export const emailSelectionEndpoint = {
+  method: 'POST',
+  path: '/selections/:id/email',
+  summary: "E-mail a selection to its request's client, at most once; an SMTP failure answers 424",
+  input: idInputSchema,
+  output: selectionSchema,
+} satisfies Endpoint;
+
+export const revokeSelectionEndpoint = {
+  method: 'POST',
+  path: '/selections/:id/revoke',
+  summary: 'Disable the link and its photos permanently',
+  input: idInputSchema,
+  output: selectionSchema,
+} satisfies Endpoint;
+
+export const listSelectionsEndpoint = {
+  method: 'GET',
+  path: '/selections',
+  summary: "List the caller's selections, newest first",
+  input: type({ ...pageFields, '+': 'reject' }),
+  output: type({ items: selectionSchema.array(), totalCount: 'number' }),
+} satisfies Endpoint;
