@@ -4,6 +4,7 @@ import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import { type Expression, type Selectable, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { ClientRequests } from '../../database/generated-types.ts';
+import { selectReferredRequestIds } from './office-referrals.ts';
 
 export type RequestRow = Selectable<ClientRequests>;
 
@@ -11,6 +12,9 @@ export type RequestRow = Selectable<ClientRequests>;
 export function canReadRequest(user: StaffMember): Expression<SqlBool> {
   if (user.officeRole === 'manager') {
     return sql<SqlBool>`TRUE`;
+  }
+  if (user.officeRole === 'broker' || user.officeRole === 'lawyer') {
+    return sql<SqlBool>`client_requests.id IN ${selectReferredRequestIds(user.officeRole)}`;
   }
   return sql<SqlBool>`client_requests.owner_id = ${user.id}`;
 }
@@ -34,20 +38,25 @@ export async function getReadableRequest(
 }
 
 /**
- * Locks a request until the end of `transaction`, then throws 404 unless `user` may read it.
+ * Locks a request until the end of `transaction`.
  * Every write to a request or its children takes this lock first, so that concurrent writes cannot deadlock.
  */
-export async function lockReadableRequest(
-  transaction: Database,
-  user: StaffMember,
-  requestId: string,
-): Promise<RequestRow> {
+export async function lockRequest(transaction: Database, requestId: string): Promise<void> {
   await transaction
     .selectFrom('clientRequests')
     .select('id')
     .where('id', '=', requestId)
     .forNoKeyUpdate()
     .execute();
+}
+
+/** Locks a request, then throws 404 unless `user` may read it. */
+export async function lockReadableRequest(
+  transaction: Database,
+  user: StaffMember,
+  requestId: string,
+): Promise<RequestRow> {
+  await lockRequest(transaction, requestId);
   return getReadableRequest(transaction, user, requestId);
 }
 

@@ -1,0 +1,55 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    CREATE TYPE borrower_category AS ENUM ('standard', 'family', 'it', 'military');
+    CREATE TYPE application_status AS ENUM ('submitted', 'approved', 'rejected');
+
+    CREATE TABLE mortgage_programs (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      bank text NOT NULL CHECK (btrim(bank) <> ''),
+      name text NOT NULL CHECK (btrim(name) <> ''),
+      -- Percent a year.
+      rate numeric(5, 2) NOT NULL CHECK (rate BETWEEN 0 AND 100),
+      min_down_pct numeric(4, 2) NOT NULL DEFAULT 0 CHECK (min_down_pct BETWEEN 0 AND 99.99),
+      max_term_years smallint NOT NULL CHECK (max_term_years BETWEEN 1 AND 50),
+      max_amount bigint NOT NULL CHECK (max_amount BETWEEN 1 AND 999999999999),
+      -- A program with 'standard' is open to every borrower.
+      categories text[] NOT NULL DEFAULT '{standard}' CONSTRAINT mortgage_programs_categories_are_known CHECK (
+        array_ndims(categories) = 1 AND cardinality(categories) > 0
+        AND categories <@ '{standard,family,it,military}'),
+      is_active boolean NOT NULL DEFAULT true,
+      revision integer NOT NULL DEFAULT create_revision()
+    );
+    CREATE TRIGGER renew_revision BEFORE UPDATE ON mortgage_programs
+      FOR EACH ROW EXECUTE FUNCTION renew_revision();
+
+    CREATE TABLE mortgage_applications (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      request_id uuid NOT NULL REFERENCES client_requests ON DELETE CASCADE,
+      author_id uuid NOT NULL REFERENCES staff,
+      program_id uuid REFERENCES mortgage_programs ON DELETE SET NULL,
+      -- The program as it was quoted. Later edits of the program do not change these.
+      bank text NOT NULL,
+      program_name text NOT NULL,
+      rate numeric(5, 2) NOT NULL CHECK (rate BETWEEN 0 AND 100),
+      price bigint NOT NULL CHECK (price BETWEEN 1 AND 999999999999),
+      down_payment bigint NOT NULL,
+      term_years smallint NOT NULL CHECK (term_years BETWEEN 1 AND 50),
+      borrower_category borrower_category NOT NULL DEFAULT 'standard',
+      status application_status NOT NULL DEFAULT 'submitted',
+      decided_by_id uuid REFERENCES staff,
+      decided_at timestamptz(3),
+      decision_note text NOT NULL DEFAULT '',
+      created_at timestamptz(3) NOT NULL DEFAULT now(),
+      CONSTRAINT mortgage_applications_down_payment_below_price CHECK (down_payment BETWEEN 0 AND price - 1),
+      CONSTRAINT mortgage_applications_decision_is_complete CHECK (
+        num_nonnulls(decided_by_id, decided_at) = CASE WHEN status = 'submitted' THEN 0 ELSE 2 END)
+    );
+    CREATE INDEX ON mortgage_applications (request_id, created_at);
+    CREATE INDEX ON mortgage_applications (status, created_at, id);
+    CREATE INDEX ON mortgage_applications (program_id);
+    CREATE TRIGGER renew_request_revision AFTER INSERT OR UPDATE OR DELETE ON mortgage_applications
+      FOR EACH ROW EXECUTE FUNCTION renew_parent_revision('client_requests', 'request_id');
+  `.execute(database);
+}

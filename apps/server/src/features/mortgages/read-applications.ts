@@ -1,0 +1,85 @@
+import type { ParsedInput } from '@realtor/domain/api/endpoint';
+import type { ApplicationStatus } from '@realtor/domain/mortgages/application';
+import type { ApplicationDetail, listApplicationsEndpoint } from '@realtor/domain/mortgages/endpoints';
+import type { StaffMember } from '@realtor/domain/staff/staff-member';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { canReadRequest } from '../client-requests/request-access.ts';
+import { selectStaffSummary } from '../staff/select-staff-summary.ts';
+import { APPLICATION_COLUMNS } from './request-applications.ts';
+
+/** A condition on `mortgage_applications`. An application follows its request when that is transferred. */
+function canListApplication(user: StaffMember): Expression<SqlBool> {
+  if (user.officeRole === 'broker' || user.officeRole === 'manager') {
+    return sql<SqlBool>`TRUE`;
+  }
+  return sql<SqlBool>`mortgage_applications.request_id IN (
+    SELECT id FROM client_requests WHERE owner_id = ${user.id})`;
+}
+
+function selectApplicationDetails(database: Database, user: StaffMember) {
+  return database
+    .selectFrom('mortgageApplications')
+    .innerJoin('clientRequests', 'clientRequests.id', 'mortgageApplications.requestId')
+    .select(APPLICATION_COLUMNS)
+    .select((builder) => [
+      'mortgageApplications.requestId',
+      'clientRequests.number as requestNumber',
+      'clientRequests.clientName',
+      sql<boolean>`${canReadRequest(user)}`.as('isRequestReadable'),
+      selectStaffSummary(builder.ref('clientRequests.ownerId')).as('agent'),
+      selectStaffSummary(builder.ref('mortgageApplications.decidedById')).as('decidedBy'),
+    ]);
+}
+
+/** Returns null unless `user` may list the application or read its request. */
+export async function findApplication(
+  database: Database,
+  user: StaffMember,
+  applicationId: string,
+): Promise<ApplicationDetail | null> {
+  const application = await selectApplicationDetails(database, user)
+    .where('mortgageApplications.id', '=', applicationId)
+    .where((builder) => builder.or([canListApplication(user), canReadRequest(user)]))
+    .executeTakeFirst();
+  return application ?? null;
+}
+
+/** The brokers' queue is oldest first; every other list is newest first. */
+export function listApplications(
+  database: Database,
+  user: StaffMember,
+  { status, limit, offset }: ParsedInput<typeof listApplicationsEndpoint>,
+): Promise<ApplicationDetail[]> {
+  const direction = user.officeRole === 'broker' && status === 'submitted' ? 'asc' : 'desc';
+  // The page is chosen first, so that the skipped rows are not joined.
+  const pageIds = database
+    .selectFrom('mortgageApplications')
+    .select('id')
+    .where(canListApplication(user))
+    .where('status', '=', status)
+    .orderBy('createdAt', direction)
+    .orderBy('id', direction)
+    .limit(limit)
+    .offset(offset);
+  return selectApplicationDetails(database, user)
+    .where('mortgageApplications.id', 'in', pageIds)
+    .orderBy('mortgageApplications.createdAt', direction)
+    .orderBy('mortgageApplications.id', direction)
+    .execute();
+}
+
+export function countApplications(
+  database: Database,
+  user: StaffMember,
+): Promise<Record<ApplicationStatus, number>> {
+  return database
+    .selectFrom('mortgageApplications')
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('status', '=', 'submitted').as('submitted'),
+      fn.countAll<number>().filterWhere('status', '=', 'approved').as('approved'),
+      fn.countAll<number>().filterWhere('status', '=', 'rejected').as('rejected'),
+    ])
+    .where(canListApplication(user))
+    .executeTakeFirstOrThrow();
+}
