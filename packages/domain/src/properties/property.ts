@@ -57,3 +57,5 @@ export const propertyCardSchema = type({
   thumbhash: 'string | null',
 });
 export type PropertyCard = typeof propertyCardSchema.infer;
+
+export const propertyPageSchema = type({ items: propertyCardSchema.array(), totalCount: 'number' });

@@ -31,7 +31,7 @@ export async function readPropertyCards(
       'floorsTotal',
       'metroStation',
       'metroWalkMinutes',
-      sql<boolean>`development_id IS NOT NULL`.as('isNewBuild'),
+      'isNewBuild',
     ])
     .select((builder) =>
       jsonArrayFrom(

@@ -1,0 +1,19 @@
+import { splitSearchWords } from '../formats/search-text.ts';
+
+export const MAX_LOOKUP_QUERY_LENGTH = 100;
+export const MAX_LOOKUP_MATCH_COUNT = 500;
+
+/** The trigram index cannot serve a query whose words are all shorter than this. */
+export const MIN_LOOKUP_WORD_LENGTH = 3;
+
+/** Reads `40218`, `40 218`, `№ 40 218` or `#40218` as a listing number. Returns null for other text. */
+export function parseListingNumber(query: string): number | null {
+  const digits = query.replace(/[\s№#]/g, '');
+  return /^\d{1,9}$/.test(digits) ? Number(digits) : null;
+}
+
+/** Returns the words to look for, or null when they are too short. Dots go, so that `ул.` finds `улица`. */
+export function getLookupText(query: string): string | null {
+  const words = splitSearchWords(query.replaceAll('.', ' '));
+  return words.some((word) => word.length >= MIN_LOOKUP_WORD_LENGTH) ? words.join(' ') : null;
+}
