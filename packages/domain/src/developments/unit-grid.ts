@@ -28,7 +28,9 @@ export function buildUnitGrid(units: readonly Unit[], unitsPerFloor: number | nu
   const rows = [...unitsByFloor].map(([floor, floorUnits]) => ({
     floor,
     cells: Array.from({ length: columnCount }, (_, index) => {
-      const unit = isNumberedByColumn ? floorUnits.find(({ unitNo }) => unitNo === index + 1) : floorUnits[index];
+      const unit = isNumberedByColumn
+        ? floorUnits.find(({ unitNo }) => unitNo === index + 1)
+        : floorUnits[index];
       return unit ?? null;
     }),
   }));

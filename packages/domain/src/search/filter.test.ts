@@ -15,7 +15,14 @@ test('reports only the range whose minimum is above its maximum', () => {
 });
 
 test('reads a filter back from its URL parameters', () => {
-  const filter = { dealType: 'sale', rooms: [0, 4], districtIds: [7], areaMin: 54.3, floorMin: 0, newBuildOnly: true };
+  const filter = {
+    dealType: 'sale',
+    rooms: [0, 4],
+    districtIds: [7],
+    areaMin: 54.3,
+    floorMin: 0,
+    newBuildOnly: true,
+  };
   expect(parseFilterParams({ ...formatFilterParams(filter), requestId: 'unrelated' })).toStrictEqual(filter);
 });
 

@@ -46,14 +46,20 @@ export const RANGE_NAMES = ['price', 'area', 'floor'] as const;
 export type RangeName = (typeof RANGE_NAMES)[number];
 
 export function findReversedRanges(filter: PropertyFilter): RangeName[] {
-  return RANGE_NAMES.filter((name) => (filter[`${name}Min`] ?? -Infinity) > (filter[`${name}Max`] ?? Infinity));
+  return RANGE_NAMES.filter(
+    (name) => (filter[`${name}Min`] ?? -Infinity) > (filter[`${name}Max`] ?? Infinity),
+  );
 }
 
 /** An arktype narrow that rejects a minimum above its maximum. */
 export function checkRangeOrder(filter: PropertyFilter, context: Traversal): boolean {
   const reversedRanges = findReversedRanges(filter);
   for (const name of reversedRanges) {
-    context.reject({ relativePath: [`${name}Max`], message: 'range_reversed', expected: `at least ${name}Min` });
+    context.reject({
+      relativePath: [`${name}Max`],
+      message: 'range_reversed',
+      expected: `at least ${name}Min`,
+    });
   }
   return reversedRanges.length === 0;
 }

@@ -29,7 +29,9 @@ test.each(['sell', 'let'])('has no search for a %s request', (type) => {
 });
 
 test('ignores rooms for a property type that has none', () => {
-  expect(fitsRequest({ ...flat, type: 'land', rooms: null }, { ...request, propertyType: 'land' })).toBe(true);
+  expect(fitsRequest({ ...flat, type: 'land', rooms: null }, { ...request, propertyType: 'land' })).toBe(
+    true,
+  );
 });
 
 test('fits a listing priced exactly at the budget', () => {
@@ -40,9 +42,12 @@ test('fits 6 rooms to the option 4+', () => {
   expect(fitsRequest({ ...flat, rooms: 6 }, request)).toBe(true);
 });
 
-test.each([{ districtId: 2 }, { price: 15_000_001 }, { rooms: 3 }, { dealType: 'rent' }, { status: 'reserved' }])(
-  'does not fit a listing with %j',
-  (difference) => {
-    expect(fitsRequest({ ...flat, ...difference }, request)).toBe(false);
-  },
-);
+test.each([
+  { districtId: 2 },
+  { price: 15_000_001 },
+  { rooms: 3 },
+  { dealType: 'rent' },
+  { status: 'reserved' },
+])('does not fit a listing with %j', (difference) => {
+  expect(fitsRequest({ ...flat, ...difference }, request)).toBe(false);
+});

@@ -33,7 +33,10 @@ export function readUnits(database: Database, developmentId: string): Promise<Un
 }
 
 /** A development has no images of its own, so it shows the main photo of its earliest listing that has one. */
-async function readPhoto({ database, urlSigner }: ReadDependencies, developmentId: string): Promise<Image | null> {
+async function readPhoto(
+  { database, urlSigner }: ReadDependencies,
+  developmentId: string,
+): Promise<Image | null> {
   const photo = await database
     .selectFrom('properties')
     .innerJoin('media', 'media.propertyId', 'properties.id')

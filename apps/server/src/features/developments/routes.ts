@@ -1,5 +1,8 @@
 import { createNotFoundError } from '@realtor/domain/api/api-error';
-import { getDevelopmentEndpoint, listDevelopmentPropertiesEndpoint } from '@realtor/domain/developments/endpoints';
+import {
+  getDevelopmentEndpoint,
+  listDevelopmentPropertiesEndpoint,
+} from '@realtor/domain/developments/endpoints';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { readPropertyCards } from '../properties/property-cards.ts';

@@ -1,5 +1,9 @@
 import type { DevelopmentHeading } from '@realtor/domain/developments/development';
-import { getLookupText, MAX_LOOKUP_MATCH_COUNT, parseListingNumber } from '@realtor/domain/search/lookup-query';
+import {
+  getLookupText,
+  MAX_LOOKUP_MATCH_COUNT,
+  parseListingNumber,
+} from '@realtor/domain/search/lookup-query';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { containsSearchWords } from '../../database/text-search.ts';

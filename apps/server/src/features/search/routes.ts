@@ -31,9 +31,13 @@ export function registerSearchRoutes(router: Router, dependencies: Dependencies)
     return { items, totalCount: propertyIds.length, developments };
   });
 
-  router.addRoute(listSearchHistoryEndpoint, ({ input, user }) => listSearchHistory(database, user.id, input));
+  router.addRoute(listSearchHistoryEndpoint, ({ input, user }) =>
+    listSearchHistory(database, user.id, input),
+  );
 
-  router.addRoute(saveSearchEndpoint, ({ input, user }) => saveSearch(database, user.id, input.filter, getNow()));
+  router.addRoute(saveSearchEndpoint, ({ input, user }) =>
+    saveSearch(database, user.id, input.filter, getNow()),
+  );
 
   router.addRoute(clearSearchHistoryEndpoint, async ({ user }) => {
     await clearSearchHistory(database, user.id);

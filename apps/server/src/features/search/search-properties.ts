@@ -57,7 +57,9 @@ function createFilterIndexCondition(filter: PropertyFilter): RawBuilder<unknown>
   const conditions = [
     sql`deal_type = ANY(${listDealTypes(filter)})`,
     sql`type = ANY(${listPropertyTypes(filter)})`,
-    !filter.districtIds && (filter.rooms || hasPriceBound) && sql`district_id = ANY(ARRAY(SELECT id FROM districts))`,
+    !filter.districtIds &&
+      (filter.rooms || hasPriceBound) &&
+      sql`district_id = ANY(ARRAY(SELECT id FROM districts))`,
     !filter.rooms && hasPriceBound && sql`room_option = ANY(${ALL_ROOM_OPTIONS})`,
     createFieldCondition(filter),
   ];
