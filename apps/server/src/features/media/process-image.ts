@@ -1,9 +1,9 @@
 import { ApiError } from '@realtor/domain/api/api-error';
-import { MAX_IMAGE_SIDE_PX } from '@realtor/domain/media/image';
-import sharp from 'sharp';
+import { MAX_IMAGE_MEGAPIXELS, MAX_IMAGE_SIDE_PX } from '@realtor/domain/media/image';
+import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
-export const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
+export const MAX_IMAGE_PIXEL_COUNT = MAX_IMAGE_MEGAPIXELS * 1_000_000;
 const CARD_WIDTH_PX = 960;
 const THUMBHASH_SIDE_PX = 64;
 const ACCEPTED_FORMATS = new Set(['jpeg', 'png', 'webp']);
@@ -21,7 +21,12 @@ export interface ProcessedImage {
  * Throws a 422 error unless it is a complete JPEG, PNG or WebP image within the pixel limit.
  */
 export async function processImage(source: string | Buffer): Promise<ProcessedImage> {
-  const { data: full, info } = await encodeFullSize(source);
+  const { data: full, info } = await reencodeImage(source, (image) =>
+    image
+      .resize(MAX_IMAGE_SIDE_PX, MAX_IMAGE_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 85 }),
+  );
   const card = await sharp(full)
     .resize({ width: CARD_WIDTH_PX, withoutEnlargement: true })
     .jpeg({ quality: 72, mozjpeg: true })
@@ -29,23 +34,37 @@ export async function processImage(source: string | Buffer): Promise<ProcessedIm
   return { full, card, width: info.width, height: info.height, thumbhash: await computeThumbhash(card) };
 }
 
-async function encodeFullSize(source: string | Buffer) {
-  const image = sharp(source, { limitInputPixels: MAX_IMAGE_PIXEL_COUNT, autoOrient: true, failOn: 'error' });
-  try {
-    const { format } = await image.metadata();
-    if (!ACCEPTED_FORMATS.has(format)) {
-      throw new Error(`format ${format} is not JPEG, PNG or WebP`);
-    }
-    return await image
-      .resize(MAX_IMAGE_SIDE_PX, MAX_IMAGE_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 85 })
-      .toBuffer({ resolveWithObject: true });
-  } catch (error) {
-    // sharp reports every decoding failure as a plain Error.
-    const cause = error instanceof Error ? error.message : String(error);
-    throw new ApiError(422, 'invalid_image', `The image cannot be used: ${cause}`);
+/** Like `processImage`, but keeps the resolution, so that a scanned page stays legible. */
+export async function stripImageMetadata(source: string | Buffer, format: 'jpeg' | 'png'): Promise<Buffer> {
+  const { data } = await reencodeImage(source, (image) =>
+    format === 'png' ? image.png() : image.flatten({ background: 'white' }).jpeg({ quality: 90 }),
+  );
+  return data;
+}
+
+async function reencodeImage(
+  source: string | Buffer,
+  configureOutput: (image: Sharp) => Sharp,
+): Promise<{ data: Buffer; info: OutputInfo }> {
+  // sharp's own limit is off because the check below, on the header alone, reports the size.
+  const image = sharp(source, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
+  const { format, width, height } = await image.metadata().catch(throwInvalidImageError);
+  if (!ACCEPTED_FORMATS.has(format)) {
+    throwInvalidImageError(new Error(`format ${format} is not JPEG, PNG or WebP`));
   }
+  if (width * height > MAX_IMAGE_PIXEL_COUNT) {
+    throw new ApiError(
+      422,
+      'too_many_pixels',
+      `The image is ${width} × ${height} px; the pixel limit is ${MAX_IMAGE_MEGAPIXELS} megapixels`,
+    );
+  }
+  return configureOutput(image).toBuffer({ resolveWithObject: true }).catch(throwInvalidImageError);
+}
+
+/** sharp reports every decoding failure as a plain Error. */
+function throwInvalidImageError(cause: Error): never {
+  throw new ApiError(422, 'invalid_image', `The image cannot be used: ${cause.message}`);
 }
 
 async function computeThumbhash(image: Buffer): Promise<string> {
