@@ -1,4 +1,58 @@
+import {
+  attachMediaEndpoint,
+  createPropertyEndpoint,
+  deleteMediaEndpoint,
+  listMyPropertiesEndpoint,
+  moveMediaEndpoint,
+  updatePropertyEndpoint,
+} from '@realtor/domain/my-properties/endpoints';
+import { createNotFoundError } from '@realtor/domain/api/api-error';
+import type { PropertyDetail } from '@realtor/domain/properties/property-detail';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { readPropertyDetail } from '../properties/property-detail.ts';
+import { listMyProperties } from './list-my-properties.ts';
+import { attachMedia, deleteMedia, moveMedia } from './property-media.ts';
+import { createProperty, updateProperty } from './save-property.ts';
 
-export function registerMyPropertyRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerMyPropertyRoutes(router: Router, dependencies: Dependencies): void {
+  async function readChangedProperty(call: {
+    input: { id: string };
+    user: { id: string };
+  }): Promise<PropertyDetail> {
+    const property = await readPropertyDetail(dependencies, call.input.id, call.user.id);
+    if (!property) {
+      throw createNotFoundError('Property', call.input.id);
+    }
+    return property;
+  }
+
+  router.addRoute(listMyPropertiesEndpoint, ({ user, input }) =>
+    listMyProperties(dependencies, user.id, input),
+  );
+
+  router.addWriteRoute(createPropertyEndpoint, {
+    apply: ({ transaction, user, input }) => createProperty(transaction, user, input),
+    respond: readChangedProperty,
+  });
+
+  router.addWriteRoute(updatePropertyEndpoint, {
+    apply: ({ transaction, user, input }) => updateProperty(transaction, user, input),
+    respond: readChangedProperty,
+  });
+
+  router.addWriteRoute(attachMediaEndpoint, {
+    apply: ({ transaction, user, input }) => attachMedia(transaction, user.id, input),
+    respond: readChangedProperty,
+  });
+
+  router.addWriteRoute(moveMediaEndpoint, {
+    apply: ({ transaction, user, input }) => moveMedia(transaction, user.id, input),
+    respond: readChangedProperty,
+  });
+
+  router.addWriteRoute(deleteMediaEndpoint, {
+    apply: ({ transaction, user, input }) => deleteMedia(transaction, user.id, input),
+    respond: readChangedProperty,
+  });
+}
