@@ -2,7 +2,7 @@ import { type Traversal, type } from 'arktype';
 import type { Endpoint } from '../api/endpoint.ts';
 import { pageFields } from '../api/pagination.ts';
 import { staffSummarySchema } from '../staff/staff-summary.ts';
-import { createTextSchema, idInputSchema, idSchema } from '../validation/field-schemas.ts';
+import { createTextSchema, emptySchema, idInputSchema, idSchema } from '../validation/field-schemas.ts';
 import { applicationStatusSchema, mortgageApplicationSchema } from './application.ts';
 import { checkDownPayment, loanTermsFields } from './loan-terms.ts';
 
@@ -50,7 +50,7 @@ export const countApplicationsEndpoint = {
   method: 'GET',
   path: '/mortgage-applications/counts',
   summary: 'Count the applications that the caller can list, by status',
-  input: type({ '+': 'reject' }),
+  input: emptySchema,
   output: type({ submitted: 'number', approved: 'number', rejected: 'number' }),
 } satisfies Endpoint;
 

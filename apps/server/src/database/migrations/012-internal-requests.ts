@@ -4,6 +4,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TYPE internal_request_kind AS ENUM ('plan_redraw', 'legal_check', 'other');
     CREATE TYPE internal_request_status AS ENUM ('open', 'in_progress', 'done');
+    CREATE TYPE internal_file_purpose AS ENUM ('source', 'result');
 
     CREATE TABLE internal_requests (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -16,32 +17,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       property_id uuid REFERENCES properties ON DELETE SET NULL,
       request_id uuid REFERENCES client_requests ON DELETE SET NULL,
       text text NOT NULL CHECK (char_length(text) BETWEEN 1 AND 2000),
-      -- The request's own copy, which outlives the plan that it was taken from.
-      source_object_key text,
       result_note text NOT NULL DEFAULT '',
-      result_object_key text,
-      result_file_name text,
-      result_mime text,
-      result_size integer CHECK (result_size > 0),
-      -- The listing's plan that was made from the result.
-      result_media_id uuid REFERENCES media ON DELETE SET NULL,
       created_at timestamptz(3) NOT NULL DEFAULT now(),
       taken_at timestamptz(3),
       finished_at timestamptz(3),
-      CONSTRAINT internal_requests_taken_has_assignee CHECK ((status = 'open') = (assignee_id IS NULL)),
-      CONSTRAINT internal_requests_redraw_has_source CHECK (
-        (kind = 'plan_redraw') = (source_object_key IS NOT NULL)),
-      CONSTRAINT internal_requests_result_file_is_complete CHECK (
-        num_nonnulls(result_object_key, result_file_name, result_mime, result_size) IN (0, 4)),
-      CONSTRAINT internal_requests_done_has_result CHECK (
-        status <> 'done' OR result_note <> '' OR result_object_key IS NOT NULL)
+      CONSTRAINT internal_requests_taken_has_assignee CHECK ((status = 'open') = (assignee_id IS NULL))
     );
     CREATE INDEX ON internal_requests (author_id, status, number);
     CREATE INDEX ON internal_requests (assignee_role, status, number);
     CREATE INDEX ON internal_requests (assignee_id) WHERE status = 'in_progress';
     CREATE INDEX ON internal_requests (request_id) WHERE request_id IS NOT NULL;
     CREATE INDEX ON internal_requests (property_id) WHERE property_id IS NOT NULL;
-    CREATE INDEX ON internal_requests (result_media_id) WHERE result_media_id IS NOT NULL;
 
     -- Only the assignee can finish a request, so it returns to the queue when they leave their role.
     CREATE FUNCTION release_internal_requests() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -53,6 +39,21 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TRIGGER release_internal_requests AFTER UPDATE OF is_active, office_role ON staff
       FOR EACH ROW WHEN (NOT NEW.is_active OR NEW.office_role IS DISTINCT FROM OLD.office_role)
       EXECUTE FUNCTION release_internal_requests();
+
+    CREATE TABLE internal_request_files (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      internal_request_id uuid NOT NULL REFERENCES internal_requests ON DELETE CASCADE,
+      purpose internal_file_purpose NOT NULL,
+      object_key text NOT NULL UNIQUE,
+      name text NOT NULL,
+      mime upload_content_type NOT NULL,
+      size integer NOT NULL CHECK (size > 0),
+      -- The listing's plan that was made from this result.
+      media_id uuid UNIQUE REFERENCES media ON DELETE SET NULL,
+      UNIQUE (internal_request_id, purpose)
+    );
+    CREATE TRIGGER discard_object AFTER DELETE ON internal_request_files
+      FOR EACH ROW EXECUTE FUNCTION discard_object();
 
     CREATE TABLE internal_request_comments (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -6,12 +6,20 @@ import {
   listApplicationsEndpoint,
   submitApplicationEndpoint,
 } from '@realtor/domain/mortgages/endpoints';
+import { programsContract } from '@realtor/domain/mortgages/programs-contract';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { addCollectionRoutes } from '../sync/collection-routes.ts';
+import { selectActivePrograms } from './programs.ts';
 import { countApplications, findApplication, listApplications } from './read-applications.ts';
 import { decideApplication, submitApplication } from './write-applications.ts';
 
 export function registerMortgageRoutes(router: Router, { database, getNow }: Dependencies): void {
+  addCollectionRoutes(router, database, programsContract, {
+    selectManifest: selectActivePrograms,
+    readRecords: (snapshot, _user, ids) => selectActivePrograms(snapshot).where('id', 'in', ids).execute(),
+  });
+
   router.addRoute(listApplicationsEndpoint, async ({ user, input }) => {
     const [items, counts] = await Promise.all([
       listApplications(database, user, input),

@@ -1,0 +1,63 @@
+import { ApiError, createNotFoundError } from '@realtor/domain/api/api-error';
+import type { ParsedInput } from '@realtor/domain/api/endpoint';
+import type { createInternalRequestEndpoint } from '@realtor/domain/internal-requests/endpoints';
+import type { StaffMember } from '@realtor/domain/staff/staff-member';
+import type { Database } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { lockEditableRequest } from '../client-requests/request-access.ts';
+import { lockOwnProperty } from '../my-properties/lock-own-property.ts';
+import { attachPlanAsSource, attachUpload, getSourceFileName } from './files.ts';
+
+type CreateInput = ParsedInput<typeof createInternalRequestEndpoint>;
+
+export async function createInternalRequest(
+  transaction: Database,
+  { mediaStorage, getNow }: Dependencies,
+  user: StaffMember,
+  input: CreateInput,
+): Promise<void> {
+  await checkSubjects(transaction, user, input);
+
+  const { sourceMediaId, sourceUploadId, ...fields } = input;
+  const request = await transaction
+    .insertInto('internalRequests')
+    .values({ ...fields, authorId: user.id, createdAt: getNow().toISOString() })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!request) {
+    throw new ApiError(409, 'duplicate_id', `An internal request with id ${input.id} exists`);
+  }
+
+  if (sourceMediaId !== undefined) {
+    await attachPlanAsSource(transaction, mediaStorage, request, sourceMediaId);
+  }
+  if (sourceUploadId !== undefined) {
+    const name = getSourceFileName(request);
+    await attachUpload(transaction, user, request, { uploadId: sourceUploadId, name, purpose: 'source' });
+  }
+}
+
+/** Naming a client request opens it to a broker or a lawyer, so only its owner may do that. */
+async function checkSubjects(
+  transaction: Database,
+  user: StaffMember,
+  { kind, requestId, propertyId }: CreateInput,
+): Promise<void> {
+  if (requestId !== undefined) {
+    await lockEditableRequest(transaction, user, requestId);
+  }
+  if (propertyId === undefined) {
+    return;
+  }
+  if (kind === 'plan_redraw') {
+    await lockOwnProperty(transaction, user.id, propertyId);
+    return;
+  }
+  await transaction
+    .selectFrom('properties')
+    .select('id')
+    .where('id', '=', propertyId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Property', propertyId));
+}
