@@ -1,4 +1,8 @@
-import type { PropertyType } from '../properties/property.ts';
+import {
+  DEAL_TYPE_BY_REQUEST_TYPE,
+  isSearchRequest,
+  type RequestHeader,
+} from '../client-requests/client-request.ts';
 import {
   type FilterableProperty,
   matchesFilter,
@@ -7,21 +11,15 @@ import {
 } from './filter.ts';
 
 /** The fields of a client request that decide which listings match it. */
-export interface MatchCriteria {
-  type: 'buy' | 'sell' | 'rent' | 'let';
-  propertyType: PropertyType;
-  budget: number | null;
-  rooms: number[];
-  districtIds: number[];
-}
+export type MatchCriteria = Pick<RequestHeader, 'type' | 'propertyType' | 'budget' | 'rooms' | 'districtIds'>;
 
 /** Returns the search that finds the matches of a buy or rent request, and null for a sell or let request. */
 export function createRequestFilter(request: MatchCriteria): PropertyFilter | null {
-  if (request.type !== 'buy' && request.type !== 'rent') {
+  if (!isSearchRequest(request)) {
     return null;
   }
   return removeInapplicableFields({
-    dealType: request.type === 'buy' ? 'sale' : 'rent',
+    dealType: DEAL_TYPE_BY_REQUEST_TYPE[request.type],
     type: request.propertyType,
     priceMax: request.budget ?? undefined,
     rooms: request.rooms,

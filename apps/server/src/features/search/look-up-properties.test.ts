@@ -1,0 +1,78 @@
+import { lookUpPropertiesEndpoint } from '@realtor/domain/search/endpoints';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { createDevelopment } from '../../../test/factories/developments.ts';
+import { createProperty } from '../../../test/factories/properties.ts';
+import { createStaff } from '../../../test/factories/staff.ts';
+import { setUpTestApi } from '../../../test/test-api.ts';
+
+const api = setUpTestApi();
+let agent;
+
+beforeAll(async () => {
+  agent = await createStaff(api);
+});
+
+beforeEach(async () => {
+  await api.database.deleteFrom('properties').execute();
+});
+
+async function lookUp(query) {
+  return (await api.callAs(agent, lookUpPropertiesEndpoint, { query })).body;
+}
+
+test('finds a listing by its number as the app prints it', async () => {
+  const { id, number } = await createProperty(api);
+  const printedNumber = `№ ${String(number).slice(0, 2)}\u00a0${String(number).slice(2)}`;
+
+  expect((await lookUp(printedNumber)).items).toMatchObject([{ id }]);
+});
+
+test.each(['федорова', 'ФЁДОРОВА', '12 фёдорова', 'ул. Федорова, 12'])(
+  'finds an address by %s',
+  async (query) => {
+    const { id } = await createProperty(api, { address: 'улица Фёдорова, 12' });
+    await createProperty(api, { address: 'улица Усачёва, 12' });
+
+    expect((await lookUp(query)).items).toMatchObject([{ id }]);
+  },
+);
+
+test('finds a listing by its metro station', async () => {
+  const { id } = await createProperty(api, { metroStation: 'Sportivnaya' });
+  await createProperty(api, { metroStation: 'Sokol' });
+
+  expect((await lookUp('sportivnaya metro')).items).toMatchObject([{ id }]);
+});
+
+test('finds a development and its listings by its name', async () => {
+  const development = await createDevelopment(api, { name: 'River Park' });
+  const { id } = await createProperty(api, { developmentId: development.id });
+
+  expect(await lookUp('park river')).toMatchObject({
+    developments: [{ id: development.id }],
+    items: [{ id }],
+  });
+});
+
+test('lists active, then reserved, then sold listings, and no archived ones', async () => {
+  for (const status of ['reserved', 'active', 'archived', 'sold']) {
+    await createProperty(api, { status });
+  }
+
+  const { items } = await lookUp('usacheva');
+
+  expect(items.map(({ status }) => status)).toEqual(['active', 'reserved', 'sold']);
+});
+
+test.each(['100%', 'a_b', "o'neil"])('matches %s as plain text', async (query) => {
+  const { id } = await createProperty(api, { address: `Tower ${query}` });
+  await createProperty(api, { address: 'Tower 1000 axb oneil' });
+
+  expect((await lookUp(query)).items).toMatchObject([{ id }]);
+});
+
+test('finds nothing for words under 3 characters', async () => {
+  await createProperty(api, { address: '11 Usacheva St' });
+
+  expect((await lookUp('us st')).totalCount).toBe(0);
+});
