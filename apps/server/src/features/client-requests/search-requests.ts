@@ -1,0 +1,74 @@
+import type { ParsedInput } from '@realtor/domain/api/endpoint';
+import type { Page } from '@realtor/domain/api/pagination';
+import type { FoundRequest, searchRequestsEndpoint } from '@realtor/domain/client-requests/endpoints';
+import { STATUSES_BY_GROUP } from '@realtor/domain/client-requests/status-groups';
+import { parseContactQuery } from '@realtor/domain/formats/contact-query';
+import type { StaffMember } from '@realtor/domain/staff/staff-member';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { DB } from '../../database/generated-types.ts';
+import { containsSearchWords } from '../../database/text-search.ts';
+import { canReadRequest } from './request-access.ts';
+import { selectRequestHeaders } from './request-records.ts';
+
+type RequestSearch = ParsedInput<typeof searchRequestsEndpoint>;
+
+const builder = expressionBuilder<DB, 'clientRequests'>();
+
+/** `ANY (ARRAY(…))` is evaluated once, so PostgreSQL can combine the owner index with the others. */
+function hasOwnerWhere(staffCondition: Expression<SqlBool>): Expression<SqlBool> {
+  return sql<SqlBool>`client_requests.owner_id = ANY (ARRAY(SELECT id FROM staff WHERE ${staffCondition}))`;
+}
+
+/** The SQL form of `matchesContactQuery`, extended to the owner's name. */
+function matchesQuery(query: string): Expression<SqlBool> {
+  const { nameWords, phoneFragments, recordNumber } = parseContactQuery(query);
+  const searchText = builder.ref('clientRequests.searchText');
+  const matchesDigits = builder.or([
+    ...phoneFragments.map((fragment) => builder('clientPhone', 'like', `%${fragment}%`)),
+    ...(recordNumber === null ? [] : [builder('number', '=', recordNumber)]),
+  ]);
+  return builder.or([
+    containsSearchWords(searchText, query),
+    builder.and([matchesDigits, containsSearchWords(searchText, nameWords.join(' '))]),
+    hasOwnerWhere(containsSearchWords(sql`normalize_search_text(staff.full_name)`, query)),
+  ]);
+}
+
+function createSearchCondition(user: StaffMember, search: RequestSearch): Expression<SqlBool> {
+  const { query, statusGroup, types = [], createdFrom, createdBefore, formerStaffOnly } = search;
+  const conditions = [
+    canReadRequest(user),
+    query !== '' && matchesQuery(query),
+    statusGroup !== undefined && builder('status', 'in', STATUSES_BY_GROUP[statusGroup]),
+    types.length > 0 && builder('type', 'in', types),
+    createdFrom !== undefined && builder('createdAt', '>=', createdFrom),
+    createdBefore !== undefined && builder('createdAt', '<', createdBefore),
+    formerStaffOnly && hasOwnerWhere(sql<SqlBool>`NOT staff.is_active`),
+  ];
+  return builder.and(conditions.filter((condition) => condition !== false));
+}
+
+export async function searchRequests(
+  database: Database,
+  user: StaffMember,
+  search: RequestSearch,
+): Promise<Page<FoundRequest>> {
+  const matches = database.selectFrom('clientRequests').where(createSearchCondition(user, search));
+  const pageIds = matches
+    .select('id')
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(search.limit)
+    .offset(search.offset);
+  const [items, { totalCount }] = await Promise.all([
+    selectRequestHeaders(database)
+      .select(sql<boolean>`(SELECT is_active FROM staff WHERE id = client_requests.owner_id)`.as('isOwnerActive'))
+      .where('id', 'in', pageIds)
+      .orderBy('createdAt', 'desc')
+      .orderBy('id', 'desc')
+      .execute(),
+    matches.select(({ fn }) => fn.countAll<number>().as('totalCount')).executeTakeFirstOrThrow(),
+  ]);
+  return { items, totalCount };
+}

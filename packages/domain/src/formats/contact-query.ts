@@ -1,0 +1,51 @@
+import { splitSearchWords } from './search-text.ts';
+
+/** Shorter runs of digits occur in nearly every phone number. */
+const MIN_PHONE_FRAGMENT_LENGTH = 3;
+const MAX_RECORD_NUMBER_LENGTH = 9;
+
+const NUMERIC_WORD_PATTERN = /^[\d+()№#\-‐-―]+$/;
+
+/** A search for a person by name, phone or record number. */
+export interface ContactQuery {
+  /** Every word of the query. */
+  words: string[];
+  /** The words that cannot belong to a phone or record number. */
+  nameWords: string[];
+  /** Digit strings of which an E.164 number must contain one. */
+  phoneFragments: string[];
+  recordNumber: number | null;
+}
+
+export function parseContactQuery(query: string): ContactQuery {
+  const words = splitSearchWords(query);
+  const numericText = words.filter((word) => NUMERIC_WORD_PATTERN.test(word)).join('');
+  const digits = numericText.replace(/\D/g, '');
+  const isRecordNumber = digits !== '' && digits.length <= MAX_RECORD_NUMBER_LENGTH;
+  return {
+    words,
+    nameWords: words.filter((word) => !NUMERIC_WORD_PATTERN.test(word)),
+    phoneFragments: /[№#]/.test(numericText) ? [] : getPhoneFragments(digits),
+    recordNumber: isRecordNumber ? Number(digits) : null,
+  };
+}
+
+/** A leading 8 is either part of the number or the national prefix that stands for +7. */
+function getPhoneFragments(digits: string): string[] {
+  if (digits.length < MIN_PHONE_FRAGMENT_LENGTH) {
+    return [];
+  }
+  return digits.startsWith('8') ? [digits, `+7${digits.slice(1)}`] : [digits];
+}
+
+/** `searchText` is in the form of `normalizeSearchText`, and `phone` in E.164. */
+export function matchesContactQuery(
+  contact: { searchText: string; phone: string; number?: number | null },
+  query: ContactQuery,
+): boolean {
+  const containsWord = (word: string): boolean => contact.searchText.includes(word);
+  const matchesDigits =
+    query.phoneFragments.some((fragment) => contact.phone.includes(fragment)) ||
+    (query.recordNumber !== null && query.recordNumber === contact.number);
+  return (matchesDigits ? query.nameWords : query.words).every(containsWord);
+}
