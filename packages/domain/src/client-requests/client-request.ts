@@ -1,6 +1,9 @@
 import { type } from 'arktype';
 import { commentSchema } from '../comments/comment.ts';
+import { requestDocumentSchema } from '../documents/document.ts';
+import { mortgageApplicationSchema } from '../mortgages/application.ts';
 import { type DealType, propertyTypeSchema } from '../properties/property.ts';
+import { selectionSchema } from '../selections/selection.ts';
 import { staffSummarySchema } from '../staff/staff-summary.ts';
 
 export const REQUEST_TYPES = ['buy', 'sell', 'rent', 'let'] as const;
@@ -64,6 +67,9 @@ export const clientRequestSchema = requestHeaderSchema.merge({
   comments: commentSchema.array(),
   /** Oldest first. */
   events: requestEventSchema.array(),
+  documents: requestDocumentSchema.array(),
+  selections: selectionSchema.array(),
+  mortgageApplications: mortgageApplicationSchema.array(),
 });
 export type ClientRequest = typeof clientRequestSchema.infer;
 

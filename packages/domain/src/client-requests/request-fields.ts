@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { propertyTypeSchema, ROOM_OPTIONS, roomOptionSchema } from '../properties/property.ts';
+import { MAX_FILTER_DISTRICT_COUNT } from '../search/filter.ts';
 import { timestampSchema } from '../validation/date-schemas.ts';
 import {
   amountSchema,
@@ -13,7 +14,6 @@ import { requestHeaderSchema, requestTypeSchema } from './client-request.ts';
 export const MAX_CLIENT_NAME_LENGTH = 200;
 export const MAX_REQUEST_ADDRESS_LENGTH = 300;
 export const MAX_REQUEST_NOTES_LENGTH = 4000;
-export const MAX_REQUEST_DISTRICT_COUNT = 200;
 export const MAX_FOLLOW_UP_LENGTH = 200;
 export const MAX_REFUSE_NOTE_LENGTH = 500;
 
@@ -33,7 +33,7 @@ export const requestFields = {
   rooms: roomOptionSchema.array().atMostLength(ROOM_OPTIONS.length).pipe(sortDistinct),
   districtIds: type('0 < number.integer <= 2147483647')
     .array()
-    .atMostLength(MAX_REQUEST_DISTRICT_COUNT)
+    .atMostLength(MAX_FILTER_DISTRICT_COUNT)
     .pipe(sortDistinct),
   address: createTextSchema(MAX_REQUEST_ADDRESS_LENGTH),
   notes: createTextSchema(MAX_REQUEST_NOTES_LENGTH),

@@ -26,10 +26,14 @@ export const dateSchema = shortTextSchema.narrow(
 export const timestampSchema = shortTextSchema.pipe((text, context) =>
   TIMESTAMP_PATTERN.test(text) && isSupportedDate(text)
     ? DateTime.fromISO(text).toJSDate().toISOString()
-    : context.error({ message: 'invalid_date', expected: `an ISO 8601 timestamp with an offset, ${YEAR_RANGE}` }),
+    : context.error({
+        message: 'invalid_date',
+        expected: `an ISO 8601 timestamp with an offset, ${YEAR_RANGE}`,
+      }),
 );
 
 export const timeZoneSchema = shortTextSchema.narrow(
   (name, context) =>
-    IANAZone.isValidZone(name) || context.reject({ message: 'invalid_date', expected: 'an IANA time zone name' }),
+    IANAZone.isValidZone(name) ||
+    context.reject({ message: 'invalid_date', expected: 'an IANA time zone name' }),
 );

@@ -8,6 +8,8 @@ import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/generated-types.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { selectRequestComments } from '../comments/request-comments.ts';
+import { selectDocuments } from '../documents/select-documents.ts';
+import { selectRequestApplications } from '../mortgages/request-applications.ts';
 import { selectRequestSelections, toSelection } from '../selections/selection-records.ts';
 import { selectStaffSummary } from '../staff/select-staff-summary.ts';
 
@@ -51,7 +53,9 @@ export async function readRequests(
     .select([
       selectRequestComments(requestId).as('comments'),
       selectRequestEvents(requestId).as('events'),
+      selectDocuments(requestId).as('documents'),
       selectRequestSelections(requestId).as('selections'),
+      selectRequestApplications(requestId).as('mortgageApplications'),
     ])
     .where('id', 'in', ids)
     .where(access)

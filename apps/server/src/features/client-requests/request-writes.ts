@@ -53,7 +53,10 @@ export function mergeRequestEdit(request: RequestRow, edit: FieldEdit<RequestRow
   return { appliedChanges, fieldEditTimes: JSON.stringify(editTimes), conflicts };
 }
 
-export async function editRequest(write: RequestWrite, edit: FieldEdit<RequestFields>): Promise<FieldConflict[]> {
+export async function editRequest(
+  write: RequestWrite,
+  edit: FieldEdit<RequestFields>,
+): Promise<FieldConflict[]> {
   const { transaction, user, requestId, editedAt } = write;
   const request = await lockEditableRequest(transaction, user, requestId);
   const { appliedChanges, fieldEditTimes, conflicts } = mergeRequestEdit(request, edit, editedAt);
@@ -70,7 +73,11 @@ export async function transferRequest(write: RequestWrite, toId: string): Promis
   const { transaction, user, requestId, editedAt } = write;
   const request = await lockReadableRequest(transaction, user, requestId);
   if (request.ownerId !== user.id && user.officeRole !== 'manager') {
-    throw new ApiError(403, 'not_request_owner', `Only the owner or a manager may transfer request ${requestId}`);
+    throw new ApiError(
+      403,
+      'not_request_owner',
+      `Only the owner or a manager may transfer request ${requestId}`,
+    );
   }
   assertRequestOpen(request);
 
@@ -87,7 +94,11 @@ export async function transferRequest(write: RequestWrite, toId: string): Promis
     throw new ApiError(422, 'recipient_is_owner', `toId ${toId} already owns request ${requestId}`);
   }
 
-  await transaction.updateTable('clientRequests').set({ ownerId: toId }).where('id', '=', requestId).execute();
+  await transaction
+    .updateTable('clientRequests')
+    .set({ ownerId: toId })
+    .where('id', '=', requestId)
+    .execute();
   await transaction
     .insertInto('requestEvents')
     .values({

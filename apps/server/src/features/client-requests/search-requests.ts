@@ -63,7 +63,9 @@ export async function searchRequests(
     .offset(search.offset);
   const [items, { totalCount }] = await Promise.all([
     selectRequestHeaders(database)
-      .select(sql<boolean>`(SELECT is_active FROM staff WHERE id = client_requests.owner_id)`.as('isOwnerActive'))
+      .select(
+        sql<boolean>`(SELECT is_active FROM staff WHERE id = client_requests.owner_id)`.as('isOwnerActive'),
+      )
       .where('id', 'in', pageIds)
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')

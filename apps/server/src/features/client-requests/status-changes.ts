@@ -54,7 +54,11 @@ async function changePostponement(
   const { appliedChanges, fieldEditTimes, conflicts } = mergeRequestEdit(currentRequest, edit, editedAt);
 
   if (appliedChanges.postponedUntil !== undefined) {
-    await transaction.updateTable('clientRequests').set({ fieldEditTimes }).where('id', '=', requestId).execute();
+    await transaction
+      .updateTable('clientRequests')
+      .set({ fieldEditTimes })
+      .where('id', '=', requestId)
+      .execute();
     if (fields.resumeAt !== request.resumeAt) {
       await saveStatus(write, fields);
     }

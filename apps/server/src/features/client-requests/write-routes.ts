@@ -25,7 +25,12 @@ interface RequestCall {
 
 export function addRequestWriteRoutes(router: Router, dependencies: Dependencies): void {
   function toWrite({ input, user, transaction }: RequestCall & { transaction: Database }): RequestWrite {
-    return { transaction, user, requestId: input.id, editedAt: getEditTime(dependencies.getNow(), input.ageMs) };
+    return {
+      transaction,
+      user,
+      requestId: input.id,
+      editedAt: getEditTime(dependencies.getNow(), input.ageMs),
+    };
   }
 
   const respond = ({ input, user }: RequestCall) => readRequestReply(dependencies, user, input.id);
