@@ -27,8 +27,8 @@ export const resumeRequestsJob: Job = {
       )
       .insertInto('requestEvents')
       .columns(['requestId', 'createdAt', 'kind'])
-      .expression(({ selectFrom, val }) =>
-        selectFrom('resumed').select(['id', 'resumeAt', val('resumed').as('kind')]),
+      .expression((builder) =>
+        builder.selectFrom('resumed').select(['id', 'resumeAt', builder.val('resumed').as('kind')]),
       )
       .execute();
   },

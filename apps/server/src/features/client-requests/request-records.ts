@@ -20,9 +20,9 @@ export function selectRequestHeaders(database: Database) {
     .select(['id', 'number', 'type', 'propertyType', 'clientName', 'clientPhone', 'clientEmail', 'budget'])
     .select(['rooms', 'districtIds', 'address', 'notes', 'propertyId', 'followUpAt', 'followUpText'])
     .select(['status', 'postponedUntil', 'resumeAt', 'refuseReason', 'refuseNote', 'createdAt', 'revision'])
-    .select(({ ref }) => [
-      selectStaffSummary(ref('clientRequests.creatorId')).as('creator'),
-      selectStaffSummary(ref('clientRequests.ownerId')).as('owner'),
+    .select((builder) => [
+      selectStaffSummary(builder.ref('clientRequests.creatorId')).as('creator'),
+      selectStaffSummary(builder.ref('clientRequests.ownerId')).as('owner'),
     ]);
 }
 
@@ -31,10 +31,10 @@ function selectRequestEvents(requestId: Expression<string>) {
     expressionBuilder<DB>()
       .selectFrom('requestEvents')
       .select(['requestEvents.id', 'kind', 'requestEvents.postponedUntil', 'requestEvents.createdAt'])
-      .select(({ ref }) => [
-        selectStaffSummary(ref('requestEvents.actorId')).as('actor'),
-        selectStaffSummary(ref('requestEvents.fromId')).as('from'),
-        selectStaffSummary(ref('requestEvents.toId')).as('to'),
+      .select((builder) => [
+        selectStaffSummary(builder.ref('requestEvents.actorId')).as('actor'),
+        selectStaffSummary(builder.ref('requestEvents.fromId')).as('from'),
+        selectStaffSummary(builder.ref('requestEvents.toId')).as('to'),
       ])
       .where('requestEvents.requestId', '=', requestId)
       .orderBy('requestEvents.createdAt')

@@ -10,7 +10,7 @@ export function selectRequestComments(requestId: Expression<string>): RawBuilder
     expressionBuilder<DB>()
       .selectFrom('requestComments')
       .select(['requestComments.id', 'requestComments.text', 'requestComments.createdAt'])
-      .select(({ ref }) => selectStaffSummary(ref('requestComments.authorId')).as('author'))
+      .select((builder) => selectStaffSummary(builder.ref('requestComments.authorId')).as('author'))
       .where('requestComments.requestId', '=', requestId)
       .orderBy('requestComments.createdAt')
       .orderBy('requestComments.id'),
