@@ -25,7 +25,7 @@ export function sendErrorReply(error: Error, request: FastifyRequest, reply: Fas
   void reply.status(status).type('application/json').send(body);
 }
 
-function toApiError(error: Error): ApiError {
+export function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) {
     return error;
   }

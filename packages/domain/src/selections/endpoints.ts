@@ -49,5 +49,8 @@ export const listSelectionsEndpoint = {
   path: '/selections',
   summary: "List the caller's selections, newest first",
   input: type({ ...pageFields, '+': 'reject' }),
-  output: type({ items: selectionSchema.array(), totalCount: 'number' }),
+  output: type({
+    items: selectionSchema.and({ clientName: 'string | null' }).array(),
+    totalCount: 'number',
+  }),
 } satisfies Endpoint;

@@ -1,9 +1,9 @@
 import type { Selection } from '@realtor/domain/selections/selection';
 import { type Expression, expressionBuilder, type InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/generated-types.ts';
 import { getImagePath, getPagePath } from './selection-links.ts';
-import type { Database } from '../../database/database.ts';
 
 const SELECTION_COLUMNS = [
   'selections.id',
