@@ -26,13 +26,13 @@ export function getPublicSelection(database: Database, token: string) {
     .selectFrom('selections')
     .innerJoin('staff', 'staff.id', 'selections.ownerId')
     .select(['selections.id', 'token', 'language', 'message', 'revokedAt'])
-    .select(({ ref }) =>
+    .select((builder) =>
       jsonBuildObject({
-        fullName: ref('fullName'),
-        phone: ref('phone'),
-        email: ref('email'),
-        avatarUrl: ref('avatarUrl'),
-        isActive: ref('isActive'),
+        fullName: builder.ref('fullName'),
+        phone: builder.ref('phone'),
+        email: builder.ref('email'),
+        avatarUrl: builder.ref('avatarUrl'),
+        isActive: builder.ref('isActive'),
       }).as('agent'),
     )
     .select((builder) => selectListings(builder).as('listings'))
