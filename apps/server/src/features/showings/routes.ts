@@ -1,4 +1,69 @@
+import {
+  cancelShowingEndpoint,
+  createShowingEndpoint,
+  editShowingEndpoint,
+  listRequestShowingsEndpoint,
+  recordShowingResultEndpoint,
+  showingsContract,
+} from '@realtor/domain/showings/endpoints';
+import type { Showing } from '@realtor/domain/showings/showing';
+import type { FieldConflict } from '@realtor/domain/sync/merge-edit';
+import { getEditTime, type MutationReply } from '@realtor/domain/sync/queued-mutation';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { getReadableRequest } from '../client-requests/request-access.ts';
+import { addCollectionRoutes } from '../sync/collection-routes.ts';
+import { readOwnShowings, selectShowings, toShowing } from './showing-records.ts';
+import { cancelShowing, createShowing, editShowing, recordShowingResult } from './showing-writes.ts';
 
-export function registerShowingRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerShowingRoutes(router: Router, { database, urlSigner, getNow }: Dependencies): void {
+  async function readReply(
+    ownerId: string,
+    id: string,
+    conflicts: FieldConflict[] = [],
+  ): Promise<MutationReply<Showing>> {
+    const [record = null] = await readOwnShowings(database, urlSigner, ownerId, [id]);
+    return { record, conflicts };
+  }
+
+  addCollectionRoutes(router, database, showingsContract, {
+    selectManifest: (source, user) =>
+      source.selectFrom('showings').select(['id', 'revision']).where('ownerId', '=', user.id),
+    readRecords: (snapshot, user, ids) => readOwnShowings(snapshot, urlSigner, user.id, ids),
+  });
+
+  router.addWriteRoute(createShowingEndpoint, {
+    apply: ({ transaction, user, input: { id, ageMs, ...fields } }) =>
+      createShowing({ transaction, user, editedAt: getEditTime(getNow(), ageMs) }, id, fields),
+    respond: ({ user, input }) => readReply(user.id, input.id),
+  });
+
+  router.addWriteRoute(editShowingEndpoint, {
+    apply: ({ transaction, user, input: { id, ageMs, ...edit } }) =>
+      editShowing({ transaction, user, editedAt: getEditTime(getNow(), ageMs) }, id, edit),
+    respond: ({ user, input, outcome: conflicts }) => readReply(user.id, input.id, conflicts),
+  });
+
+  router.addWriteRoute(cancelShowingEndpoint, {
+    apply: ({ transaction, user, input: { id, ageMs } }) =>
+      cancelShowing({ transaction, user, editedAt: getEditTime(getNow(), ageMs) }, id),
+    respond: ({ user, input }) => readReply(user.id, input.id),
+  });
+
+  router.addWriteRoute(recordShowingResultEndpoint, {
+    apply: ({ transaction, user, input: { id, ageMs, ...result } }) =>
+      recordShowingResult({ transaction, user, editedAt: getEditTime(getNow(), ageMs) }, id, result),
+    respond: ({ user, input }) => readReply(user.id, input.id),
+  });
+
+  router.addRoute(listRequestShowingsEndpoint, async ({ user, input: { requestId, limit, offset } }) => {
+    await getReadableRequest(database, user, requestId);
+    const query = selectShowings(database, user.id).where('requestId', '=', requestId);
+    const rows = await query.orderBy('startsAt', 'desc').orderBy('id').limit(limit).offset(offset).execute();
+    const { totalCount } = await query
+      .clearSelect()
+      .select((builder) => builder.fn.countAll<number>().as('totalCount'))
+      .executeTakeFirstOrThrow();
+    return { items: rows.map((row) => toShowing(row, urlSigner)), totalCount };
+  });
+}

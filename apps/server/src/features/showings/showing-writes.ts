@@ -1,0 +1,142 @@
+import { ApiError, createNotFoundError } from '@realtor/domain/api/api-error';
+import type { ShowingFields, ShowingResult } from '@realtor/domain/showings/endpoints';
+import { hasStarted } from '@realtor/domain/showings/schedule';
+import type { StaffMember } from '@realtor/domain/staff/staff-member';
+import { type FieldConflict, type FieldEdit, mergeEdit } from '@realtor/domain/sync/merge-edit';
+import { type } from 'arktype';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { Showings } from '../../database/generated-types.ts';
+import { lockEditableRequest } from '../client-requests/request-access.ts';
+
+export interface WriteContext {
+  transaction: Database;
+  user: StaffMember;
+  /** When the user made the change, which for a queued one precedes its arrival. */
+  editedAt: Date;
+}
+
+const editTimesSchema = type('Record<string, string>');
+
+export async function createShowing(context: WriteContext, id: string, fields: ShowingFields): Promise<void> {
+  assertStartsInFuture(fields.startsAt, context.editedAt);
+  await lockLinkedRecords(context, fields);
+  const inserted = await context.transaction
+    .insertInto('showings')
+    .values({ ...fields, id, ownerId: context.user.id })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!inserted) {
+    throw new ApiError(409, 'already_exists', `Showing ${id} already exists`);
+  }
+}
+
+export async function editShowing(
+  context: WriteContext,
+  id: string,
+  edit: FieldEdit<ShowingFields>,
+): Promise<FieldConflict[]> {
+  await lockLinkedRecords(context, edit.changes);
+  const showing = await lockOwnShowing(context, id);
+  assertScheduled(showing);
+  if (edit.changes.startsAt !== undefined && edit.changes.startsAt !== showing.startsAt) {
+    assertStartsInFuture(edit.changes.startsAt, context.editedAt);
+  }
+  const { appliedChanges, editTimes, conflicts } = mergeEdit<ShowingFields>(
+    { values: showing, editTimes: editTimesSchema.assert(showing.fieldEditTimes) },
+    edit,
+    context.editedAt,
+  );
+  await context.transaction
+    .updateTable('showings')
+    .set({ ...appliedChanges, fieldEditTimes: JSON.stringify(editTimes) })
+    .where('id', '=', id)
+    .execute();
+  return conflicts;
+}
+
+export async function cancelShowing(context: WriteContext, id: string): Promise<void> {
+  const showing = await lockOwnShowing(context, id);
+  if (showing.status === 'cancelled') {
+    return;
+  }
+  assertScheduled(showing);
+  await context.transaction
+    .updateTable('showings')
+    .set({ status: 'cancelled' })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function recordShowingResult(
+  context: WriteContext,
+  id: string,
+  result: ShowingResult,
+): Promise<void> {
+  const showing = await lockOwnShowing(context, id);
+  assertScheduled(showing);
+  if (!hasStarted(showing, context.editedAt)) {
+    throw new ApiError(409, 'showing_not_started', `Showing ${id} starts at ${showing.startsAt}`);
+  }
+  await context.transaction
+    .updateTable('showings')
+    .set({ ...result, status: 'done' })
+    .where('id', '=', id)
+    .execute();
+}
+
+/**
+ * Locks the property and request that a showing is about to refer to, because their triggers cannot see an
+ * uncommitted link. The order is that of the triggers: property, request, showing.
+ */
+async function lockLinkedRecords(
+  { transaction, user }: WriteContext,
+  { propertyId, requestId }: Partial<ShowingFields>,
+): Promise<void> {
+  if (propertyId) {
+    const property = await transaction
+      .selectFrom('properties')
+      .select('id')
+      .where('id', '=', propertyId)
+      .forShare()
+      .executeTakeFirst();
+    if (!property) {
+      throw createNotFoundError('Property', propertyId);
+    }
+  }
+  if (requestId) {
+    await lockEditableRequest(transaction, user, requestId);
+  }
+}
+
+async function lockOwnShowing(
+  { transaction, user }: WriteContext,
+  id: string,
+): Promise<Selectable<Showings>> {
+  const showing = await transaction
+    .selectFrom('showings')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ownerId', '=', user.id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!showing) {
+    throw createNotFoundError('Showing', id);
+  }
+  return showing;
+}
+
+function assertScheduled({ id, status }: Selectable<Showings>): void {
+  if (status !== 'scheduled') {
+    throw new ApiError(409, 'showing_completed', `Showing ${id} has the final status ${status}`);
+  }
+}
+
+function assertStartsInFuture(startsAt: string, editedAt: Date): void {
+  if (hasStarted({ startsAt }, editedAt)) {
+    throw new ApiError(400, 'showing_in_past', `startsAt ${startsAt} must be in the future`, {
+      startsAt: 'showing_in_past',
+    });
+  }
+}
