@@ -1,5 +1,5 @@
 import { notificationsContract } from '@realtor/domain/notifications/endpoints';
-import type { Notification } from '@realtor/domain/notifications/notification';
+import { type Notification, notificationSchema } from '@realtor/domain/notifications/notification';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import type { TestBackend } from '../test-backend.ts';
 
@@ -11,5 +11,5 @@ export async function pullNotifications(backend: TestBackend, user: StaffMember)
   if (!batch?.body) {
     throw new Error(`Pulling the notifications of user ${user.id} failed`);
   }
-  return batch.body.records;
+  return notificationSchema.array().assert(batch.body.records);
 }

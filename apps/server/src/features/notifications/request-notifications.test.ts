@@ -1,3 +1,4 @@
+import { transferRequestEndpoint } from '@realtor/domain/client-requests/endpoints';
 import { markNotificationReadEndpoint } from '@realtor/domain/notifications/endpoints';
 import { describe, expect, test } from 'vitest';
 import { createClientRequest } from '../../../test/factories/client-requests.ts';
@@ -76,6 +77,26 @@ test('a postponement that runs out notifies the owner', async () => {
     .execute();
 
   expect(await pullNotifications(api, owner)).toMatchObject([{ kind: 'request_resumed', requestId }]);
+});
+
+test('a transfer notifies the new owner', async () => {
+  const { manager, requestId } = await createOwnedRequest();
+  const recipient = await createStaff(api);
+
+  await api.callAs(manager, transferRequestEndpoint, { id: requestId, toId: recipient.id });
+
+  expect(await pullNotifications(api, recipient)).toMatchObject([
+    { kind: 'request_transferred', actorName: 'Irina Orlova', requestId },
+  ]);
+});
+
+test('a transfer leaves the previous owner no notification about the request', async () => {
+  const { owner, manager, requestId } = await createOwnedRequest();
+  await addComment(requestId, manager.id);
+
+  await api.callAs(manager, transferRequestEndpoint, { id: requestId, toId: (await createStaff(api)).id });
+
+  expect(await pullNotifications(api, owner)).toEqual([]);
 });
 
 describe('marking as read', () => {

@@ -1,4 +1,5 @@
 import { listRequestShowingsEndpoint, showingsContract } from '@realtor/domain/showings/endpoints';
+import { showingSchema } from '@realtor/domain/showings/showing';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import { describe, expect, test } from 'vitest';
 import { createClientRequest } from '../../../test/factories/client-requests.ts';
@@ -11,7 +12,8 @@ const api = setUpTestApi();
 const sellerDetails = { sellerPhone: '+79031112233', accessNotes: 'Entry code 45K1290' };
 
 async function readShowing(user: StaffMember, id: string) {
-  return (await api.callAs(user, showingsContract.batchEndpoint, { ids: [id] })).body?.records[0];
+  const response = await api.callAs(user, showingsContract.batchEndpoint, { ids: [id] });
+  return showingSchema.array().assert(response.body?.records)[0];
 }
 
 /** Creates a showing of a colleague's listing for the agent's own request. */
