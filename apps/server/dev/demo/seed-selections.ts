@@ -1,3 +1,116 @@
+import { DEAL_TYPE_BY_REQUEST_TYPE } from '@realtor/domain/client-requests/client-request';
+import type { Reaction } from '@realtor/domain/selections/selection';
+import { sql } from 'kysely';
 import type { DemoContext } from './demo-context.ts';
 
-export async function seedSelections(_context: DemoContext): Promise<void> {}
+const HOUR_MS = 3_600_000;
+
+interface DemoSelection {
+  clientName: string;
+  channel: 'email' | 'share';
+  hoursAgo: number;
+  message: string;
+  /** One entry for each listing. */
+  responses: { reaction?: Reaction; note?: string }[];
+  isRevoked?: boolean;
+}
+
+const DEMO_SELECTIONS: DemoSelection[] = [
+  {
+    clientName: 'Maria Kuznetsova',
+    channel: 'email',
+    hoursAgo: 22,
+    message: 'Maria, here are three flats close to the school. Mark the ones you would like to see.',
+    responses: [
+      { reaction: 'liked', note: 'This one looks just right. Could we see it this week?' },
+      {},
+      { reaction: 'declined', note: 'The kitchen is too small for us.' },
+    ],
+  },
+  {
+    clientName: 'Elena Volkova',
+    channel: 'share',
+    hoursAgo: 27,
+    message: 'Elena, all of these landlords are fine with a cat.',
+    responses: [
+      { reaction: 'liked' },
+      { reaction: 'liked', note: 'Is there a balcony?' },
+      {},
+      {},
+      { reaction: 'declined' },
+    ],
+  },
+  {
+    clientName: 'Daria Belova',
+    channel: 'share',
+    hoursAgo: 96,
+    message: '',
+    responses: [{ reaction: 'liked' }, {}, {}, {}],
+  },
+  {
+    clientName: 'Sergei Antonov',
+    channel: 'email',
+    hoursAgo: 120,
+    message: 'Sergei, a first look at what is on the market in your budget.',
+    responses: [{ reaction: 'declined' }, { reaction: 'declined', note: 'Too close to the ring road.' }],
+    isRevoked: true,
+  },
+];
+
+export async function seedSelections(context: DemoContext): Promise<void> {
+  for (const selection of DEMO_SELECTIONS) {
+    await seedSelection(context, selection);
+  }
+}
+
+async function seedSelection(context: DemoContext, demo: DemoSelection): Promise<void> {
+  const { database, now, staffIds } = context;
+  const { clientName, channel, hoursAgo, message, responses, isRevoked } = demo;
+  const addHoursSinceSending = (hours: number): string =>
+    new Date(now.getTime() + (hours - hoursAgo) * HOUR_MS).toISOString();
+  const { requestId, propertyIds } = await findListings(context, clientName, responses.length);
+  const { id: selectionId } = await database
+    .insertInto('selections')
+    .values({
+      ownerId: staffIds.agent,
+      requestId,
+      channel,
+      message,
+      createdAt: addHoursSinceSending(0),
+      sentAt: addHoursSinceSending(0),
+      revokedAt: isRevoked ? addHoursSinceSending(48) : null,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const items = propertyIds.map((propertyId, position) => ({
+    selectionId,
+    propertyId,
+    position,
+    ...responses[position],
+    reactedAt: responses[position]?.reaction ? addHoursSinceSending(19 + position / 10) : null,
+  }));
+  await database.insertInto('selectionItems').values(items).execute();
+}
+
+/** Returns a client's request and the `count` listings with photos that fit it best. */
+async function findListings({ database, staffIds }: DemoContext, clientName: string, count: number) {
+  const request = await database
+    .selectFrom('clientRequests')
+    .selectAll()
+    .where((builder) => builder.and({ ownerId: staffIds.agent, clientName, status: 'active' }))
+    .executeTakeFirstOrThrow();
+  const dealType = DEAL_TYPE_BY_REQUEST_TYPE[request.type];
+  const properties = await database
+    .selectFrom('properties')
+    .select('id')
+    .where((builder) => builder.and({ status: 'active', dealType, type: request.propertyType }))
+    .where('id', 'in', database.selectFrom('media').select('propertyId'))
+    .orderBy(sql`price <= ${request.budget}`, 'desc')
+    .orderBy(sql`rooms = ANY(${request.rooms})`, 'desc')
+    .orderBy(sql`district_id = ANY(${request.districtIds})`, 'desc')
+    .orderBy(sql`development_id IS NULL`, 'desc')
+    .orderBy('number')
+    .limit(count)
+    .execute();
+  return { requestId: request.id, propertyIds: properties.map(({ id }) => id) };
+}

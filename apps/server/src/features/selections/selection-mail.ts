@@ -22,12 +22,13 @@ function formatPlainText(view: SelectionView, publicUrl: string): string {
     [title],
     [message || messages.defaultMessage],
     [`${messages.mail.open}:`, publicUrl + pagePath],
-    ...listings.map(({ priceText, statusText, summary, location }, index) => [
+    ...listings.map(({ priceText, statusText, summary, address, metroText }, index) => [
       `${index + 1}. ${priceText}${statusText ? ` (${statusText})` : ''}`,
       summary,
-      location,
+      address,
+      metroText,
     ]),
     agent ? [agent.fullName, agent.phoneText, agent.email] : [],
   ];
-  return paragraphs.map((lines) => lines.join('\n')).join('\n\n');
+  return paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');
 }

@@ -47,7 +47,7 @@ function createListingView(listing: PublicListing, token: string, language: Lang
     priceText: formatPrice(listing, language),
     pricePerAreaText: listing.dealType === 'sale' ? formatPricePerArea(listing, language) : null,
     summary: formatPropertySummary(listing, language),
-    location: [listing.address, formatMetro(listing, language)].filter(Boolean).join(' · '),
+    metroText: formatMetro(listing, language),
     isAvailable: isListingAvailable(listing),
     statusText: formatStatus(listing, language),
     photos: images.filter(({ kind }) => kind === 'photo'),

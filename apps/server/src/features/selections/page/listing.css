@@ -133,6 +133,11 @@ summary::-webkit-details-marker {
   position: relative;
   margin-top: 12px;
 }
+.note[open] .when-closed,
+.note:not([open]) .when-open,
+.saved-note:has(+ .note[open]) {
+  display: none;
+}
 .note label {
   padding: 8px 0;
 }
