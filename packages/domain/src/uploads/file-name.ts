@@ -24,9 +24,14 @@ export function getContentTypeOfName(name: string): UploadContentType | null {
 
 /** Returns `name` within the length limit and with an extension of `contentType`, which viewers rely on. */
 export function fitFileName(name: string, contentType: UploadContentType): string {
-  const currentExtension = EXTENSION_PATTERN.exec(name)?.[0] ?? '';
-  const extension =
-    getContentTypeOfName(name) === contentType ? currentExtension : FILE_EXTENSIONS[contentType];
-  const stem = name.slice(0, name.length - currentExtension.length);
-  return stem.slice(0, MAX_FILE_NAME_LENGTH - extension.length).replace(/\p{Cs}$/u, '') + extension;
+  const hasExtension = getContentTypeOfName(name) === contentType;
+  const fullName = hasExtension ? name : name.replace(EXTENSION_PATTERN, '') + FILE_EXTENSIONS[contentType];
+  return shortenFileName(fullName, MAX_FILE_NAME_LENGTH);
+}
+
+/** Cuts the part before the extension, without splitting a surrogate pair. */
+export function shortenFileName(name: string, maxLength: number): string {
+  const extension = EXTENSION_PATTERN.exec(name)?.[0] ?? '';
+  const stem = name.slice(0, Math.min(name.length, maxLength) - extension.length);
+  return stem.replace(/[\ud800-\udbff]$/, '') + extension;
 }
