@@ -57,8 +57,11 @@ export interface MutationRules<Item, Change extends Mutation> {
 export interface ListEntry<Summary = unknown> {
   id: RecordId;
   summary: Summary;
-  /** Normalized with `normalizeSearchText` or `createContactSearchText`. */
+  /** Normalized with `normalizeSearchText`. */
   searchText: string;
+  /** For records that a search finds by an E.164 phone number or by their own number. */
+  phone?: string;
+  number?: number | null;
   /** Compared by code unit. */
   sortKey: string;
 }

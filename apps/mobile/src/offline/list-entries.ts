@@ -1,19 +1,13 @@
-import { splitContactQuery } from '@realtor/domain/formats/contact-search';
+import { type Contact, filterContacts, parseContactQuery } from '@realtor/domain/formats/contact-query';
 import type { RecordId } from '@realtor/domain/sync/collection';
 import type { CollectionDefinition, ListEntry } from './collection-definition.ts';
 
-/** Returns the entries whose `searchText` contains every word of `query`, in their order. */
-export function searchEntries<Entry extends { searchText: string }>(
+/** Returns the entries that match `query` by text, phone or number, in their order. */
+export function searchEntries<Entry extends Contact>(
   entries: readonly Entry[],
   query: string,
 ): readonly Entry[] {
-  // The longest word tends to leave the fewest entries for the next pass.
-  const words = splitContactQuery(query).sort((left, right) => right.length - left.length);
-  let matches = entries;
-  for (const word of words) {
-    matches = matches.filter((entry) => entry.searchText.includes(word));
-  }
-  return matches;
+  return filterContacts(entries, parseContactQuery(query));
 }
 
 function compareAscending(left: ListEntry, right: ListEntry): number {

@@ -38,14 +38,34 @@ function getPhoneFragments(digits: string): string[] {
   return digits.startsWith('8') ? [digits, `+7${digits.slice(1)}`] : [digits];
 }
 
-/** `searchText` is in the form of `normalizeSearchText`, and `phone` in E.164. */
-export function matchesContactQuery(
-  contact: { searchText: string; phone: string; number?: number | null },
-  query: ContactQuery,
-): boolean {
-  const containsWord = (word: string): boolean => contact.searchText.includes(word);
-  const matchesDigits =
-    query.phoneFragments.some((fragment) => contact.phone.includes(fragment)) ||
-    (query.recordNumber !== null && query.recordNumber === contact.number);
-  return (matchesDigits ? query.nameWords : query.words).every(containsWord);
+export interface Contact {
+  /** In the form of `normalizeSearchText`. */
+  searchText: string;
+  /** In E.164. */
+  phone?: string;
+  number?: number | null;
+}
+
+/** Makes one short pass for each condition: without a JIT, nested callbacks are several times slower. */
+export function filterContacts<Item extends Contact>(
+  contacts: readonly Item[],
+  { words, nameWords, phoneFragments, recordNumber }: ContactQuery,
+): readonly Item[] {
+  let matches = contacts;
+  // The longest word tends to leave the fewest contacts for the next pass.
+  for (const word of [...nameWords].sort((left, right) => right.length - left.length)) {
+    matches = matches.filter((contact) => contact.searchText.includes(word));
+  }
+  const numericWords = words.filter((word) => !nameWords.includes(word));
+  const [firstNumericWord] = numericWords;
+  if (firstNumericWord === undefined) {
+    return matches;
+  }
+  const phonePattern = new RegExp(phoneFragments.join('|').replaceAll('+', '\\+'));
+  return matches.filter(
+    ({ searchText, phone = '', number }) =>
+      (phoneFragments.length > 0 && phonePattern.test(phone)) ||
+      (recordNumber !== null && number === recordNumber) ||
+      (searchText.includes(firstNumericWord) && numericWords.every((word) => searchText.includes(word))),
+  );
 }

@@ -1,4 +1,3 @@
-import { createContactSearchText } from '@realtor/domain/formats/contact-search';
 import { normalizeSearchText } from '@realtor/domain/formats/search-text';
 import { staffContract, type StaffRecord } from '@realtor/domain/staff/staff-contract';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
@@ -12,7 +11,8 @@ export const staffCollection: CollectionDefinition<StaffRecord, StaffMember> = {
   contract: staffContract,
   summarize: ({ revision: _revision, ...member }) => ({
     summary: member,
-    searchText: createContactSearchText([member.fullName, member.department, member.position], member.phone),
+    searchText: normalizeSearchText(`${member.fullName} ${member.department} ${member.position}`),
+    phone: member.phone,
     sortKey: normalizeSearchText(member.fullName),
   }),
   sortOrder: 'ascending',

@@ -20,7 +20,7 @@ function hasOwnerWhere(staffCondition: Expression<SqlBool>): Expression<SqlBool>
   return sql<SqlBool>`client_requests.owner_id = ANY (ARRAY(SELECT id FROM staff WHERE ${staffCondition}))`;
 }
 
-/** The SQL form of `matchesContactQuery`, extended to the owner's name. */
+/** The SQL form of `filterContacts`, extended to the owner's name. */
 function matchesQuery(query: string): Expression<SqlBool> {
   const { nameWords, phoneFragments, recordNumber } = parseContactQuery(query);
   const searchText = builder.ref('clientRequests.searchText');
