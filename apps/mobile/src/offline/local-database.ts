@@ -30,6 +30,7 @@ const MIGRATIONS: SqliteMigration[] = [
       error_code TEXT
     )`,
     'CREATE TABLE conflict_reports (mutation_id TEXT PRIMARY KEY, report TEXT NOT NULL)',
+    'CREATE TABLE selection_drafts (request_id TEXT UNIQUE, draft TEXT NOT NULL)',
   ],
 ];
 

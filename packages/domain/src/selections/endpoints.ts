@@ -3,7 +3,22 @@ import type { Endpoint } from '../api/endpoint.ts';
 import { pageFields } from '../api/pagination.ts';
 import { languageSchema } from '../formats/language.ts';
 import { idInputSchema, idSchema } from '../validation/field-schemas.ts';
-import { MAX_SELECTION_SIZE, selectionMessageSchema, selectionSchema } from './selection.ts';
+import {
+  MAX_SELECTION_SIZE,
+  selectedPropertySchema,
+  selectionMessageSchema,
+  selectionSchema,
+} from './selection.ts';
+
+const propertyIdsSchema = idSchema.array().atLeastLength(1).atMostLength(MAX_SELECTION_SIZE);
+
+export const previewSelectionEndpoint = {
+  method: 'GET',
+  path: '/selections/preview',
+  summary: "Read the current price and status of a draft's listings",
+  input: type({ propertyIds: propertyIdsSchema, '+': 'reject' }),
+  output: type({ properties: selectedPropertySchema.array() }),
+} satisfies Endpoint;
 
 export const createSelectionEndpoint = {
   method: 'POST',
@@ -12,7 +27,7 @@ export const createSelectionEndpoint = {
   input: type({
     id: idSchema,
     'requestId?': idSchema.or('null'),
-    propertyIds: idSchema.array().atLeastLength(1).atMostLength(MAX_SELECTION_SIZE),
+    propertyIds: propertyIdsSchema,
     message: selectionMessageSchema.default(''),
     language: languageSchema.default('en'),
     '+': 'reject',

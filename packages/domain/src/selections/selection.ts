@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { imageSchema } from '../media/image.ts';
-import { propertyCardSchema, type PropertyStatus } from '../properties/property.ts';
+import { type PropertyCard, propertyCardSchema, type PropertyStatus } from '../properties/property.ts';
 import { createTextSchema } from '../validation/field-schemas.ts';
 
 export const MAX_SELECTION_SIZE = 30;
@@ -17,6 +17,11 @@ export const selectedPropertySchema = propertyCardSchema
   .pick('id', 'status', 'dealType', 'type', 'address', 'price', 'rooms', 'area')
   .and({ photo: imageSchema.or('null') });
 export type SelectedProperty = typeof selectedPropertySchema.infer;
+
+export function toSelectedProperty(card: PropertyCard): SelectedProperty {
+  const { id, status, dealType, type: propertyType, address, price, rooms, area, photos } = card;
+  return { id, status, dealType, type: propertyType, address, price, rooms, area, photo: photos[0] ?? null };
+}
 
 export const selectionItemSchema = type({
   property: selectedPropertySchema,

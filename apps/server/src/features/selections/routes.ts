@@ -3,10 +3,13 @@ import {
   emailSelectionEndpoint,
   listSelectionsEndpoint,
   markSelectionSharedEndpoint,
+  previewSelectionEndpoint,
   revokeSelectionEndpoint,
 } from '@realtor/domain/selections/endpoints';
+import { toSelectedProperty } from '@realtor/domain/selections/selection';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { readPropertyCards } from '../properties/property-cards.ts';
 import { emailSelection } from './email-selection.ts';
 import { getOwnSelection, listOwnSelections } from './own-selections.ts';
 import { registerSelectionPage } from './page/routes.ts';
@@ -17,6 +20,11 @@ export async function registerSelectionRoutes(router: Router, dependencies: Depe
   const { getNow } = dependencies;
 
   router.addRoute(listSelectionsEndpoint, ({ input, user }) => listOwnSelections(dependencies, user, input));
+
+  router.addRoute(previewSelectionEndpoint, async ({ input }) => {
+    const cards = await readPropertyCards(dependencies, input.propertyIds);
+    return { properties: cards.map(toSelectedProperty) };
+  });
 
   router.addWriteRoute(createSelectionEndpoint, {
     apply: ({ transaction, user, input }) => createSelection(transaction, user, input, getNow()),

@@ -3,6 +3,7 @@ import {
   createSelectionEndpoint,
   listSelectionsEndpoint,
   markSelectionSharedEndpoint,
+  previewSelectionEndpoint,
   revokeSelectionEndpoint,
 } from '@realtor/domain/selections/endpoints';
 import { sql } from 'kysely';
@@ -37,6 +38,14 @@ function readRequest(id) {
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
 }
+
+test("previews the current status of a draft's listing", async () => {
+  const { id } = await createProperty(api, { status: 'sold' });
+
+  const response = await api.callAs(await createStaff(api), previewSelectionEndpoint, { propertyIds: [id] });
+
+  expect(response.body?.properties).toMatchObject([{ id, status: 'sold' }]);
+});
 
 test('keeps the listings in the given order, without duplicates', async () => {
   const [first, second] = [await createProperty(api), await createProperty(api)];
