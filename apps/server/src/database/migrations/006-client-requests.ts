@@ -34,7 +34,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       refuse_note text NOT NULL DEFAULT '',
       created_at timestamptz(3) NOT NULL DEFAULT now(),
       field_edit_times jsonb NOT NULL DEFAULT '{}',
-      search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(client_name)) STORED,
+      search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(client_name || ' ' || address)) STORED,
       revision integer NOT NULL DEFAULT create_revision(),
       UNIQUE (number, creator_id),
       CONSTRAINT client_requests_postponed_has_dates CHECK (
