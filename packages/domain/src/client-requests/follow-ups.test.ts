@@ -12,5 +12,8 @@ test("overdue and today's follow-ups are due, the earliest first", () => {
   const tomorrow = { followUpAt: new Date(2027, 0, 12, 0, 5).toISOString() };
   const lastWeek = { followUpAt: new Date(2027, 0, 4, 10).toISOString() };
 
-  expect(selectDueFollowUps([tonight, tomorrow, { followUpAt: null }, lastWeek], now)).toEqual([lastWeek, tonight]);
+  expect(selectDueFollowUps([tonight, tomorrow, { followUpAt: null }, lastWeek], now)).toEqual([
+    lastWeek,
+    tonight,
+  ]);
 });

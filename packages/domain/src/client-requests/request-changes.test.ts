@@ -6,7 +6,12 @@ const id = '5b2c1f0e-6a0d-4c8e-9f51-0d6b1c7a2e43';
 const user = { id: 'agent', fullName: 'Anna Petrova', avatarUrl: null };
 const context = { user, createdAt: '2027-01-11T09:00:00.000Z' };
 
-const fields = createRequestEndpoint.input.assert({ id, type: 'buy', clientName: 'Maria', clientPhone: '9123456789' });
+const fields = createRequestEndpoint.input.assert({
+  id,
+  type: 'buy',
+  clientName: 'Maria',
+  clientPhone: '9123456789',
+});
 const creation: RequestChange = { kind: 'create', recordId: id, input: fields };
 const completion: RequestChange = { kind: 'complete', recordId: id, input: { id } };
 const changes: RequestChange[] = [
@@ -21,7 +26,12 @@ const request = applyRequestChange(null, creation, context);
 assert(request);
 
 test('a request that was created offline is active and has no number', () => {
-  expect(request).toMatchObject({ status: 'active', number: null, owner: user, events: [{ kind: 'created' }] });
+  expect(request).toMatchObject({
+    status: 'active',
+    number: null,
+    owner: user,
+    events: [{ kind: 'created' }],
+  });
 });
 
 test.each(changes)('applying a change of kind $kind twice equals applying it once', (change) => {
@@ -37,6 +47,9 @@ test.each(changes)('a change of kind $kind leaves a closed request as it is', (c
   expect(applyRequestChange(closedRequest, change, context)).toBe(closedRequest);
 });
 
-test.each(changes)('a change of kind $kind does not bring back a request that was transferred away', (change) => {
-  expect(applyRequestChange(null, change, context)).toBeNull();
-});
+test.each(changes)(
+  'a change of kind $kind does not bring back a request that was transferred away',
+  (change) => {
+    expect(applyRequestChange(null, change, context)).toBeNull();
+  },
+);

@@ -8,8 +8,15 @@ test.each([
   ['rent', 75_000, [1], ['Sokol'], '1 room · up to 75 000 ₽ a month · Sokol'],
   ['let', 60_000, [0], [], 'Studio · 60 000 ₽ a month'],
   ['buy', null, [], [], 'Flat'],
-] as const)('a %s request with budget %s is summarized for its card', (type, budget, rooms, names, expected) => {
-  const text = formatRequestCriteria({ type, budget, rooms: [...rooms], propertyType: 'flat' }, [...names], 'en');
+] as const)(
+  'a %s request with budget %s is summarized for its card',
+  (type, budget, rooms, names, expected) => {
+    const text = formatRequestCriteria(
+      { type, budget, rooms: [...rooms], propertyType: 'flat' },
+      [...names],
+      'en',
+    );
 
-  expect(text.replace(/\s/g, ' ')).toBe(expected);
-});
+    expect(text.replace(/\s/g, ' ')).toBe(expected);
+  },
+);

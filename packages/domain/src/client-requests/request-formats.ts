@@ -13,7 +13,11 @@ export function formatRequestNumber(number: number): string {
 }
 
 /** `up to 18 000 000 ₽` for a client who searches, or `60 000 ₽ a month` for one who owns. */
-export function formatBudget(request: Pick<RequestHeader, 'type'>, budget: number, language: Language): string {
+export function formatBudget(
+  request: Pick<RequestHeader, 'type'>,
+  budget: number,
+  language: Language,
+): string {
   const price = formatPrice({ price: budget, dealType: DEAL_TYPE_BY_REQUEST_TYPE[request.type] }, language);
   return isSearchRequest(request) ? `${WORDS[language].upTo} ${price}` : price;
 }

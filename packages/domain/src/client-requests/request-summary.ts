@@ -11,7 +11,10 @@ export interface RequestSummary extends RequestHeader {
 export function summarizeRequest(request: ClientRequest): RequestSummary {
   const { comments, events, documents, selections, mortgageApplications, ...header } = request;
   const activities = [header, ...comments, ...events, ...documents, ...selections, ...mortgageApplications];
-  const lastActivityMs = activities.reduce((latest, { createdAt }) => Math.max(latest, Date.parse(createdAt)), 0);
+  const lastActivityMs = activities.reduce(
+    (latest, { createdAt }) => Math.max(latest, Date.parse(createdAt)),
+    0,
+  );
   const selection = selections.find(({ revokedAt }) => revokedAt === null);
   return {
     ...header,

@@ -1,5 +1,8 @@
 import type { RequestChange } from '@realtor/domain/client-requests/request-changes';
-import { type RequestFields, storedRequestFieldsSchema } from '@realtor/domain/client-requests/request-fields';
+import {
+  type RequestFields,
+  storedRequestFieldsSchema,
+} from '@realtor/domain/client-requests/request-fields';
 import { formatRefuseReason } from '@realtor/domain/client-requests/request-formats';
 import { REQUEST_TYPE_LABELS } from '@realtor/domain/client-requests/request-labels';
 import { formatDate, formatTime } from '@realtor/domain/formats/dates';
@@ -53,7 +56,10 @@ function formatChangeText(change: RequestChange, language: Language): string {
     case 'postpone':
       return formatOwnDate(change.input.date, language);
     case 'refuse':
-      return formatRefuseReason({ refuseReason: change.input.reason, refuseNote: change.input.note }, language);
+      return formatRefuseReason(
+        { refuseReason: change.input.reason, refuseNote: change.input.note },
+        language,
+      );
     default:
       return '';
   }
@@ -63,7 +69,10 @@ export function describeRequestChange(change: RequestChange, language: Language)
   return { label: CHANGE_LABELS[language][change.kind], text: formatChangeText(change, language) };
 }
 
-export function describeRequestConflict({ field, losingValue }: FieldConflict, language: Language): ChangeDescription {
+export function describeRequestConflict(
+  { field, losingValue }: FieldConflict,
+  language: Language,
+): ChangeDescription {
   const labels = CHANGE_LABELS[language];
   if (field === 'postponedUntil') {
     return typeof losingValue === 'string'

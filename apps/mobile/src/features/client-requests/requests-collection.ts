@@ -10,10 +10,7 @@ import {
   resumeRequestEndpoint,
 } from '@realtor/domain/client-requests/endpoints';
 import { applyRequestChange, type RequestChange } from '@realtor/domain/client-requests/request-changes';
-import {
-  type RequestSummary,
-  summarizeRequest,
-} from '@realtor/domain/client-requests/request-summary';
+import { type RequestSummary, summarizeRequest } from '@realtor/domain/client-requests/request-summary';
 import { addRequestCommentEndpoint } from '@realtor/domain/comments/endpoints';
 import { normalizeSearchText } from '@realtor/domain/formats/search-text';
 import type { CollectionDefinition } from '../../offline/collection-definition.ts';

@@ -1,6 +1,7 @@
+import { requestsCollection } from '../../features/client-requests/requests-collection.ts';
 import { districtsCollection } from '../../features/districts/districts-collection.ts';
 import { staffCollection } from '../../features/staff/staff-collection.ts';
 import type { CollectionDefinition } from '../../offline/collection-definition.ts';
 
 /** The collections that the phone mirrors, in pull order. Staff is last because it is the largest. */
-export const COLLECTIONS: CollectionDefinition[] = [districtsCollection, staffCollection];
+export const COLLECTIONS: CollectionDefinition[] = [districtsCollection, requestsCollection, staffCollection];
