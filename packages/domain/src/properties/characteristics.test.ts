@@ -2,7 +2,9 @@ import { type } from 'arktype';
 import { expect, test } from 'vitest';
 import { applyPropertyTypeRules, characteristicFieldsSchema } from './characteristics.ts';
 
-const schema = characteristicFieldsSchema.merge({ districtId: 'number' }).pipe(applyPropertyTypeRules);
+const schema = characteristicFieldsSchema
+  .merge({ districtId: 'number' })
+  .pipe((fields, context) => applyPropertyTypeRules(fields, context));
 
 const FLAT = {
   dealType: 'sale',

@@ -29,7 +29,7 @@ const areaSchema = type('number').pipe((area, context) =>
 
 /**
  * The rules of each single field. Add the caller's own fields, then apply the rules between fields:
- * `characteristicFieldsSchema.merge({ … }).pipe(applyPropertyTypeRules)`.
+ * `characteristicFieldsSchema.merge({ … }).pipe((fields, context) => applyPropertyTypeRules(fields, context))`.
  */
 export const characteristicFieldsSchema = type({
   dealType: dealTypeSchema,
