@@ -1,7 +1,15 @@
 import { requestsCollection } from '../../features/client-requests/requests-collection.ts';
 import { districtsCollection } from '../../features/districts/districts-collection.ts';
+import { notificationsCollection } from '../../features/notifications/notifications-collection.ts';
+import { showingsCollection } from '../../features/showings/showings-collection.ts';
 import { staffCollection } from '../../features/staff/staff-collection.ts';
 import type { CollectionDefinition } from '../../offline/collection-definition.ts';
 
 /** The collections that the phone mirrors, in pull order. Staff is last because it is the largest. */
-export const COLLECTIONS: CollectionDefinition[] = [districtsCollection, requestsCollection, staffCollection];
+export const COLLECTIONS: CollectionDefinition[] = [
+  showingsCollection,
+  notificationsCollection,
+  districtsCollection,
+  requestsCollection,
+  staffCollection,
+];

@@ -1,0 +1,48 @@
+import type { Language } from '../formats/language.ts';
+import type { ShowingOutcome } from './showing.ts';
+
+export const SHOWING_OUTCOME_LABELS: Record<Language, Record<ShowingOutcome, string>> = {
+  en: { liked: 'Liked', not_liked: 'Not liked', offer_made: 'Offer made', no_show: 'No-show' },
+  ru: {
+    liked: 'Понравилось',
+    not_liked: 'Не понравилось',
+    offer_made: 'Есть предложение',
+    no_show: 'Клиент не пришёл',
+  },
+};
+
+const REMINDER_WORDS = {
+  en: {
+    none: 'No reminder',
+    atStart: 'At the start',
+    minutes: 'min',
+    hours: 'h',
+    oneDay: '1 day',
+    formatLead: (lead: string) => `${lead} before`,
+  },
+  ru: {
+    none: 'Без напоминания',
+    atStart: 'В начале',
+    minutes: 'мин',
+    hours: 'ч',
+    oneDay: '1 день',
+    formatLead: (lead: string) => `За ${lead}`,
+  },
+};
+
+/** `30 min before`, `2 h before` or `No reminder` */
+export function formatReminder(reminderMin: number | null, language: Language): string {
+  const words = REMINDER_WORDS[language];
+  if (reminderMin === null) {
+    return words.none;
+  }
+  if (reminderMin === 0) {
+    return words.atStart;
+  }
+  if (reminderMin === 24 * 60) {
+    return words.formatLead(words.oneDay);
+  }
+  return words.formatLead(
+    reminderMin % 60 === 0 ? `${reminderMin / 60} ${words.hours}` : `${reminderMin} ${words.minutes}`,
+  );
+}
