@@ -2,8 +2,7 @@ import { DEAL_TYPE_BY_REQUEST_TYPE } from '@realtor/domain/client-requests/clien
 import type { Reaction } from '@realtor/domain/selections/selection';
 import { sql } from 'kysely';
 import type { DemoContext } from './demo-context.ts';
-
-const HOUR_MS = 3_600_000;
+import { getTimeHoursAgo } from './lookups.ts';
 
 interface DemoSelection {
   clientName: string;
@@ -64,10 +63,9 @@ export async function seedSelections(context: DemoContext): Promise<void> {
 }
 
 async function seedSelection(context: DemoContext, demo: DemoSelection): Promise<void> {
-  const { database, now, staffIds } = context;
+  const { database, staffIds } = context;
   const { clientName, channel, hoursAgo, message, responses, isRevoked } = demo;
-  const addHoursSinceSending = (hours: number): string =>
-    new Date(now.getTime() + (hours - hoursAgo) * HOUR_MS).toISOString();
+  const addHoursSinceSending = (hours: number): string => getTimeHoursAgo(context, hoursAgo - hours);
   const { requestId, propertyIds } = await findListings(context, clientName, responses.length);
   const { id: selectionId } = await database
     .insertInto('selections')

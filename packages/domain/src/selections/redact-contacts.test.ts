@@ -4,6 +4,9 @@ import { redactContacts } from './redact-contacts.ts';
 test.each([
   '8 (912) 345-67-89',
   '+7 912 345 67 89',
+  '8 (4852) 12-34-56',
+  '(912) 345-67-89',
+  '79123456789',
   'olga@example.com',
   '@olga_homes',
   't.me/olga_homes',
@@ -13,7 +16,7 @@ test.each([
 });
 
 test('keeps prices, areas and years', () => {
-  const description = 'Built in 2019, 64.2 m², 14 900 000 ₽.\nParking: 1 500 000 ₽.';
+  const description = 'Built in 2019, 64.2 m², 14 900 000 ₽.\nThe building: 2 942 775 500 ₽.';
 
   expect(redactContacts(description)).toBe(description);
 });
