@@ -48,12 +48,13 @@ export const searchRequestsEndpoint = {
   path: '/requests',
   summary: 'Search the client requests that the caller may read, newest first; managers read all',
   input: type({
-    /** A client's name or phone, a request number, or the owner's name. */
+    /** A client's name, phone or address, or a request number. */
     query: createTextSchema(MAX_REQUEST_QUERY_LENGTH).default(''),
     'statusGroup?': statusGroupSchema,
     'types?': requestTypeSchema.array().atMostLength(REQUEST_TYPES.length),
     'createdFrom?': timestampSchema,
     'createdBefore?': timestampSchema,
+    'ownerId?': idSchema,
     formerStaffOnly: 'boolean = false',
     ...pageFields,
     '+': 'reject',

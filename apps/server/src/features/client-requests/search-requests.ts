@@ -15,12 +15,7 @@ type RequestSearch = ParsedInput<typeof searchRequestsEndpoint>;
 
 const builder = expressionBuilder<DB, 'clientRequests'>();
 
-/** `ANY (ARRAY(…))` is evaluated once, so PostgreSQL can combine the owner index with the others. */
-function hasOwnerWhere(staffCondition: Expression<SqlBool>): Expression<SqlBool> {
-  return sql<SqlBool>`client_requests.owner_id = ANY (ARRAY(SELECT id FROM staff WHERE ${staffCondition}))`;
-}
-
-/** The SQL form of `filterContacts`, extended to the owner's name. */
+/** The SQL form of `filterContacts`. */
 function matchesQuery(query: string): Expression<SqlBool> {
   const { nameWords, phoneFragments, recordNumber } = parseContactQuery(query);
   const searchText = builder.ref('clientRequests.searchText');
@@ -31,12 +26,11 @@ function matchesQuery(query: string): Expression<SqlBool> {
   return builder.or([
     containsSearchWords(searchText, query),
     builder.and([matchesDigits, containsSearchWords(searchText, nameWords.join(' '))]),
-    hasOwnerWhere(containsSearchWords(sql`normalize_search_text(staff.full_name)`, query)),
   ]);
 }
 
 function createSearchCondition(user: StaffMember, search: RequestSearch): Expression<SqlBool> {
-  const { query, statusGroup, types = [], createdFrom, createdBefore, formerStaffOnly } = search;
+  const { query, statusGroup, types = [], createdFrom, createdBefore, ownerId, formerStaffOnly } = search;
   const conditions = [
     canReadRequest(user),
     query !== '' && matchesQuery(query),
@@ -44,7 +38,9 @@ function createSearchCondition(user: StaffMember, search: RequestSearch): Expres
     types.length > 0 && builder('type', 'in', types),
     createdFrom !== undefined && builder('createdAt', '>=', createdFrom),
     createdBefore !== undefined && builder('createdAt', '<', createdBefore),
-    formerStaffOnly && hasOwnerWhere(sql<SqlBool>`NOT staff.is_active`),
+    ownerId !== undefined && builder('ownerId', '=', ownerId),
+    formerStaffOnly &&
+      builder('ownerId', 'in', builder.selectFrom('staff').select('staff.id').where('isActive', '=', false)),
   ];
   return builder.and(conditions.filter((condition) => condition !== false));
 }
