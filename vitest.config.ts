@@ -1,17 +1,23 @@
 import { defineConfig } from 'vitest/config';
 
+const backendOptions = {
+  globalSetup: 'apps/server/test/global-setup.ts',
+  isolate: false,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+};
+
 export default defineConfig({
   test: {
     projects: [
       { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], isolate: false } },
+      { test: { name: 'server', include: ['apps/server/**/*.test.ts'], ...backendOptions } },
       {
         test: {
-          name: 'server',
-          include: ['apps/server/**/*.test.ts'],
-          globalSetup: 'apps/server/test/global-setup.ts',
-          isolate: false,
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
+          name: 'sync',
+          include: ['apps/mobile/test/sync/**/*.node-test.ts'],
+          expect: { poll: { timeout: 10_000 } },
+          ...backendOptions,
         },
       },
     ],
