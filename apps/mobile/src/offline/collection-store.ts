@@ -25,7 +25,9 @@ export class CollectionStore<
   readonly #user: StaffMember;
   readonly #views = new Map<RecordId, IComputedValue<RecordView<Item, Change> | null>>();
   // keepAlive gives the same array to callers outside a reaction, which React compares by identity.
-  readonly #entries = computed(() => this.#computeEntries(), { keepAlive: true });
+  readonly #entries = computed(() => this.#applyToEntries(this.cache.entries ?? this.cache.firstEntries), {
+    keepAlive: true,
+  });
 
   constructor(cache: RecordCache<Item, Summary>, queue: MutationQueue, user: StaffMember) {
     this.definition = cache.definition;
@@ -36,6 +38,11 @@ export class CollectionStore<
 
   /** Sorted. Null until `loadEntries` has finished. */
   get entries(): readonly ListEntry<Summary>[] | null {
+    return this.cache.entries && this.#entries.get();
+  }
+
+  /** Like `entries`, but the start of the list while the rest is loading. */
+  get loadedEntries(): readonly ListEntry<Summary>[] {
     return this.#entries.get();
   }
 
@@ -81,10 +88,7 @@ export class CollectionStore<
     return { record, mutations };
   }
 
-  #computeEntries(): readonly ListEntry<Summary>[] | null {
-    if (this.cache.entries === null) {
-      return null;
-    }
+  #applyToEntries(entries: readonly ListEntry<Summary>[]): readonly ListEntry<Summary>[] {
     const changedRecords = new Map<RecordId, Item | null>();
     for (const mutation of this.#getMutations().filter(isPending)) {
       const { recordId } = mutation.change;
@@ -95,6 +99,6 @@ export class CollectionStore<
       record ? [this.cache.createEntry(record)] : [],
     );
     const deletedIds = [...changedRecords.keys()].filter((id) => changedRecords.get(id) === null);
-    return mergeEntries(this.cache.entries, { upserts, deletedIds }, this.definition.sortOrder);
+    return mergeEntries(entries, { upserts, deletedIds }, this.definition.sortOrder);
   }
 }

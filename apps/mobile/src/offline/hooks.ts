@@ -63,16 +63,20 @@ function useEmptyStatus(cache: { hasPulled: boolean }): CacheStatus {
   });
 }
 
-/** Returns the sorted list of a collection, with pending mutations applied. */
+/**
+ * Returns the sorted list of a collection, with pending mutations applied.
+ * While `status` is `loading`, `entries` may already hold the start of the list.
+ */
 export function useEntries<Item extends SyncedRecord, Summary, Change extends Mutation>(
   definition: CollectionDefinition<Item, Summary, Change>,
 ): { entries: readonly ListEntry<Summary>[]; status: CacheStatus } {
   const store = useOffline().getStore(definition);
   const hasFailed = useCacheRead(useCallback(() => store.loadEntries(), [store]));
-  const entries = useObservedValue(() => store.entries);
+  const entries = useObservedValue(() => store.loadedEntries);
+  const isLoaded = useObservedValue(() => store.entries !== null);
   const emptyStatus = useEmptyStatus(store.cache);
-  if (entries === null) {
-    return { entries: NO_ITEMS, status: hasFailed ? 'unavailable' : 'loading' };
+  if (!isLoaded) {
+    return { entries, status: hasFailed ? 'unavailable' : 'loading' };
   }
   return { entries, status: entries.length > 0 ? 'ready' : emptyStatus };
 }

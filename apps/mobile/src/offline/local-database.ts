@@ -19,6 +19,7 @@ const MIGRATIONS: SqliteMigration[] = [
       entry TEXT NOT NULL,
       PRIMARY KEY (collection, id)
     )`,
+    'CREATE INDEX list_order ON list_entries (collection, sort_key, id, revision)',
     'CREATE TABLE pulled_collections (collection TEXT PRIMARY KEY)',
     `CREATE TABLE pending_mutations (
       position INTEGER PRIMARY KEY,

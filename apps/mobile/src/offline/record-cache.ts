@@ -13,10 +13,14 @@ import {
   writeRecordChanges,
 } from './record-tables.ts';
 
+const FIRST_PAGE_SIZE = 50;
+
 /** The server's records of one collection, as last received. They enter memory on demand. */
 export class RecordCache<Item extends SyncedRecord = SyncedRecord, Summary = unknown> {
   /** Null until `loadEntries` has finished. */
   entries: readonly ListEntry<Summary>[] | null = null;
+  /** The start of the list, which a screen can show while `loadEntries` reads the rest. */
+  firstEntries: readonly ListEntry<Summary>[] = [];
   hasPulled = false;
   /** Has a key for each record that `loadRecord` has read; the value is null for an absent record. */
   readonly records = observable.map<RecordId, Item | null>([], { deep: false });
@@ -28,12 +32,16 @@ export class RecordCache<Item extends SyncedRecord = SyncedRecord, Summary = unk
     this.definition = definition;
     this.#localState = localState;
     this.#name = definition.contract.name;
-    makeObservable(this, { entries: observableRef, hasPulled: observableRef });
+    makeObservable(this, { entries: observableRef, firstEntries: observableRef, hasPulled: observableRef });
   }
 
   loadEntries(): Promise<void> {
     return this.#localState.read(async (database) => {
       if (this.entries === null) {
+        const firstEntries = await readListEntries<Summary>(database, this.definition, FIRST_PAGE_SIZE);
+        runInAction(() => {
+          this.firstEntries = firstEntries;
+        });
         const entries = await readListEntries<Summary>(database, this.definition);
         const hasPulled = await readHasPulled(database, this.#name);
         runInAction(() => {

@@ -2,7 +2,9 @@ import { formatManifestEtag, type RecordId, type SyncedRecord } from '@realtor/d
 import type { SqlExecutor, SqlValue } from '../adapters/sqlite.ts';
 import type { CollectionDefinition, ListEntry } from './collection-definition.ts';
 
-export interface RecordChanges<Item = SyncedRecord, Summary = unknown> {
+const NO_LIMIT = -1;
+
+interface RecordChanges<Item = SyncedRecord, Summary = unknown> {
   upserts: { record: Item; entry: ListEntry<Summary> }[];
   deletedIds: RecordId[];
 }
@@ -22,18 +24,18 @@ export function readManifest(database: SqlExecutor, collection: string): Promise
   return database.query('SELECT id, revision FROM list_entries WHERE collection = ?', [collection]);
 }
 
-/** SQLite joins the rows into one JSON text, because one parse is faster than thousands. */
+/** Reads the first `limit` entries in list order, or all of them when `limit` is omitted. */
 export async function readListEntries<Summary>(
   database: SqlExecutor,
   { contract, sortOrder }: CollectionDefinition,
+  limit?: number,
 ): Promise<ListEntry<Summary>[]> {
   const direction = sortOrder === 'ascending' ? 'ASC' : 'DESC';
-  const [row] = await database.query<{ entries: string | null }>(
-    `SELECT group_concat(entry, ',' ORDER BY sort_key ${direction}, id ${direction}) AS entries
-     FROM list_entries WHERE collection = ?`,
-    [contract.name],
+  const rows = await database.query<{ entry: string }>(
+    `SELECT entry FROM list_entries WHERE collection = ? ORDER BY sort_key ${direction}, id ${direction} LIMIT ?`,
+    [contract.name, limit ?? NO_LIMIT],
   );
-  return JSON.parse(`[${row?.entries ?? ''}]`);
+  return rows.map((row) => JSON.parse(row.entry));
 }
 
 export async function readRecord<Item>(

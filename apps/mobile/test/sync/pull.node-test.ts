@@ -1,6 +1,7 @@
 import { createClientRequest } from '@realtor/server/test/factories/client-requests';
 import { createStaff } from '@realtor/server/test/factories/staff';
 import { setUpTestApi } from '@realtor/server/test/test-api';
+import { reaction } from 'mobx';
 import { expect, test } from 'vitest';
 import { requestsCollection } from '../../src/features/client-requests/requests-collection.ts';
 import { districtsCollection } from '../../src/features/districts/districts-collection.ts';
@@ -8,7 +9,7 @@ import { showingsCollection } from '../../src/features/showings/showings-collect
 import { staffCollection } from '../../src/features/staff/staff-collection.ts';
 import { addComment, listIds, readRequest } from './device-actions.ts';
 import { deliverRequest, dropRequest, interceptPath, replyWithError } from './faulty-network.ts';
-import { createAgentWithRequest } from './set-up-devices.ts';
+import { createAgentWithRequest, createSyncedDevice } from './set-up-devices.ts';
 import { TestDevice } from './test-device.ts';
 
 const backend = setUpTestApi();
@@ -118,6 +119,21 @@ test('districts are stored and deleted by integer id', async () => {
   const store = phone.offline.getStore(districtsCollection);
   await store.loadEntries();
   expect(store.entries?.map((entry) => entry.summary.name)).toEqual(['Arbat', 'Дмитровский', 'Ёлки']);
+});
+
+test('the first 50 entries are available before the whole list', async () => {
+  const agent = await createStaff(backend);
+  await Promise.all(Array.from({ length: 60 }, () => createClientRequest(backend, { ownerId: agent.id })));
+  const store = (await createSyncedDevice(backend, agent)).offline.getStore(requestsCollection);
+  const lists: unknown[] = [];
+  reaction(
+    () => store.loadedEntries,
+    (entries) => lists.push(entries),
+  );
+
+  await store.loadEntries();
+
+  expect(lists).toEqual([store.entries?.slice(0, 50), store.entries]);
 });
 
 async function createPhoneWithOutdatedStaff() {
