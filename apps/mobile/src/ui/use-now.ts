@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-const MINUTE_MS = 60_000;
+const TICK_INTERVAL_MS = 20_000;
 
-/** Returns the current time, renewed at the start of each minute and when the app returns to the foreground. */
+/** The current time for display, renewed periodically and on foregrounding. Rules read the clock when they run. */
 export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
     const updateNow = (): void => setNow(new Date());
-    const timer = setTimeout(updateNow, MINUTE_MS - (now.getTime() % MINUTE_MS));
+    const timer = setInterval(updateNow, TICK_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', updateNow);
     return () => {
-      clearTimeout(timer);
+      clearInterval(timer);
       subscription.remove();
     };
-  }, [now]);
+  }, []);
   return now;
 }

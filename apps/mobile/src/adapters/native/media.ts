@@ -1,0 +1,5 @@
+import type { MediaAdapters } from '../media.ts';
+
+export function createNativeMediaAdapters(): MediaAdapters {
+  return {};
+}

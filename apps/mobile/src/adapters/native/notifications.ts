@@ -1,0 +1,5 @@
+import type { NotificationsAdapter } from '../notifications.ts';
+
+export function createNativeNotifications(): NotificationsAdapter {
+  return {};
+}

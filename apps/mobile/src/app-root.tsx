@@ -1,0 +1,13 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { type Adapters, AdaptersContext } from './adapters/adapters.ts';
+
+const routeContext = require.context('./app', true, /\.tsx$/);
+
+export function AppRoot({ adapters }: { adapters: Adapters }): ReactNode {
+  return (
+    <AdaptersContext value={adapters}>
+      <ExpoRoot context={routeContext} />
+    </AdaptersContext>
+  );
+}

@@ -1,0 +1,3 @@
+export { StackLayout as default } from '../../../../screens/root/stack-layout.tsx';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,87 @@
+import {
+  MIN_PASSWORD_LENGTH,
+  RESET_CODE_LENGTH,
+  RESET_CODE_LIFETIME_MINUTES,
+} from '@realtor/domain/auth/credentials';
+
+const en = {
+  title: 'Sign in',
+  signIn: 'Sign in',
+  tagline: 'Your listings, clients and showings, anywhere.',
+  expired: 'Your session has ended. Sign in again; unsent changes are kept.',
+  deactivated: 'This account was deactivated, and its data was erased from the phone.',
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: `At least ${MIN_PASSWORD_LENGTH} characters`,
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  forgotPassword: 'Forgot password?',
+  unreachable: 'Cannot sign in, try later',
+  openReadOnly: 'View saved data',
+  reset: {
+    title: 'Set a password',
+    introduction: 'Forgot your password, or new to the agency? We’ll send a code to your work e-mail.',
+    sendCode: 'Send code',
+    codeSent: `If {{email}} has an account, a code is on its way. It works for ${RESET_CODE_LIFETIME_MINUTES} minutes.`,
+    code: 'Code from the e-mail',
+    submit: 'Save and sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+  },
+  change: {
+    title: 'Change password',
+    introduction: 'Your other phones will have to sign in again.',
+    currentPassword: 'Current password',
+    done: 'Password changed',
+  },
+  errors: {
+    invalid_credentials: 'Wrong e-mail or password',
+    wrong_password: 'That isn’t your current password',
+    password_too_short: `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+    malformed_reset_code: `Enter the ${RESET_CODE_LENGTH} digits from the e-mail`,
+    invalid_reset_code: 'This code is wrong or has expired',
+  },
+};
+
+const ru = {
+  title: 'Вход',
+  signIn: 'Войти',
+  tagline: 'Объекты, клиенты и показы всегда с вами.',
+  expired: 'Сеанс завершён. Войдите снова: неотправленные изменения сохранены.',
+  deactivated: 'Учётная запись отключена, её данные удалены с телефона.',
+  email: 'Эл. почта',
+  password: 'Пароль',
+  newPassword: 'Новый пароль',
+  passwordHint: `Не короче ${MIN_PASSWORD_LENGTH} символов`,
+  showPassword: 'Показать пароль',
+  hidePassword: 'Скрыть пароль',
+  forgotPassword: 'Забыли пароль?',
+  unreachable: 'Не удаётся войти, попробуйте позже',
+  openReadOnly: 'Открыть сохранённые данные',
+  reset: {
+    title: 'Установка пароля',
+    introduction: 'Забыли пароль или только пришли в агентство? Отправим код на рабочую почту.',
+    sendCode: 'Отправить код',
+    codeSent: `Если у {{email}} есть учётная запись, код уже в пути. Он действует ${RESET_CODE_LIFETIME_MINUTES} минут.`,
+    code: 'Код из письма',
+    submit: 'Сохранить и войти',
+    resend: 'Отправить новый код',
+    resent: 'Новый код уже в пути',
+  },
+  change: {
+    title: 'Сменить пароль',
+    introduction: 'На других телефонах нужно будет войти заново.',
+    currentPassword: 'Текущий пароль',
+    done: 'Пароль изменён',
+  },
+  errors: {
+    invalid_credentials: 'Неверная почта или пароль',
+    wrong_password: 'Это не ваш текущий пароль',
+    password_too_short: `Нужно не меньше ${MIN_PASSWORD_LENGTH} символов`,
+    malformed_reset_code: `Введите ${RESET_CODE_LENGTH} цифр из письма`,
+    invalid_reset_code: 'Код неверен или устарел',
+  },
+};
+
+export const authMessages = { en, ru };

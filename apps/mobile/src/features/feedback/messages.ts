@@ -1,0 +1,5 @@
+const en = {};
+
+const ru = {};
+
+export const feedbackMessages = { en, ru };

@@ -1,0 +1,31 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { loadAsync } from 'expo-font';
+import type { Adapters } from '../../adapters/adapters.ts';
+import { SessionStore } from '../../features/auth/session-store.ts';
+import { loadPreferences, type PreferencesStore } from '../../features/settings/preferences-store.ts';
+import { openDeviceDatabase } from '../../offline/device-database.ts';
+import { eraseDeviceData } from './erase-device-data.ts';
+
+export interface DeviceStores {
+  session: SessionStore;
+  preferences: PreferencesStore;
+}
+
+/** Loads all that the first screen needs. None of it uses the network. */
+export async function loadDeviceStores(adapters: Adapters): Promise<DeviceStores> {
+  const deviceDatabase = await openDeviceDatabase(adapters.sqlite);
+  const session = new SessionStore({
+    adapters,
+    deviceDatabase,
+    eraseDeviceData: () => eraseDeviceData(adapters),
+  });
+  const [preferences] = await Promise.all([
+    loadPreferences(deviceDatabase),
+    session.restore(),
+    loadAsync({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold }),
+  ]);
+  return { session, preferences };
+}

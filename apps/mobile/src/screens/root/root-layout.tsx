@@ -1,0 +1,60 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { SessionContext } from '../../features/auth/session-context.ts';
+import { PreferencesContext } from '../../features/settings/preferences-store.ts';
+import { ToastHost } from '../../ui/toast.tsx';
+import { AppearanceProvider } from './appearance-provider.tsx';
+import { type DeviceStores, loadDeviceStores } from './load-device-stores.ts';
+
+void SplashScreen.preventAutoHideAsync();
+
+export const RootLayout = observer(function RootLayout(): ReactNode {
+  const stores = useDeviceStores();
+  if (!stores) {
+    return null;
+  }
+  const isSignedIn = stores.session.scope !== null;
+  return (
+    <SessionContext value={stores.session}>
+      <PreferencesContext value={stores.preferences}>
+        <GestureHandlerRootView style={styles.root}>
+          <KeyboardProvider>
+            <AppearanceProvider preferences={stores.preferences.values}>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Protected guard={isSignedIn}>
+                  <Stack.Screen name="(signed-in)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isSignedIn}>
+                  <Stack.Screen name="sign-in" />
+                  <Stack.Screen name="reset-password" />
+                </Stack.Protected>
+              </Stack>
+              <ToastHost />
+            </AppearanceProvider>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      </PreferencesContext>
+    </SessionContext>
+  );
+});
+
+/** Returns null while the splash screen shows. A failure goes to the error boundary. */
+function useDeviceStores(): DeviceStores | null {
+  const adapters = useAdapters();
+  const [stores, setStores] = useState<DeviceStores | null>(null);
+  const [error, setError] = useState<unknown>(null);
+  useEffect(() => {
+    void loadDeviceStores(adapters).then(setStores, setError).then(SplashScreen.hideAsync);
+  }, [adapters]);
+  if (error) {
+    throw error;
+  }
+  return stores;
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

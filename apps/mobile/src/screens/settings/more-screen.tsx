@@ -1,0 +1,82 @@
+import { type Href, router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building';
+import FileText from 'lucide-react-native/icons/file-text';
+import House from 'lucide-react-native/icons/house';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Percent from 'lucide-react-native/icons/percent';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUserScope } from '../../api/user-scope.ts';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Card, RowGroup } from '../../ui/card.tsx';
+import { TabHeader } from '../../ui/header.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING, type Tone } from '../../ui/tokens.ts';
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation(['settings', 'common']);
+  const { user } = useUserScope();
+  return (
+    <Screen>
+      <TabHeader title={t('common:tabs.more')} />
+      <ScrollContent>
+        <Card style={styles.profile}>
+          <Avatar fullName={user.fullName} avatarUrl={user.avatarUrl} size={56} />
+          <View style={styles.profileTexts}>
+            <Text variant="headline">{user.fullName}</Text>
+            <Text variant="caption" color="textSecondary">{`${user.position} · ${user.department}`}</Text>
+          </View>
+        </Card>
+        <RowGroup>
+          <MenuRow icon={House} title={t('more.myProperties')} href="/my-properties" />
+          <MenuRow icon={Percent} title={t('more.calculator')} href="/mortgage" />
+          <MenuRow icon={FileText} title={t('more.applications')} href="/mortgage/applications" />
+          <MenuRow icon={Building} title={t('more.internalRequests')} href="/internal-requests" />
+        </RowGroup>
+        <RowGroup>
+          <MenuRow icon={Newspaper} tone="success" title={t('more.news')} href="/news" />
+          <MenuRow icon={Trophy} tone="warning" title={t('more.rating')} href="/rating" />
+        </RowGroup>
+        <RowGroup>
+          <MenuRow icon={RefreshCw} title={t('more.sync')} href="/sync" />
+          <MenuRow icon={MessageSquare} title={t('more.feedback')} href="/feedback" />
+          <MenuRow icon={Settings} title={t('title')} href="/settings" />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+interface MenuRowProps {
+  icon: LucideIcon;
+  title: string;
+  href: Href;
+  tone?: Tone;
+  detail?: ReactNode;
+}
+
+function MenuRow({ icon, title, href, tone, detail }: MenuRowProps): ReactNode {
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={title}
+      detail={detail}
+      onPress={() => router.push(href)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  profileTexts: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { goBack } from './go-back.ts';
+import { IconButton } from './icon-button.tsx';
+import { Text } from './text.tsx';
+import { HEIGHTS, SPACING } from './tokens.ts';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Buttons at the end of the header. */
+  children?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function Header({ title, subtitle, children }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />
+      </View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="headline" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.side, styles.end]}>{children}</View>
+    </View>
+  );
+}
+
+/** The header of a tab. */
+export function TabHeader({ title, children }: Omit<HeaderProps, 'subtitle'>): ReactNode {
+  return (
+    <View style={styles.tabHeader}>
+      <Text
+        role="heading"
+        variant="largeTitle"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.tabTitle}
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  side: { flexGrow: 1, minWidth: HEIGHTS.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  end: { justifyContent: 'flex-end' },
+  titles: { flexShrink: 1, alignItems: 'center' },
+  tabHeader: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  tabTitle: { flex: 1 },
+});

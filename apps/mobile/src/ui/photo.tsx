@@ -1,0 +1,59 @@
+import type { Image as ImageSource } from '@realtor/domain/media/image';
+import { Image } from 'expo-image';
+import Building from 'lucide-react-native/icons/building';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon } from './icon.tsx';
+import { createStyles } from './theme.ts';
+
+const FADE_DURATION_MS = 150;
+
+interface PhotoProps {
+  image: ImageSource | null | undefined;
+  /** Which rendition `image.url` points to. With the id, it is the cache key. */
+  size?: 'card' | 'full';
+  thumbhash?: string | null;
+  contentFit?: 'cover' | 'contain';
+  /** Leave out for a photo that only decorates a labelled row. */
+  label?: string;
+  /** Must give the photo its dimensions. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Fades in from its thumbhash. A placeholder shows when there is no photo or it cannot be loaded. */
+export function Photo({
+  image,
+  size = 'card',
+  thumbhash,
+  contentFit = 'cover',
+  label = '',
+  style,
+}: PhotoProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, style]}>
+      <Icon icon={Building} size={24} color="textSecondary" />
+      {image && (
+        <Image
+          source={{ uri: image.url, cacheKey: `${image.id}-${size}` }}
+          recyclingKey={image.id}
+          placeholder={thumbhash ? { thumbhash } : null}
+          placeholderContentFit={contentFit}
+          contentFit={contentFit}
+          transition={FADE_DURATION_MS}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

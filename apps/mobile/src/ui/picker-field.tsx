@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Field, useFieldStyles } from './field.tsx';
+import { Icon } from './icon.tsx';
+import { Text } from './text.tsx';
+import { Touchable } from './touchable.tsx';
+
+interface PickerFieldProps {
+  label: string;
+  /** Null shows `placeholder`. */
+  valueText: string | null;
+  placeholder: string;
+  icon?: LucideIcon;
+  error?: string;
+  hint?: string;
+  onPress: () => void;
+}
+
+/** Looks like a text field and opens a picker. */
+export function PickerField({
+  label,
+  valueText,
+  placeholder,
+  icon,
+  error,
+  hint,
+  onPress,
+}: PickerFieldProps): ReactNode {
+  const fieldStyles = useFieldStyles();
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <Touchable
+        aria-label={`${label}: ${valueText ?? placeholder}`}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+        style={[fieldStyles.box, error ? fieldStyles.invalidBox : null]}
+      >
+        {icon && <Icon icon={icon} color="textSecondary" />}
+        <Text
+          variant="input"
+          color={valueText === null ? 'textSecondary' : 'text'}
+          numberOfLines={1}
+          style={styles.value}
+        >
+          {valueText ?? placeholder}
+        </Text>
+        <Icon icon={ChevronRight} color="textSecondary" />
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ value: { flex: 1 } });

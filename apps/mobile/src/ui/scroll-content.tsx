@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { BottomBar } from './bottom-bar.tsx';
+import { useBottomInset } from './insets.ts';
+import { SPACING } from './tokens.ts';
+import { useRefreshControl } from './use-refresh-control.tsx';
+
+interface ScrollContentProps {
+  children: ReactNode;
+  /** The content of the bottom bar. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** The body of every form and detail screen. It keeps the focused field above the keyboard and the footer. */
+export function ScrollContent({ children, footer, onRefresh, contentStyle }: ScrollContentProps): ReactNode {
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + SPACING.xl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+        style={styles.scroll}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: SPACING.lg + (footer ? 0 : bottomInset) },
+          contentStyle,
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</BottomBar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

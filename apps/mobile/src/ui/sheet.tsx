@@ -1,0 +1,72 @@
+import { BottomSheet } from '@expo/ui/community/bottom-sheet';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { HasTabBarContext } from './insets.ts';
+import { Text } from './text.tsx';
+import { createStyles } from './theme.ts';
+import { RADII, SPACING } from './tokens.ts';
+
+const TALL_SNAP_POINTS = ['90%'];
+const MAX_FITTED_HEIGHT_RATIO = 0.85;
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called once the sheet has gone, whether the user or `isOpen` closed it. Present the next modal from here. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Fills the screen, for a list. Otherwise the sheet fits its content. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+/** The platform's bottom sheet. `children` mount anew each time it opens, and get no side margin when `isTall`. */
+export function Sheet({ isOpen, onClose, title, subtitle, isTall, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) {
+    setIsMounted(true);
+  }
+  if (!isMounted) {
+    return null;
+  }
+  return (
+    <BottomSheet
+      index={isOpen ? 0 : -1}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isTall}
+      enablePanDownToClose
+      backgroundStyle={styles.background}
+      onClose={() => {
+        setIsMounted(false);
+        onClose();
+      }}
+    >
+      <HasTabBarContext value={false}>
+        <View style={isTall ? styles.tall : [styles.fitted, { maxHeight: height * MAX_FITTED_HEIGHT_RATIO }]}>
+          <View style={[styles.titles, isTall && styles.margins]}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+          </View>
+          {children}
+        </View>
+      </HasTabBarContext>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  background: {
+    paddingHorizontal: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  fitted: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  tall: { flex: 1, gap: SPACING.md },
+  titles: { gap: 2 },
+  margins: { paddingHorizontal: SPACING.lg },
+}));

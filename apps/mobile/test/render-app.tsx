@@ -1,0 +1,18 @@
+import { renderRouter } from 'expo-router/testing-library';
+import { AdaptersContext } from '../src/adapters/adapters.ts';
+import { createTestDevice } from './test-device.ts';
+
+/** Launches the whole app on `device`. Call it again after unmounting for a restart. */
+export async function launchApp(device, initialUrl = '/') {
+  const wrapper = ({ children }) => <AdaptersContext value={device.adapters}>{children}</AdaptersContext>;
+  // renderRouter switches to fake timers, which a real server cannot follow.
+  const rendering = renderRouter('./src/app', { initialUrl, wrapper });
+  jest.useRealTimers();
+  await rendering;
+  return device;
+}
+
+/** Launches the app on a new device, signed in to the demo `account`, or signed out for null. */
+export async function renderApp(initialUrl: string, account: string | null = 'agent') {
+  return launchApp(await createTestDevice(account), initialUrl);
+}

@@ -1,0 +1,18 @@
+import '@expo/metro-runtime';
+import './src/preview.css';
+import { AppRoot } from '@realtor/mobile/src/app-root.tsx';
+import { registerRootComponent } from 'expo';
+import { createPreviewAdapters } from './src/create-preview-adapters.ts';
+import { PhoneFrame, shouldShowPhoneFrame, SystemBars } from './src/phone-frame.tsx';
+
+if (shouldShowPhoneFrame()) {
+  registerRootComponent(PhoneFrame);
+} else {
+  const adapters = createPreviewAdapters();
+  registerRootComponent(() => (
+    <>
+      <AppRoot adapters={adapters} />
+      <SystemBars />
+    </>
+  ));
+}

@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/find-chromium.ts';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export default defineConfig({
+  globalSetup: './support/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  retries: 0,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Moscow',
+    reducedMotion: 'reduce',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+  },
+  projects: [
+    { name: 'tests', testDir: 'tests' },
+    { name: 'light-en', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'dark-ru',
+      testDir: 'screenshots',
+      use: { deviceScaleFactor: 2, locale: 'ru-RU', colorScheme: 'dark' },
+    },
+    {
+      name: 'narrow-ru',
+      testDir: 'screenshots',
+      use: { deviceScaleFactor: 2, locale: 'ru-RU', viewport: { width: 320, height: 640 } },
+    },
+  ],
+});

@@ -1,0 +1,83 @@
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import { DEMO_PASSWORD, type DemoAccountName, getDemoEmail } from '@realtor/server/dev/demo/accounts';
+import { TestBackend } from '@realtor/server/test/test-backend';
+
+export { expect };
+
+/** The browser logs these for requests that a test fails on purpose; the app has handled them. */
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+interface Fixtures {
+  /** The real server on a fresh copy of the demo data. */
+  backend: TestBackend;
+  /** Errors that any device logged. The test fails unless this stays empty. */
+  loggedErrors: string[];
+  /** Opens the preview on another device, with its own storage. */
+  openDevice: () => Promise<Page>;
+}
+
+async function connectDevice(
+  context: BrowserContext,
+  backend: TestBackend,
+  loggedErrors: string[],
+): Promise<void> {
+  await context.addInitScript(
+    `if (location.protocol === 'http:') localStorage.setItem('api-url', '${backend.url}')`,
+  );
+  context.on('weberror', (event) => loggedErrors.push(event.error().stack ?? event.error().message));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
+      loggedErrors.push(message.text());
+    }
+  });
+}
+
+export const test = base.extend<Fixtures>({
+  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
+  backend: async ({}, provide) => {
+    const backend = new TestBackend();
+    await backend.start(JSON.parse(process.env.BACKEND_TEMPLATE ?? ''));
+    await provide(backend);
+    await backend.stop();
+  },
+  // oxlint-disable-next-line no-empty-pattern -- as above
+  loggedErrors: async ({}, provide) => {
+    const loggedErrors: string[] = [];
+    await provide(loggedErrors);
+    expect(loggedErrors).toEqual([]);
+  },
+  // oxlint-disable-next-line no-empty-pattern -- as above
+  baseURL: ({}, provide) => provide(process.env.PREVIEW_URL),
+  context: async ({ backend, loggedErrors, context }, provide) => {
+    await connectDevice(context, backend, loggedErrors);
+    await provide(context);
+    await context.close();
+  },
+  openDevice: async ({ backend, loggedErrors, browser }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await connectDevice(context, backend, loggedErrors);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+/** Signs in through the form, in either language, and waits for the tab bar. */
+export async function signIn(page: Page, account: DemoAccountName = 'agent'): Promise<void> {
+  await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: /^(E-mail|Эл\. почта)$/ }).fill(getDemoEmail(account));
+  await page.getByRole('textbox', { name: /^(Password|Пароль)$/ }).fill(DEMO_PASSWORD);
+  await page.getByRole('button', { name: /^(Sign in|Войти)$/ }).click();
+  await expect(page.getByRole('tab', { name: /^(More|Ещё)$/ })).toBeVisible();
+}
+
+/** Opens `path` as a link inside the running app would, without reloading it. */
+export async function navigateTo(page: Page, path: string): Promise<void> {
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
