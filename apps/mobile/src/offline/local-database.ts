@@ -30,6 +30,12 @@ const MIGRATIONS: SqliteMigration[] = [
       change TEXT NOT NULL,
       error_code TEXT
     )`,
+    `CREATE TABLE recent_properties (
+      position INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      card TEXT NOT NULL,
+      detail TEXT NOT NULL
+    )`,
     'CREATE TABLE conflict_reports (mutation_id TEXT PRIMARY KEY, report TEXT NOT NULL)',
     'CREATE TABLE selection_drafts (request_id TEXT UNIQUE, draft TEXT NOT NULL)',
   ],

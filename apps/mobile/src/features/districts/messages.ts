@@ -1,5 +1,21 @@
-const en = {};
+const en = {
+  title: 'Districts',
+  anyDistrict: 'Any district',
+  search: 'District name',
+  done: 'Done · {{selectedCount}}',
+  limit: 'Choose up to {{maxCount}} districts',
+  unavailable: 'Districts download the first time that you are online.',
+  empty: { title: 'No districts yet', message: 'They appear when the agency adds or imports them.' },
+};
 
-const ru = {};
+const ru = {
+  title: 'Районы',
+  anyDistrict: 'Любой район',
+  search: 'Название района',
+  done: 'Готово · {{selectedCount}}',
+  limit: 'Можно выбрать до {{maxCount}} районов',
+  unavailable: 'Список районов загрузится, когда появится связь.',
+  empty: { title: 'Районов пока нет', message: 'Они появятся, когда агентство добавит или импортирует их.' },
+};
 
 export const districtsMessages = { en, ru };

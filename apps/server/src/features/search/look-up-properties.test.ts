@@ -64,14 +64,14 @@ test('lists active, then reserved, then sold listings, and no archived ones', as
   expect(items.map(({ status }) => status)).toEqual(['active', 'reserved', 'sold']);
 });
 
-test.each(['100%', 'a_b', "o'neil"])('matches %s as plain text', async (query) => {
+test.each(['100%', 'block_b', "o'neil"])('matches %s as plain text', async (query) => {
   const { id } = await createProperty(api, { address: `Tower ${query}` });
-  await createProperty(api, { address: 'Tower 1000 axb oneil' });
+  await createProperty(api, { address: 'Tower 1000 blockxb oneil' });
 
   expect((await lookUp(query)).items).toMatchObject([{ id }]);
 });
 
-test('finds nothing for words under 3 characters', async () => {
+test('finds nothing without 3 consecutive letters or digits', async () => {
   await createProperty(api, { address: '11 Usacheva St' });
 
   expect((await lookUp('us st')).totalCount).toBe(0);

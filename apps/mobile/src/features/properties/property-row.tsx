@@ -1,0 +1,67 @@
+import type { PropertyCard } from '@realtor/domain/properties/property';
+import { formatPrice, formatPropertySummary } from '@realtor/domain/properties/property-formats';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Photo } from '../../ui/photo.tsx';
+import { Text } from '../../ui/text.tsx';
+import { RADII, SPACING } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { useLanguage } from '../../ui/use-language.ts';
+import { PropertyStatusBadge } from './property-status-badge.tsx';
+
+const PHOTO_SIZE = 68;
+
+interface PropertyRowProps {
+  property: PropertyCard;
+  onPress?: () => void;
+  /** A separate control at the end of the row. */
+  action?: ReactNode;
+}
+
+/** A listing as one row of a `RowGroup`. It names its status unless that is active. */
+export function PropertyRow({ property, onPress, action }: PropertyRowProps): ReactNode {
+  const language = useLanguage();
+  const content = (
+    <>
+      <Photo image={property.photos[0]} thumbhash={property.thumbhash} style={styles.photo} />
+      <View style={styles.texts}>
+        <View style={styles.priceLine}>
+          <Text variant="headline">{formatPrice(property, language)}</Text>
+          {property.status !== 'active' && <PropertyStatusBadge property={property} />}
+        </View>
+        <Text variant="caption" numberOfLines={1}>
+          {formatPropertySummary(property, language)}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {property.address} · {property.districtName}
+        </Text>
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: RADII.field },
+  texts: { flex: 1, gap: 2 },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});
