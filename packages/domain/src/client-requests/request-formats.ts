@@ -56,3 +56,11 @@ export function formatRefuseReason(
 ): string {
   return refuseNote || (refuseReason === null ? '' : REFUSE_REASON_LABELS[language][refuseReason]);
 }
+
+/** `Maria Kuznetsova · № 128`, or the name alone before the request has a number. */
+export function formatClientLabel({
+  clientName,
+  number,
+}: Pick<RequestHeader, 'clientName' | 'number'>): string {
+  return number === null ? clientName : `${clientName} · ${formatRequestNumber(number)}`;
+}

@@ -1,5 +1,4 @@
-const en = {};
-
-const ru = {};
+import { en } from './messages-en.ts';
+import { ru } from './messages-ru.ts';
 
 export const clientRequestsMessages = { en, ru };

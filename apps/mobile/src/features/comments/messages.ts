@@ -1,5 +1,16 @@
-const en = {};
+const en = {
+  placeholder: 'Add a comment',
+  send: 'Send comment',
+  tooLong_one: 'The comment is {{count}} character too long',
+  tooLong_other: 'The comment is {{count}} characters too long',
+};
 
-const ru = {};
+const ru = {
+  placeholder: 'Добавить комментарий',
+  send: 'Отправить комментарий',
+  tooLong_one: 'Сократите комментарий на {{count}} символ',
+  tooLong_few: 'Сократите комментарий на {{count}} символа',
+  tooLong_many: 'Сократите комментарий на {{count}} символов',
+};
 
 export const commentsMessages = { en, ru };

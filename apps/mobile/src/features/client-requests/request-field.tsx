@@ -1,0 +1,111 @@
+import { isRequestClosed, type RequestType } from '@realtor/domain/client-requests/client-request';
+import { formatClientLabel, formatRequestCriteria } from '@realtor/domain/client-requests/request-formats';
+import { REQUEST_TYPE_LABELS } from '@realtor/domain/client-requests/request-labels';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup, RowGroupItem } from '../../ui/card.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { List } from '../../ui/list.tsx';
+import { OptionRow } from '../../ui/option-row.tsx';
+import { PickerField } from '../../ui/picker-field.tsx';
+import { Toolbar } from '../../ui/screen.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { CardListSkeleton } from '../../ui/skeleton.tsx';
+import { useLanguage } from '../../ui/use-language.ts';
+import { useRequest, useRequests } from './use-requests.ts';
+
+interface RequestChoice {
+  /** A request id. */
+  value: string | null;
+  onChange: (value: string | null) => void;
+  /** Offers "No client". */
+  isOptional?: boolean;
+  /** Offers only requests of these types. */
+  types?: readonly RequestType[];
+}
+
+interface RequestFieldProps extends RequestChoice {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+/** Picks one of the user's open requests. It works offline. */
+export function RequestField({ label, error, hint, onChange, ...choice }: RequestFieldProps): ReactNode {
+  const { t } = useTranslation('clientRequests');
+  const { request } = useRequest(choice.value);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function pickRequest(requestId: string | null): void {
+    onChange(requestId);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        icon={UserRound}
+        valueText={request && formatClientLabel(request)}
+        placeholder={t(choice.isOptional ? 'picker.none' : 'picker.title')}
+        error={error}
+        hint={hint}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isTall isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('picker.title')}>
+        <RequestOptions {...choice} onChange={pickRequest} />
+      </Sheet>
+    </>
+  );
+}
+
+function RequestOptions({ value, onChange, isOptional, types }: RequestChoice): ReactNode {
+  const { t } = useTranslation('clientRequests');
+  const language = useLanguage();
+  const [query, setQuery] = useState('');
+  const { requests, status } = useRequests(query);
+  const options = requests.filter(
+    (request) => !isRequestClosed(request) && (types?.includes(request.type) ?? true),
+  );
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />
+        {isOptional && query === '' && (
+          <RowGroup>
+            <OptionRow label={t('picker.none')} isSelected={value === null} onPress={() => onChange(null)} />
+          </RowGroup>
+        )}
+      </Toolbar>
+      {options.length > 0 && (
+        <List
+          data={options}
+          hasGaps={false}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <RowGroupItem isFirst={index === 0} isLast={index === options.length - 1}>
+              <OptionRow
+                label={formatClientLabel(item)}
+                subtitle={`${REQUEST_TYPE_LABELS[language][item.type]} · ${formatRequestCriteria(item, [], language)}`}
+                isSelected={item.id === value}
+                onPress={() => onChange(item.id)}
+              />
+            </RowGroupItem>
+          )}
+        />
+      )}
+      {options.length === 0 && status === 'loading' && <CardListSkeleton />}
+      {options.length === 0 && status !== 'loading' && (
+        <EmptyState
+          icon={UserRound}
+          tone="neutral"
+          title={t('picker.emptyTitle')}
+          message={t('picker.emptyMessage')}
+        />
+      )}
+    </>
+  );
+}

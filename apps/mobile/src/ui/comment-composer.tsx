@@ -1,0 +1,83 @@
+import { MAX_COMMENT_LENGTH } from '@realtor/domain/comments/comment';
+import { useMutation } from '@tanstack/react-query';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAdapters } from '../adapters/adapters.ts';
+import { BareInput } from './bare-input.tsx';
+import { InlineError } from './field.tsx';
+import { playSuccessHaptic } from './haptics.ts';
+import { IconButton } from './icon-button.tsx';
+import { createStyles } from './theme.ts';
+import { HEIGHTS, SPACING } from './tokens.ts';
+import { useDiscardGuard } from './use-discard-guard.ts';
+import { useErrorText } from './use-error-text.ts';
+
+const MAX_INPUT_HEIGHT = 132;
+
+interface CommentComposerProps {
+  /** `commentId` stays the same when the user sends the same text again after a failure. */
+  onSubmit: (text: string, commentId: string) => Promise<unknown>;
+}
+
+/** The content of a `BottomBar`. It keeps the text when `onSubmit` rejects, and asks before the screen drops it. */
+export function CommentComposer({ onSubmit }: CommentComposerProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('comments');
+  const { translateError } = useErrorText();
+  const { createId } = useAdapters();
+  const [draft, setDraft] = useState('');
+  const text = draft.trim();
+  const excessLength = text.length - MAX_COMMENT_LENGTH;
+  useDiscardGuard(text !== '');
+
+  const send = useMutation({
+    mutationFn: (comment: { id: string; text: string }) => onSubmit(comment.text, comment.id),
+    onSuccess: (_result, comment) => {
+      playSuccessHaptic();
+      // Whatever the user typed while the comment was being sent stays.
+      setDraft((currentDraft) => currentDraft.replace(comment.text, '').trimStart());
+    },
+  });
+  const failedComment = send.isError && send.variables.text === text ? send.variables : null;
+
+  return (
+    <>
+      {failedComment && <InlineError text={translateError(send.error)} />}
+      {excessLength > 0 && <InlineError text={t('tooLong', { count: excessLength })} />}
+      <View style={styles.row}>
+        <View style={styles.box}>
+          <BareInput
+            multiline
+            rows={1}
+            aria-label={t('placeholder')}
+            placeholder={t('placeholder')}
+            value={draft}
+            onChangeText={setDraft}
+            style={styles.input}
+          />
+        </View>
+        <IconButton
+          icon={ArrowUp}
+          variant="primary"
+          label={t('send')}
+          isDisabled={text === '' || excessLength > 0 || send.isPending}
+          onPress={() => send.mutate(failedComment ?? { id: createId(), text })}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: HEIGHTS.touchTarget / 2,
+    backgroundColor: colors.surfaceMuted,
+  },
+  input: { minHeight: HEIGHTS.touchTarget, maxHeight: MAX_INPUT_HEIGHT, lineHeight: 20 },
+}));
