@@ -55,11 +55,17 @@ export function selectCompleted<Entry extends ScheduleEntry>(showings: readonly 
   return sortByStart(showings.filter(({ status }) => status !== 'scheduled')).reverse();
 }
 
+/** Avoids luxon, which takes several times as long over an agent's whole history. */
+function toLocalIsoDate(timestamp: string): string {
+  const time = new Date(timestamp);
+  return new Date(time.getTime() - time.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);
+}
+
 /** Splits `sortedShowings` into one section per calendar day, keeping their order. */
 export function groupByDay<Entry extends ScheduleEntry>(sortedShowings: Entry[]): ShowingSection<Entry>[] {
   const sections: ShowingSection<Entry>[] = [];
   for (const showing of sortedShowings) {
-    const date = DateTime.fromMillis(Date.parse(showing.startsAt)).toISODate();
+    const date = toLocalIsoDate(showing.startsAt);
     const lastSection = sections.at(-1);
     if (lastSection?.date === date) {
       lastSection.showings.push(showing);

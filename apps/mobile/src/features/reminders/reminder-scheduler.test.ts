@@ -1,5 +1,5 @@
 import { createReminder } from '@realtor/domain/reminders/reminder-plan';
-import { FakeLocalNotifications } from '../../../test/fakes/fake-local-notifications.ts';
+import { createFakeNotifications } from '../../../test/fakes/notifications.ts';
 import { ReminderScheduler } from './reminder-scheduler.ts';
 
 const getNow = () => new Date('2027-01-11T10:00:00Z');
@@ -11,7 +11,7 @@ const content = {
 };
 const reminder = createReminder(content);
 
-async function createSchedulerWithReminder(device = new FakeLocalNotifications()) {
+async function createSchedulerWithReminder(device = createFakeNotifications()) {
   const scheduler = new ReminderScheduler(device, getNow);
   await scheduler.reconcile([reminder]);
   return { device, scheduler, scheduleReminder: jest.spyOn(device, 'scheduleReminder') };
@@ -51,7 +51,7 @@ test('schedules a listed reminder again after a launch', async () => {
 });
 
 test('schedules a reminder again once exact alarms are granted', async () => {
-  const device = new FakeLocalNotifications();
+  const device = createFakeNotifications();
   device.permissions = { status: 'granted', canScheduleExactly: false };
   const { scheduler, scheduleReminder } = await createSchedulerWithReminder(device);
 
@@ -61,11 +61,13 @@ test('schedules a reminder again once exact alarms are granted', async () => {
   expect(scheduleReminder).toHaveBeenCalledWith(reminder);
 });
 
-test('leaves no reminder when it is cleared during a reconciliation', async () => {
-  const device = new FakeLocalNotifications();
-  const scheduler = new ReminderScheduler(device, getNow);
+test('schedules nothing once its signal has aborted', async () => {
+  const device = createFakeNotifications();
+  const controller = new AbortController();
 
-  await Promise.all([scheduler.reconcile([reminder]), scheduler.clear()]);
+  const reconciliation = new ReminderScheduler(device, getNow).reconcile([reminder], controller.signal);
+  controller.abort();
+  await reconciliation;
 
   expect(device.reminders.size).toBe(0);
 });

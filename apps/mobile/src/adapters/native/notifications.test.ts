@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { nativeLocalNotifications } from './local-notifications.ts';
+import { createNativeNotifications } from './notifications.ts';
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
@@ -24,8 +24,8 @@ beforeEach(() => jest.resetAllMocks());
 test('schedules a date trigger on the high-importance channel', async () => {
   const dueAt = new Date('2027-01-11T10:10:00Z');
 
-  await nativeLocalNotifications.configureChannel('Reminders');
-  await nativeLocalNotifications.scheduleReminder({
+  await createNativeNotifications().configureChannel('Reminders');
+  await createNativeNotifications().scheduleReminder({
     id: 'first',
     dueAt,
     title: 'Title',
@@ -52,14 +52,14 @@ test.each([
   library.getPermissionsAsync.mockResolvedValue(response);
   library.getExactAlarmPermissionsAsync.mockResolvedValue({ granted: false });
 
-  expect(await nativeLocalNotifications.getPermissions()).toEqual({ status, canScheduleExactly: false });
+  expect(await createNativeNotifications().getPermissions()).toEqual({ status, canScheduleExactly: false });
 });
 
 test('reports the tap that launched the app, and clears it', () => {
   library.getLastNotificationResponse.mockReturnValue(createResponse('/showings/1'));
   const listener = jest.fn();
 
-  nativeLocalNotifications.watchTaps(listener);
+  createNativeNotifications().watchTaps(listener);
 
   expect(listener.mock.calls).toEqual([['/showings/1']]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
@@ -67,7 +67,7 @@ test('reports the tap that launched the app, and clears it', () => {
 
 test('reports a tap while the app is running', () => {
   const listener = jest.fn();
-  nativeLocalNotifications.watchTaps(listener);
+  createNativeNotifications().watchTaps(listener);
 
   library.addNotificationResponseReceivedListener.mock.calls[0][0](createResponse('/requests/2'));
 
