@@ -1,14 +1,7 @@
 import type { RecordId, SyncedRecord } from '@realtor/domain/sync/collection';
 import { reaction } from 'mobx';
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { createContext, useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useRequiredContext } from '../required-context.ts';
 import type { CollectionDefinition, ListEntry, Mutation } from './collection-definition.ts';
 import type { RecordView } from './collection-store.ts';
 import { getSyncState, type SyncState } from './mutation-queue.ts';
@@ -24,11 +17,7 @@ const NO_ITEMS: never[] = [];
 export const OfflineContext = createContext<OfflineStore | null>(null);
 
 export function useOffline(): OfflineStore {
-  const offline = use(OfflineContext);
-  if (!offline) {
-    throw new Error('useOffline was called outside OfflineContext');
-  }
-  return offline;
+  return useRequiredContext(OfflineContext, 'OfflineContext');
 }
 
 /** `read` must return the same value until an observable that it reads changes. */

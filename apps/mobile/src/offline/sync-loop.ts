@@ -41,6 +41,11 @@ export class SyncLoop {
     makeObservable(this, { lastError: observableRef, isOffline: observableRef, lastSyncedAt: observableRef });
   }
 
+  /** True when the last sync failed for a reason other than the connection. */
+  get hasUnexpectedError(): boolean {
+    return this.lastError !== null && !isTransientFailure(this.lastError);
+  }
+
   start(): void {
     this.#isRunning = true;
   }

@@ -31,6 +31,7 @@ const en = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  syncMark: { pending: 'Pending', failed: 'Not saved' },
   crash: {
     title: 'Something went wrong',
     message: 'Your saved work is safe. Try again, or restart the app.',
@@ -93,6 +94,7 @@ const ru = {
     confirm: 'Выйти',
     cancel: 'Остаться',
   },
+  syncMark: { pending: 'В очереди', failed: 'Не сохранено' },
   crash: {
     title: 'Что-то пошло не так',
     message: 'Сохранённые данные целы. Повторите или перезапустите приложение.',

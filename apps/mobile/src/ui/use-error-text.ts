@@ -5,7 +5,7 @@ interface ErrorText {
   /** Translates a thrown error. */
   translateError: (error: unknown) => string;
   /** Translates the code of an API error or of a validation issue. */
-  translateCode: (code: string) => string;
+  translateCode: (code: string, defaultText?: string) => string;
 }
 
 /** Looks a code up under `errors` in the messages of every feature, so codes are unique across the app. */
@@ -19,6 +19,6 @@ export function useErrorText(): ErrorText {
   };
   return {
     translateError: (error) => findText(getErrorCode(error), t('errors.unexpected')),
-    translateCode: (code) => findText(code, t('errors.invalid_value')),
+    translateCode: (code, defaultText = t('errors.invalid_value')) => findText(code, defaultText),
   };
 }
