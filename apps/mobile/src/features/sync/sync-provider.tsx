@@ -51,6 +51,8 @@ function runOfflineStore(offline: OfflineStore, network: NetworkAdapter): () => 
     if (!isOnline) {
       offline.loop.reportFailure(new ConnectionError('The phone reports no connection'));
     } else if (offline.loop.isOffline && AppState.currentState !== 'background') {
+      // A socket from the previous network can look open for a long time.
+      offline.live.close();
       offline.resume();
     }
   });
