@@ -1,5 +1,6 @@
 import { type Language, selectPluralForm } from '../formats/language.ts';
 import type { PropertyCard } from '../properties/property.ts';
+import type { Selection } from './selection.ts';
 
 const WORDS = {
   en: {
@@ -20,4 +21,10 @@ export function formatSelectionTitle(properties: Pick<PropertyCard, 'type'>[], l
   const isResidential = properties.every(({ type }) => type !== 'land' && type !== 'commercial');
   const noun = selectPluralForm(properties.length, isResidential ? words.home : words.property, language);
   return `${properties.length} ${noun} ${words.suffix}`;
+}
+
+/** The link is part of the text, because some messengers keep only one of a share's text and URL. */
+export function formatShareText({ message, items, url }: Selection, language: Language): string {
+  const properties = items.map(({ property }) => property);
+  return `${message || formatSelectionTitle(properties, language)}\n${url}`;
 }

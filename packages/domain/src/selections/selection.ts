@@ -34,6 +34,7 @@ export type SelectionItem = typeof selectionItemSchema.infer;
 
 export const selectionSchema = type({
   id: 'string',
+  requestId: 'string | null',
   /** The client's page. */
   url: 'string',
   channel: "'email' | 'share'",

@@ -20,14 +20,14 @@ let idCount = 0;
 
 async function openStore(sqlite = createNodeSqlite()) {
   const database = await openUserDatabase(sqlite, 'user');
-  const onSaveError = jest.fn();
-  const store = new DraftStore({ database, createId: () => `id-${(idCount += 1)}`, onSaveError });
+  const onStorageError = jest.fn();
+  const store = new DraftStore({ database, createId: () => `id-${(idCount += 1)}`, onStorageError });
   await store.load();
   const restart = async () => {
     await database.close();
     return (await openStore(sqlite)).store;
   };
-  return { store, restart, database, onSaveError };
+  return { store, restart, database, onStorageError };
 }
 
 function addProperties(store, draftId, propertyIds) {
@@ -38,6 +38,7 @@ function getPropertyIds(store, draftId) {
   return store.getDraft(draftId).properties.map(({ id }) => id);
 }
 
+const target = { language: 'en', requestId: 'maria' } as const;
 const thirtyIds = Array.from({ length: 30 }, (_, index) => `listing-${index}`);
 
 test('keeps the listings and the message across a restart', async () => {
@@ -97,27 +98,27 @@ test('keeps every listing and both messages when a draft moves onto a full one',
 test('reuses the selection id of an unfinished send after a restart', async () => {
   const { store, restart } = await openStore();
   addProperties(store, 'maria', ['a']);
-  const selectionId = store.reserveSelectionId('maria', 'en');
+  const selectionId = store.reserveSelectionId('maria', target);
 
-  expect((await restart()).reserveSelectionId('maria', 'en')).toBe(selectionId);
+  expect((await restart()).reserveSelectionId('maria', target)).toBe(selectionId);
 });
 
 test('takes a new selection id once the message changes', async () => {
   const { store } = await openStore();
   addProperties(store, 'maria', ['a']);
-  const selectionId = store.reserveSelectionId('maria', 'en');
+  const selectionId = store.reserveSelectionId('maria', target);
 
   store.setMessage('maria', 'Hello');
 
-  expect(store.reserveSelectionId('maria', 'en')).not.toBe(selectionId);
+  expect(store.reserveSelectionId('maria', target)).not.toBe(selectionId);
 });
 
 test('reports a change that SQLite could not save', async () => {
-  const { store, database, onSaveError } = await openStore();
+  const { store, database, onStorageError } = await openStore();
   await database.query('PRAGMA query_only = ON');
 
   addProperties(store, null, ['a']);
   await database.close();
 
-  expect(onSaveError).toHaveBeenCalledTimes(1);
+  expect(onStorageError).toHaveBeenCalledTimes(1);
 });

@@ -10,7 +10,7 @@ export type DraftId = string | null;
 interface DraftStoreDependencies {
   database: SqliteDatabase;
   createId: () => string;
-  onSaveError: (error: unknown) => void;
+  onStorageError: (error: unknown) => void;
 }
 
 /** One user's unsent selections. A change shows at once and is written to SQLite in the background. */
@@ -23,14 +23,16 @@ export class DraftStore {
     this.#dependencies = dependencies;
   }
 
-  /** Must finish before the first change. */
   async load(): Promise<void> {
-    const rows = await this.#dependencies.database.query<{ id: DraftId; draft: string }>(
-      'SELECT request_id AS id, draft FROM selection_drafts',
-    );
-    runInAction(() =>
-      rows.forEach(({ id, draft }) => this.#drafts.set(id, draftSchema.assert(JSON.parse(draft)))),
-    );
+    try {
+      const rows = await this.#dependencies.database.query<{ id: DraftId; draft: string }>(
+        'SELECT request_id AS id, draft FROM selection_drafts',
+      );
+      const drafts = new Map(rows.map(({ id, draft }) => [id, draftSchema.assert(JSON.parse(draft))]));
+      runInAction(() => this.#drafts.merge(drafts));
+    } catch (error) {
+      this.#dependencies.onStorageError(error);
+    }
   }
 
   getDraft(id: DraftId): Draft {
@@ -80,14 +82,14 @@ export class DraftStore {
     this.#setDraft(id, EMPTY_DRAFT);
   }
 
-  /** Returns the same selection id until the draft's content or `language` changes, across restarts too. */
-  reserveSelectionId(id: DraftId, language: Language): string {
+  /** Returns the same selection id until the draft's content or `target` changes, across restarts too. */
+  reserveSelectionId(id: DraftId, target: { language: Language; requestId: string | null }): string {
     const draft = this.getDraft(id);
-    if (draft.attempt?.language === language) {
+    if (draft.attempt?.language === target.language && draft.attempt.requestId === target.requestId) {
       return draft.attempt.selectionId;
     }
     const selectionId = this.#dependencies.createId();
-    this.#setDraft(id, { ...draft, attempt: { selectionId, language } });
+    this.#setDraft(id, { ...draft, attempt: { selectionId, ...target } });
     return selectionId;
   }
 
@@ -98,7 +100,7 @@ export class DraftStore {
   #setDraft(id: DraftId, draft: Draft): void {
     runInAction(() => this.#drafts.set(id, draft));
     this.#unsavedIds.add(id);
-    this.#saveDrafts().catch(this.#dependencies.onSaveError);
+    this.#saveDrafts().catch(this.#dependencies.onStorageError);
   }
 
   /** Writes the latest content of every unsaved draft, so both sides of a move commit together. */

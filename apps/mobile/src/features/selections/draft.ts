@@ -6,7 +6,7 @@ export const draftSchema = type({
   properties: selectedPropertySchema.array(),
   message: 'string',
   /** The selection made from this content by an unfinished send. Reusing it prevents a second e-mail. */
-  attempt: type({ selectionId: 'string', language: languageSchema }).or('null'),
+  attempt: type({ selectionId: 'string', language: languageSchema, requestId: 'string | null' }).or('null'),
 });
 export type Draft = typeof draftSchema.infer;
 

@@ -7,6 +7,7 @@ import { getImagePath, getPagePath } from './selection-links.ts';
 
 const SELECTION_COLUMNS = [
   'selections.id',
+  'selections.requestId',
   'selections.token',
   'selections.channel',
   'selections.message',

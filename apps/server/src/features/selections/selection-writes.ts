@@ -36,9 +36,9 @@ async function insertItems(transaction: Database, selectionId: string, propertyI
     .execute();
   const missingIds = distinctIds.filter((id) => !properties.some((property) => property.id === id));
   if (missingIds.length > 0) {
-    const fieldErrors = Object.fromEntries(missingIds.map((id) => [id, 'property_not_found']));
+    const fieldErrors = Object.fromEntries(missingIds.map((id) => [id, 'selected_property_missing']));
     const message = `propertyIds holds unknown listings: ${missingIds.join(', ')}`;
-    throw new ApiError(422, 'property_not_found', message, fieldErrors);
+    throw new ApiError(422, 'selected_property_missing', message, fieldErrors);
   }
   await transaction
     .insertInto('selectionItems')

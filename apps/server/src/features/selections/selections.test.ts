@@ -71,7 +71,7 @@ test('names a listing that does not exist', async () => {
 
   const response = await api.callAs(await createStaff(api), createSelectionEndpoint, input);
 
-  expect(response.error?.fieldErrors).toEqual({ [missingId]: 'property_not_found' });
+  expect(response.error?.fieldErrors).toEqual({ [missingId]: 'selected_property_missing' });
 });
 
 test('returns the same link when an id is created again', async () => {

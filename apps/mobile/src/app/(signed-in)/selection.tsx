@@ -1,0 +1,1 @@
+export { SendSelectionScreen as default } from '../../screens/selections/send-selection-screen.tsx';

@@ -1,0 +1,1 @@
+export { SentSelectionsScreen as default } from '../../screens/selections/sent-selections-screen.tsx';
