@@ -22,10 +22,20 @@ interface ClientEmailSheetProps extends EmailFormProps {
   onClose: () => void;
 }
 
-export function ClientEmailSheet({ clientName, isOpen, onClose, ...formProps }: ClientEmailSheetProps): ReactNode {
+export function ClientEmailSheet({
+  clientName,
+  isOpen,
+  onClose,
+  ...formProps
+}: ClientEmailSheetProps): ReactNode {
   const { t } = useTranslation('selections');
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('email.title')} subtitle={t('email.subtitle', { clientName })}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('email.title')}
+      subtitle={t('email.subtitle', { clientName })}
+    >
       <EmailForm {...formProps} />
     </Sheet>
   );

@@ -33,7 +33,13 @@ export function LinkActions({ selection }: { selection: Selection }): ReactNode 
   }
 
   async function revokeLink(): Promise<void> {
-    if (await confirm({ title: t('revoke.title'), message: t('revoke.message'), confirmLabel: t('revoke.action') })) {
+    if (
+      await confirm({
+        title: t('revoke.title'),
+        message: t('revoke.message'),
+        confirmLabel: t('revoke.action'),
+      })
+    ) {
       await revocation.mutateAsync();
       showSuccessToast(t('revoke.done'));
     }

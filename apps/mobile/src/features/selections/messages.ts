@@ -7,7 +7,10 @@ const en = {
     remove: 'Remove from selection: {{address}}',
     full: 'A selection holds up to {{max}} listings. Send these first, or remove one.',
     storageFailed: 'The draft selection couldn’t be kept on this phone. Check its free space.',
-    empty: { title: 'Nothing selected', message: 'Tick listings in the search results, and they gather here.' },
+    empty: {
+      title: 'Nothing selected',
+      message: 'Tick listings in the search results, and they gather here.',
+    },
   },
   clear: { title: 'Clear this selection?', message: 'Its listings and message will be removed.' },
   merge: {
@@ -91,7 +94,10 @@ const ru = {
     remove: 'Убрать из подборки: {{address}}',
     full: 'В подборке может быть до {{max}} объектов. Отправьте её или уберите один.',
     storageFailed: 'Не удалось сохранить черновик подборки. Проверьте свободное место.',
-    empty: { title: 'Ничего не выбрано', message: 'Отмечайте объекты в результатах поиска, и они появятся здесь.' },
+    empty: {
+      title: 'Ничего не выбрано',
+      message: 'Отмечайте объекты в результатах поиска, и они появятся здесь.',
+    },
   },
   clear: { title: 'Очистить подборку?', message: 'Выбранные объекты и сообщение будут удалены.' },
   merge: {

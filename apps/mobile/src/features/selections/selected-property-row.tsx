@@ -19,7 +19,12 @@ interface SelectedPropertyRowProps {
   action?: ReactNode;
 }
 
-export function SelectedPropertyRow({ property, onPress, badge, action }: SelectedPropertyRowProps): ReactNode {
+export function SelectedPropertyRow({
+  property,
+  onPress,
+  badge,
+  action,
+}: SelectedPropertyRowProps): ReactNode {
   const language = useLanguage();
   return (
     <View style={styles.row}>
@@ -51,5 +56,11 @@ const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
   photo: { width: 56, height: 56, borderRadius: RADII.field },
   texts: { flex: 1, gap: 2 },
-  priceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2 },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
 });

@@ -32,7 +32,12 @@ interface SelectionCardProps {
 }
 
 /** A sent selection with the client's reactions. */
-export function SelectionCard({ selection, clientName, canBookShowing, canManageLink }: SelectionCardProps): ReactNode {
+export function SelectionCard({
+  selection,
+  clientName,
+  canBookShowing,
+  canManageLink,
+}: SelectionCardProps): ReactNode {
   const { t } = useTranslation('selections');
   const [isExpanded, setIsExpanded] = useState(false);
   const items = selection.items.filter(
@@ -43,17 +48,30 @@ export function SelectionCard({ selection, clientName, canBookShowing, canManage
     <RowGroup>
       <CardHeader selection={selection} clientName={clientName} />
       {items.map((item) => (
-        <ItemRow key={item.property.id} item={item} requestId={selection.requestId} canBookShowing={canBookShowing} />
+        <ItemRow
+          key={item.property.id}
+          item={item}
+          requestId={selection.requestId}
+          canBookShowing={canBookShowing}
+        />
       ))}
       {hiddenCount > 0 && (
-        <Button variant="plain" isCompact label={t('card.showMore', { hiddenCount })} onPress={() => setIsExpanded(true)} />
+        <Button
+          variant="plain"
+          isCompact
+          label={t('card.showMore', { hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
       {canManageLink && selection.revokedAt === null && <LinkActions selection={selection} />}
     </RowGroup>
   );
 }
 
-function CardHeader({ selection, clientName }: Pick<SelectionCardProps, 'selection' | 'clientName'>): ReactNode {
+function CardHeader({
+  selection,
+  clientName,
+}: Pick<SelectionCardProps, 'selection' | 'clientName'>): ReactNode {
   const { t } = useTranslation('selections');
   const { channel, sentAt, createdAt, revokedAt } = selection;
   const time = formatDayAndTime(sentAt ?? createdAt, useNow(), useLanguage());

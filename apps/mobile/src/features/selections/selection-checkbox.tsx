@@ -11,7 +11,13 @@ import type { DraftId } from './draft-store.ts';
 import { useDraftToggle } from './use-draft.ts';
 
 /** Drawn for the corner of a photo. */
-export function SelectionCheckbox({ property, draftId }: { property: PropertyCard; draftId: DraftId }): ReactNode {
+export function SelectionCheckbox({
+  property,
+  draftId,
+}: {
+  property: PropertyCard;
+  draftId: DraftId;
+}): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('selections');
   const { isSelected, toggle } = useDraftToggle(draftId, property);
@@ -31,7 +37,12 @@ export function SelectionCheckbox({ property, draftId }: { property: PropertyCar
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { width: HEIGHTS.touchTarget, height: HEIGHTS.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: HEIGHTS.touchTarget,
+    height: HEIGHTS.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   circle: {
     width: 30,
     height: 30,

@@ -26,7 +26,13 @@ export function SendButtons({ busyMethod, isDisabled, onSend }: SendButtonsProps
     <>
       <Button icon={Mail} {...getButtonProps('email')} />
       <View style={styles.row}>
-        <Button variant="secondary" icon={Share} isCompact style={styles.messenger} {...getButtonProps('messenger')} />
+        <Button
+          variant="secondary"
+          icon={Share}
+          isCompact
+          style={styles.messenger}
+          {...getButtonProps('messenger')}
+        />
         <Button variant="secondary" isCompact style={styles.myself} {...getButtonProps('myself')} />
       </View>
     </>

@@ -32,11 +32,15 @@ export async function sendDraft(
   const { api, offline, shareSheet, store, language } = dependencies;
   const requestId = method === 'myself' ? null : draftId;
 
-  const selection = await writeForRequest(offline, requestId, () => createSelection(dependencies, draftId, requestId));
+  const selection = await writeForRequest(offline, requestId, () =>
+    createSelection(dependencies, draftId, requestId),
+  );
   if (method === 'email') {
     await writeForRequest(offline, requestId, () => api.call(emailSelectionEndpoint, { id: selection.id }));
   } else if ((await shareSheet.shareText(formatShareText(selection, language))) === 'shared') {
-    await writeForRequest(offline, requestId, () => api.call(markSelectionSharedEndpoint, { id: selection.id }));
+    await writeForRequest(offline, requestId, () =>
+      api.call(markSelectionSharedEndpoint, { id: selection.id }),
+    );
   } else {
     return 'dismissed';
   }

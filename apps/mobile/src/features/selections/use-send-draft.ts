@@ -27,7 +27,8 @@ export function useSendDraft(draftId: DraftId, onSent: (method: SendMethod) => v
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: (method: SendMethod) => sendDraft({ api, offline, shareSheet, store, language }, draftId, method),
+    mutationFn: (method: SendMethod) =>
+      sendDraft({ api, offline, shareSheet, store, language }, draftId, method),
     onSuccess: (result, method) => {
       if (result === 'dismissed') {
         return;

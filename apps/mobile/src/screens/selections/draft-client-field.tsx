@@ -43,5 +43,14 @@ export function DraftClientField({ draftId, isDisabled, onChange }: DraftClientF
     }
   }
 
-  return <RequestField label={t('send.client')} value={draftId} onChange={moveDraft} isOptional hint={request ? (request.clientEmail ?? t('send.noEmail')) : undefined} error={isClientGone ? t('send.clientGone') : undefined} />;
+  return (
+    <RequestField
+      label={t('send.client')}
+      value={draftId}
+      onChange={moveDraft}
+      isOptional
+      hint={request ? (request.clientEmail ?? t('send.noEmail')) : undefined}
+      error={isClientGone ? t('send.clientGone') : undefined}
+    />
+  );
 }

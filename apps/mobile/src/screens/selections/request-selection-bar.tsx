@@ -5,11 +5,5 @@ import { useRequestSelection } from './use-request-selection.ts';
 
 export function RequestSelectionBar({ requestId }: { requestId?: string }): ReactNode {
   const { draftId, clientName } = useRequestSelection(requestId);
-  return (
-    <SelectionBar
-      draftId={draftId}
-      clientName={clientName}
-      onPress={() => openDraft(draftId)}
-    />
-  );
+  return <SelectionBar draftId={draftId} clientName={clientName} onPress={() => openDraft(draftId)} />;
 }

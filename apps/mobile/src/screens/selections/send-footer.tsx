@@ -46,7 +46,12 @@ export function SendFooter({ draftId, sending }: { draftId: DraftId; sending: Dr
     <>
       {errorText ? <InlineError text={errorText} /> : null}
       {getErrorCode(sending.error) === 'mail_recipient_refused' && (
-        <Button variant="muted" isCompact label={t('email.change')} onPress={() => setIsEmailSheetOpen(true)} />
+        <Button
+          variant="muted"
+          isCompact
+          label={t('email.change')}
+          onPress={() => setIsEmailSheetOpen(true)}
+        />
       )}
       <SendButtons
         busyMethod={sending.isPending ? sending.variables : null}

@@ -36,7 +36,11 @@ export function SendSelectionScreen(): ReactNode {
   }
 
   async function clearDraft(): Promise<void> {
-    const question = { title: t('clear.title'), message: t('clear.message'), confirmLabel: t('common:clear') };
+    const question = {
+      title: t('clear.title'),
+      message: t('clear.message'),
+      confirmLabel: t('common:clear'),
+    };
     if (await confirm(question)) {
       store.clearDraft(draftId);
     }

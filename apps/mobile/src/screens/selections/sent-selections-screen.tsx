@@ -27,7 +27,8 @@ export function SentSelectionsScreen(): ReactNode {
               action={{ label: t('findListings'), onPress: () => router.dismissTo('/') }}
             />
           ) : (
-            <PagedList query={query}
+            <PagedList
+              query={query}
               renderItem={({ item }) => (
                 // The key resets a recycled card's expanded state.
                 <SelectionCard
