@@ -1,5 +1,6 @@
 import { requestsCollection } from '../../features/client-requests/requests-collection.ts';
 import { districtsCollection } from '../../features/districts/districts-collection.ts';
+import { programsCollection } from '../../features/mortgages/programs-collection.ts';
 import { notificationsCollection } from '../../features/notifications/notifications-collection.ts';
 import { showingsCollection } from '../../features/showings/showings-collection.ts';
 import { staffCollection } from '../../features/staff/staff-collection.ts';
@@ -10,6 +11,7 @@ export const COLLECTIONS: CollectionDefinition[] = [
   showingsCollection,
   notificationsCollection,
   districtsCollection,
+  programsCollection,
   requestsCollection,
   staffCollection,
 ];

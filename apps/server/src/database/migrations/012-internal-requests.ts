@@ -63,5 +63,26 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) NOT NULL DEFAULT now()
     );
     CREATE INDEX ON internal_request_comments (internal_request_id, created_at);
+
+    -- Open screens refetch when the topic of the author or of the addressed role is announced.
+    CREATE FUNCTION announce_internal_request(request internal_requests) RETURNS void LANGUAGE sql AS $$
+      SELECT pg_notify('topic_changes', 'internal-requests:' || audience)
+      FROM unnest(ARRAY[request.author_id::text, request.assignee_role::text]) AS audience
+    $$;
+    CREATE FUNCTION announce_internal_change() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      PERFORM announce_internal_request(coalesce(NEW, OLD));
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER announce_change AFTER INSERT OR UPDATE OR DELETE ON internal_requests
+      FOR EACH ROW EXECUTE FUNCTION announce_internal_change();
+    CREATE FUNCTION announce_internal_comment() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      PERFORM announce_internal_request(request) FROM internal_requests AS request
+      WHERE id = NEW.internal_request_id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER announce_change AFTER INSERT ON internal_request_comments
+      FOR EACH ROW EXECUTE FUNCTION announce_internal_comment();
   `.execute(database);
 }

@@ -51,5 +51,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON mortgage_applications (program_id);
     CREATE TRIGGER renew_request_revision AFTER INSERT OR UPDATE OR DELETE ON mortgage_applications
       FOR EACH ROW EXECUTE FUNCTION renew_parent_revision('client_requests', 'request_id');
+
+    -- Open screens refetch when the topic of the request's owner or of the office is announced.
+    CREATE FUNCTION announce_application_change() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      PERFORM pg_notify('topic_changes', 'mortgage-applications:' || audience)
+      FROM client_requests, unnest(ARRAY[owner_id::text, 'office']) AS audience
+      WHERE id = NEW.request_id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER announce_change AFTER INSERT OR UPDATE ON mortgage_applications
+      FOR EACH ROW EXECUTE FUNCTION announce_application_change();
   `.execute(database);
 }
