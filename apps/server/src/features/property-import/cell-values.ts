@@ -30,7 +30,7 @@ const PROPERTY_TYPE_NAMES: Record<PropertyType, string[]> = {
 const STUDIO_NAMES = ['studio', 'студия'];
 
 /** What spreadsheets and database exports write in a cell without a value. */
-const EMPTY_CELL_PATTERN = /^(|[-–—]|#?n\/a|null)$/i;
+const EMPTY_CELL_PATTERN = /^(|[-–—]|#?n\/a|null|nan)$/i;
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b\ufeff]/g;
 const ROUBLE_PATTERN = /[\s₽]|руб\.?|р\.|RU[BR]/gi;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;

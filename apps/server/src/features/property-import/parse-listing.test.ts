@@ -50,10 +50,11 @@ test.each(['-', 'N/A', 'NULL'])('reads %s as an empty cell', (development) => {
 
 test.each([
   [{ area: '1,200' }, 'area "1,200" is ambiguous'],
-  [{ price: '1,25E+07' }, 'price must be a number, not "1,25E+07"'],
+  [{ price: '1,25E+07' }, 'price must be written in full, without an exponent'],
   [{ price: '$100' }, 'price must be a number, not "$100"'],
   [{ price: '0' }, 'price must be from 1 to 999999999999, not "0"'],
   [{ floor: '18' }, 'floor must be at most the number of floors (17), not "18"'],
+  [{ rooms: 'two' }, 'rooms must be a number or empty, not "two"'],
   [{ rooms: '' }, 'rooms is empty'],
   [{ deal_type: 'swap' }, 'deal_type must be "rent" or "sale", not "swap"'],
   [{ address: 'a\0b' }, 'address must be free of NUL characters'],

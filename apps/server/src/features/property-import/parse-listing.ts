@@ -64,9 +64,13 @@ function describeIssues({ issues }: ArkErrors, cells: Cells): string {
       return [];
     }
     const text = cleanCell(cells[column]);
+    // A spreadsheet drops digits when it writes an exponent.
+    const expected = /^[\d.,]+E[+-]\d+$/i.test(text)
+      ? 'written in full, without an exponent'
+      : issue.expected.replace(/ or null$/, ' or empty');
     return text === ''
       ? `${column} is empty`
-      : `${column} must be ${issue.expected}, not ${quoteValue(text)}`;
+      : `${column} must be ${expected}, not ${quoteValue(text)}`;
   });
   return causes.join('; ');
 }
