@@ -17,7 +17,10 @@ export async function seedNews({ database, staffIds, now }: DemoContext): Promis
 
     for (const [commentIndex, [author, text]] of comments.entries()) {
       const createdAt = new Date(publishedTime + (commentIndex + 1) * COMMENT_INTERVAL_MS).toISOString();
-      await database.insertInto('newsComments').values({ newsId, authorId: staffIds[author], text, createdAt }).execute();
+      await database
+        .insertInto('newsComments')
+        .values({ newsId, authorId: staffIds[author], text, createdAt })
+        .execute();
     }
     if (articleIndex >= UNREAD_ARTICLE_COUNT) {
       await database.insertInto('newsReads').values({ newsId, userId: staffIds.agent }).execute();

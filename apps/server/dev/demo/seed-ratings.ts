@@ -6,9 +6,18 @@ import type { DemoContext } from './demo-context.ts';
 const AGENT_SCORES = [34, 42, 71, 58, 49, 55];
 
 const LATEST_SCORES_BY_NAME = new Map([
-  ['Olga Sokolova', 94], ['Sergei Abramov', 88], ['Mikhail Borisov', 71], ['Marina Ilyina', 54], ['Viktor Demidov', 52],
-  ['Oleg Bystrov', 47], ['Ekaterina Egorova', 47], ['Alina Frolova', 44], ['Pavel Gromov', 41], ['Sofia Romanova', 38],
-  ['Ksenia Denisova', 32], ['Timur Karimov', 27],
+  ['Olga Sokolova', 94],
+  ['Sergei Abramov', 88],
+  ['Mikhail Borisov', 71],
+  ['Marina Ilyina', 54],
+  ['Viktor Demidov', 52],
+  ['Oleg Bystrov', 47],
+  ['Ekaterina Egorova', 47],
+  ['Alina Frolova', 44],
+  ['Pavel Gromov', 41],
+  ['Sofia Romanova', 38],
+  ['Ksenia Denisova', 32],
+  ['Timur Karimov', 27],
 ]);
 
 /** How each month differs from the latest one, the earliest first. */
@@ -22,7 +31,10 @@ export async function seedRatings({ database, staffIds, now }: DemoContext): Pro
   for (const { id, fullName } of staff) {
     const latestScore = LATEST_SCORES_BY_NAME.get(fullName);
     if (latestScore !== undefined) {
-      scoresByStaffId.set(id, SCORE_OFFSETS.map((offset) => Math.min(latestScore + offset, MAX_SCORE)));
+      scoresByStaffId.set(
+        id,
+        SCORE_OFFSETS.map((offset) => Math.min(latestScore + offset, MAX_SCORE)),
+      );
     }
   }
 

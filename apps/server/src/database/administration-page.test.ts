@@ -23,7 +23,10 @@ async function createExampleRows() {
     .values({ title: 'Summer party', body: 'On Friday' })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await api.database.insertInto('newsComments').values({ newsId, authorId: formerAgent.id, text: 'Off topic' }).execute();
+  await api.database
+    .insertInto('newsComments')
+    .values({ newsId, authorId: formerAgent.id, text: 'Off topic' })
+    .execute();
   await api.database
     .insertInto('feedback')
     .values({ userId: formerAgent.id, category: 'idea', text: 'Add a map', appVersion: '1.0.0' })

@@ -9,6 +9,9 @@ export const sendFeedbackEndpoint = {
   method: 'POST',
   path: '/feedback',
   summary: 'Store feedback about the app, and queue an e-mail to the product team',
-  input: feedbackFormSchema.merge({ appVersion: createRequiredTextSchema(MAX_APP_VERSION_LENGTH), '+': 'reject' }),
+  input: feedbackFormSchema.merge({
+    appVersion: createRequiredTextSchema(MAX_APP_VERSION_LENGTH),
+    '+': 'reject',
+  }),
   output: type({ id: 'string' }),
 } satisfies Endpoint;

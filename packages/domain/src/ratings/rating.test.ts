@@ -12,7 +12,14 @@ test.each([
 });
 
 test('lists six months across the turn of a year', () => {
-  expect(listHistoryPeriods('2027-01')).toEqual(['2026-08', '2026-09', '2026-10', '2026-11', '2026-12', '2027-01']);
+  expect(listHistoryPeriods('2027-01')).toEqual([
+    '2026-08',
+    '2026-09',
+    '2026-10',
+    '2026-11',
+    '2026-12',
+    '2027-01',
+  ]);
 });
 
 test.each([

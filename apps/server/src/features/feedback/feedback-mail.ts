@@ -3,7 +3,11 @@ import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import type { Mail } from '../../mail/mailer.ts';
 import { renderTemplate } from '../../templates/render-template.ts';
 
-const CATEGORY_NAMES: Record<FeedbackCategory, string> = { problem: 'Problem', idea: 'Idea', other: 'Feedback' };
+const CATEGORY_NAMES: Record<FeedbackCategory, string> = {
+  problem: 'Problem',
+  idea: 'Idea',
+  other: 'Feedback',
+};
 
 interface AuthoredFeedback extends Pick<StaffMember, 'fullName' | 'email' | 'position' | 'department'> {
   category: FeedbackCategory;

@@ -13,7 +13,8 @@ function sendFeedback(user: StaffMember, text = 'Add a map') {
 }
 
 async function waitForMailFrom({ email }: StaffMember) {
-  const findMail = () => api.smtp.findMails('product@example.com').find(({ replyTo }) => replyTo?.text.includes(email));
+  const findMail = () =>
+    api.smtp.findMails('product@example.com').find(({ replyTo }) => replyTo?.text.includes(email));
   await expect.poll(findMail, { timeout: JOB_TIMEOUT_MS }).toBeDefined();
   return findMail();
 }

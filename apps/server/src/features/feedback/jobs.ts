@@ -17,7 +17,11 @@ export const mailFeedbackJob: Job = {
       .executeTakeFirst();
     if (feedback) {
       await mailer.send(createFeedbackMail(configuration.feedbackEmail, feedback));
-      await database.updateTable('feedback').set({ mailedAt: getNow().toISOString() }).where('id', '=', id).execute();
+      await database
+        .updateTable('feedback')
+        .set({ mailedAt: getNow().toISOString() })
+        .where('id', '=', id)
+        .execute();
     }
   },
 };

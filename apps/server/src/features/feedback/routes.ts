@@ -19,7 +19,11 @@ async function assertBelowHourlyLimit(transaction: Database, userId: string, now
     .where('createdAt', '>', DateTime.fromJSDate(now).minus({ hours: 1 }).toJSDate().toISOString())
     .execute();
   if (recentRows.length >= MAX_FEEDBACK_COUNT_PER_HOUR) {
-    throw new ApiError(429, 'rate_limited', `More than ${MAX_FEEDBACK_COUNT_PER_HOUR} feedback messages in an hour`);
+    throw new ApiError(
+      429,
+      'rate_limited',
+      `More than ${MAX_FEEDBACK_COUNT_PER_HOUR} feedback messages in an hour`,
+    );
   }
 }
 

@@ -25,10 +25,19 @@ export async function listArticles(
   now: Date,
   { query, limit, offset }: ParsedInput<typeof listNewsEndpoint>,
 ): Promise<Page<ArticleSummary>> {
-  const matches = selectPublishedNews(database, now).where(containsSearchWords(sql.ref('search_text'), query));
-  const { totalCount } = await matches.select(sql<number>`count(*)`.as('totalCount')).executeTakeFirstOrThrow();
+  const matches = selectPublishedNews(database, now).where(
+    containsSearchWords(sql.ref('search_text'), query),
+  );
+  const { totalCount } = await matches
+    .select(sql<number>`count(*)`.as('totalCount'))
+    .executeTakeFirstOrThrow();
   // The page is cut first, so that the subqueries do not run for the rows that `offset` skips.
-  const page = matches.select(['id', 'title', 'body', 'publishedAt']).orderBy('publishedAt', 'desc').orderBy('id', 'desc').limit(limit).offset(offset);
+  const page = matches
+    .select(['id', 'title', 'body', 'publishedAt'])
+    .orderBy('publishedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .offset(offset);
   const items = await database
     .selectFrom(page.as('news'))
     .select([
@@ -45,7 +54,11 @@ export async function listArticles(
   return { items, totalCount };
 }
 
-export function countNewArticles(database: Database, userId: string, now: Date): Promise<{ totalCount: number }> {
+export function countNewArticles(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<{ totalCount: number }> {
   return selectPublishedNews(database, now)
     .where(isNewFor(userId, now))
     .select(sql<number>`count(*)`.as('totalCount'))

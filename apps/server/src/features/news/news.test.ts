@@ -1,6 +1,11 @@
 import { getArticleTopic } from '@realtor/domain/news/article';
 import {
-  addNewsCommentEndpoint, countNewArticlesEndpoint, getArticleEndpoint, listNewsCommentsEndpoint, listNewsEndpoint, markArticleReadEndpoint,
+  addNewsCommentEndpoint,
+  countNewArticlesEndpoint,
+  getArticleEndpoint,
+  listNewsCommentsEndpoint,
+  listNewsEndpoint,
+  markArticleReadEndpoint,
 } from '@realtor/domain/news/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { createStaff } from '../../../test/factories/staff.ts';
@@ -15,7 +20,11 @@ beforeEach(() => api.database.deleteFrom('news').execute());
 
 function createArticle({ title = 'Title', body = 'Body', ageDays = 1 } = {}) {
   const publishedAt = new Date(Date.now() - ageDays * DAY_MS).toISOString();
-  return api.database.insertInto('news').values({ title, body, publishedAt }).returning('id').executeTakeFirstOrThrow();
+  return api.database
+    .insertInto('news')
+    .values({ title, body, publishedAt })
+    .returning('id')
+    .executeTakeFirstOrThrow();
 }
 
 async function listTitles(input = {}) {
@@ -40,12 +49,15 @@ test('hides an article until its publication time', async () => {
   expect((await api.callAs(user, addNewsCommentEndpoint, { newsId: id, text: 'Early' })).status).toBe(404);
 });
 
-test.each(['ФЕДОРОВ', 'сделки фёдоров', '100%'])('finds an article by %s in its title or body', async (query) => {
-  await createArticle({ title: 'Рекорд: Фёдоров', body: 'Сделки выросли на 100%' });
-  await createArticle({ title: 'Другое', body: '100 сделок' });
+test.each(['ФЕДОРОВ', 'сделки фёдоров', '100%'])(
+  'finds an article by %s in its title or body',
+  async (query) => {
+    await createArticle({ title: 'Рекорд: Фёдоров', body: 'Сделки выросли на 100%' });
+    await createArticle({ title: 'Другое', body: '100 сделок' });
 
-  expect(await listTitles({ query })).toEqual(['Рекорд: Фёдоров']);
-});
+    expect(await listTitles({ query })).toEqual(['Рекорд: Фёдоров']);
+  },
+);
 
 test('counts an unread article as new for 14 days', async () => {
   await createArticle({ ageDays: 13.9 });

@@ -1,5 +1,10 @@
 import {
-  addNewsCommentEndpoint, countNewArticlesEndpoint, getArticleEndpoint, listNewsCommentsEndpoint, listNewsEndpoint, markArticleReadEndpoint,
+  addNewsCommentEndpoint,
+  countNewArticlesEndpoint,
+  getArticleEndpoint,
+  listNewsCommentsEndpoint,
+  listNewsEndpoint,
+  markArticleReadEndpoint,
 } from '@realtor/domain/news/endpoints';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
@@ -26,9 +31,16 @@ export function registerNewsRoutes(router: Router, { database, getNow }: Depende
   router.addRoute(listNewsCommentsEndpoint, async ({ input: { newsId, limit, offset } }) => {
     const article = await getArticle(database, newsId, getNow());
     const comments = database.selectFrom('newsComments').where('newsId', '=', article.id);
-    const { totalCount } = await comments.select(({ fn }) => fn.countAll<number>().as('totalCount')).executeTakeFirstOrThrow();
+    const { totalCount } = await comments
+      .select(({ fn }) => fn.countAll<number>().as('totalCount'))
+      .executeTakeFirstOrThrow();
     const items = await comments
-      .select((builder) => ['id', 'text', 'createdAt', selectStaffSummary(builder.ref('authorId')).as('author')])
+      .select((builder) => [
+        'id',
+        'text',
+        'createdAt',
+        selectStaffSummary(builder.ref('authorId')).as('author'),
+      ])
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
       .limit(limit)

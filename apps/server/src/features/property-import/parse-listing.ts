@@ -68,9 +68,7 @@ function describeIssues({ issues }: ArkErrors, cells: Cells): string {
     const expected = /^[\d.,]+E[+-]\d+$/i.test(text)
       ? 'written in full, without an exponent'
       : issue.expected.replace(/ or null$/, ' or empty');
-    return text === ''
-      ? `${column} is empty`
-      : `${column} must be ${expected}, not ${quoteValue(text)}`;
+    return text === '' ? `${column} is empty` : `${column} must be ${expected}, not ${quoteValue(text)}`;
   });
   return causes.join('; ');
 }

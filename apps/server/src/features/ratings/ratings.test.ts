@@ -12,7 +12,11 @@ beforeEach(async () => {
 
 async function createRatedStaff(scoresByPeriod: Record<string, number>, overrides = {}) {
   const staff = await createStaff(api, overrides);
-  const rows = Object.entries(scoresByPeriod).map(([period, score]) => ({ staffId: staff.id, period, score }));
+  const rows = Object.entries(scoresByPeriod).map(([period, score]) => ({
+    staffId: staff.id,
+    period,
+    score,
+  }));
   await api.database.insertInto('ratings').values(rows).execute();
   return staff;
 }
@@ -47,7 +51,11 @@ test('lists the active staff of the latest rated month', async () => {
   await createRatedStaff({ '2026-11': 30 }, { fullName: 'Rated earlier' });
   await createRatedStaff({ '2026-12': 40 }, { fullName: 'Former', isActive: false });
 
-  expect(await listRatings()).toMatchObject({ period: '2026-12', totalCount: 1, items: [{ fullName: 'Rated', score: 20, rank: 1 }] });
+  expect(await listRatings()).toMatchObject({
+    period: '2026-12',
+    totalCount: 1,
+    items: [{ fullName: 'Rated', score: 20, rank: 1 }],
+  });
 });
 
 test.each([

@@ -45,7 +45,9 @@ export async function listRankedSpecialists(
     .innerJoin('staff', 'staff.id', 'staffId')
     .where('period', '=', period)
     .where('isActive', '=', true);
-  const { totalCount } = await specialists.select(sql<number>`count(*)`.as('totalCount')).executeTakeFirstOrThrow();
+  const { totalCount } = await specialists
+    .select(sql<number>`count(*)`.as('totalCount'))
+    .executeTakeFirstOrThrow();
   const items = await specialists
     .select(['id', 'fullName', 'avatarUrl', 'score', 'light'])
     .select(sql<number>`rank() OVER (ORDER BY score DESC)`.as('rank'))
