@@ -17,7 +17,6 @@ import { registerMediaRoutes } from './media/routes.ts';
 import { registerMortgageRoutes } from './mortgages/routes.ts';
 import { registerMyPropertyRoutes } from './my-properties/routes.ts';
 import { registerNewsRoutes } from './news/routes.ts';
-import { notificationJobs } from './notifications/jobs.ts';
 import { registerNotificationRoutes } from './notifications/routes.ts';
 import { registerPropertyRoutes } from './properties/routes.ts';
 import { registerRatingRoutes } from './ratings/routes.ts';
@@ -54,10 +53,4 @@ export const FEATURE_ROUTES: ((router: Router, dependencies: Dependencies) => vo
   registerFeedbackRoutes,
 ];
 
-export const FEATURE_JOBS: Job[] = [
-  ...authJobs,
-  ...clientRequestJobs,
-  ...uploadJobs,
-  ...feedbackJobs,
-  ...notificationJobs,
-];
+export const FEATURE_JOBS: Job[] = [...authJobs, ...clientRequestJobs, ...uploadJobs, ...feedbackJobs];

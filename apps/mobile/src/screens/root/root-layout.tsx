@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { SessionContext } from '../../features/auth/session-context.ts';
 import { PreferencesContext } from '../../features/settings/preferences-store.ts';
@@ -23,20 +24,22 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
     <SessionContext value={stores.session}>
       <PreferencesContext value={stores.preferences}>
         <GestureHandlerRootView style={styles.root}>
-          <KeyboardProvider>
-            <AppearanceProvider preferences={stores.preferences.values}>
-              <Stack screenOptions={{ headerShown: false }}>
-                <Stack.Protected guard={isSignedIn}>
-                  <Stack.Screen name="(signed-in)" />
-                </Stack.Protected>
-                <Stack.Protected guard={!isSignedIn}>
-                  <Stack.Screen name="sign-in" />
-                  <Stack.Screen name="reset-password" />
-                </Stack.Protected>
-              </Stack>
-              <ToastHost />
-            </AppearanceProvider>
-          </KeyboardProvider>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <AppearanceProvider preferences={stores.preferences.values}>
+                <Stack screenOptions={{ headerShown: false }}>
+                  <Stack.Protected guard={isSignedIn}>
+                    <Stack.Screen name="(signed-in)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={!isSignedIn}>
+                    <Stack.Screen name="sign-in" />
+                    <Stack.Screen name="reset-password" />
+                  </Stack.Protected>
+                </Stack>
+                <ToastHost />
+              </AppearanceProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
         </GestureHandlerRootView>
       </PreferencesContext>
     </SessionContext>

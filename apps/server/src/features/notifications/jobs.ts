@@ -1,3 +1,0 @@
-import type { Job } from '../../jobs/job-queue.ts';
-
-export const notificationJobs: Job[] = [];
