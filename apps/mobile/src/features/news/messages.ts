@@ -1,5 +1,33 @@
-const en = {};
+const en = {
+  title: 'News',
+  search: 'Search news',
+  isNew: 'New',
+  newCount_one: '{{count}} new',
+  newCount_other: '{{count}} new',
+  comments: 'Comments',
+  commentCount_one: '{{count}} comment',
+  commentCount_other: '{{count}} comments',
+  noComments: 'No comments yet. Be the first to write one.',
+  commentAdded: 'Comment added',
+  removed: 'This article has been removed.',
+  empty: { title: 'No news yet', message: 'Company announcements will appear here.', action: 'Check again' },
+};
 
-const ru = {};
+const ru = {
+  title: 'Новости',
+  search: 'Поиск по новостям',
+  isNew: 'Новое',
+  newCount_one: '{{count}} новая',
+  newCount_few: '{{count}} новые',
+  newCount_many: '{{count}} новых',
+  comments: 'Комментарии',
+  commentCount_one: '{{count}} комментарий',
+  commentCount_few: '{{count}} комментария',
+  commentCount_many: '{{count}} комментариев',
+  noComments: 'Комментариев пока нет. Напишите первый.',
+  commentAdded: 'Комментарий добавлен',
+  removed: 'Эту новость удалили.',
+  empty: { title: 'Новостей пока нет', message: 'Здесь появятся объявления компании.', action: 'Обновить' },
+};
 
 export const newsMessages = { en, ru };

@@ -1,0 +1,53 @@
+import type { RankedSpecialist } from '@realtor/domain/ratings/rating';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Text } from '../../ui/text.tsx';
+import { createStyles } from '../../ui/theme.ts';
+import { SPACING } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { LightDot } from './lights.tsx';
+
+interface SpecialistRowProps {
+  specialist: RankedSpecialist;
+  isOwn: boolean;
+  onPress: () => void;
+}
+
+export function SpecialistRow({ specialist, isOwn, onPress }: SpecialistRowProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation(['ratings', 'common']);
+  const { rank, fullName, avatarUrl, score, light } = specialist;
+  const name = isOwn ? t('common:you') : fullName;
+  return (
+    <Touchable
+      aria-label={`${rank}. ${name}. ${t('scoreLabel', { score, light: t(`lights.${light}`) })}`}
+      onPress={() => onPress()}
+      style={[styles.row, isOwn && styles.ownRow]}
+    >
+      <Text variant="caption" color="textSecondary" style={styles.rank}>
+        {rank}
+      </Text>
+      <Avatar fullName={fullName} avatarUrl={avatarUrl} size={40} />
+      <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="headline">{score}</Text>
+      <LightDot light={light} size={14} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  ownRow: { backgroundColor: colors.accentSoft },
+  rank: { minWidth: 18 },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,66 @@
+import { RATING_SORT_ORDERS, type RatingSortOrder } from '@realtor/domain/ratings/rating';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RowGroup } from '../../ui/card.tsx';
+import { Chip } from '../../ui/chip.tsx';
+import { OptionRow } from '../../ui/option-row.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+
+interface SpecialistsHeadingProps {
+  /** The list's month, when it differs from the one in the screen's header. */
+  subtitle?: string;
+  sortOrder: RatingSortOrder;
+  onSort: (sortOrder: RatingSortOrder) => void;
+}
+
+export function SpecialistsHeading({ subtitle, sortOrder, onSort }: SpecialistsHeadingProps): ReactNode {
+  const { t } = useTranslation('ratings');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function selectOrder(order: RatingSortOrder): void {
+    onSort(order);
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="headline">
+          {t('specialists')}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <Chip
+        icon={ArrowUpDown}
+        label={t(`sort.chips.${sortOrder}`)}
+        accessibleLabel={`${t('sort.title')}: ${t(`sort.options.${sortOrder}`)}`}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('sort.title')}>
+        <RowGroup>
+          {RATING_SORT_ORDERS.map((order) => (
+            <OptionRow
+              key={order}
+              label={t(`sort.options.${order}`)}
+              isSelected={order === sortOrder}
+              onPress={() => selectOrder(order)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  titles: { flex: 1 },
+});
