@@ -1,11 +1,14 @@
-import type { Output } from '@realtor/domain/api/endpoint';
+import type { Page } from '@realtor/domain/api/pagination';
+import type { ApplicationStatus } from '@realtor/domain/mortgages/application';
 import {
   type ApplicationDetail,
   countApplicationsEndpoint,
   getApplicationEndpoint,
+  listApplicationsEndpoint,
 } from '@realtor/domain/mortgages/endpoints';
 import { hasAgentRights } from '@realtor/domain/staff/staff-member';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useLiveTopic } from '../../offline/hooks.ts';
 
@@ -13,9 +16,19 @@ import { useLiveTopic } from '../../offline/hooks.ts';
 export const APPLICATIONS_KEY = 'mortgage-applications';
 
 /** Refetches `query` when an application that the user can list changes. */
-export function useLiveApplications(query: { refetch: () => unknown }): void {
+function useLiveApplications(query: { refetch: () => unknown }): void {
   const { user } = useUserScope();
   useLiveTopic(`mortgage-applications:${hasAgentRights(user) ? user.id : 'office'}`, () => query.refetch());
+}
+
+export function useApplications(status: ApplicationStatus): UseInfiniteQueryResult<Page<ApplicationDetail>> {
+  const { api } = useUserScope();
+  const query = usePagedQuery({
+    queryKey: [APPLICATIONS_KEY, 'list', status],
+    fetchPage: (offset) => api.call(listApplicationsEndpoint, { status, offset }),
+  });
+  useLiveApplications(query);
+  return query;
 }
 
 export function useApplication(id: string): UseQueryResult<ApplicationDetail> {
@@ -28,7 +41,7 @@ export function useApplication(id: string): UseQueryResult<ApplicationDetail> {
   return query;
 }
 
-export function useApplicationCounts(): Output<typeof countApplicationsEndpoint> | undefined {
+export function useApplicationCounts(): Record<ApplicationStatus, number> | undefined {
   const { api } = useUserScope();
   const query = useQuery({
     queryKey: [APPLICATIONS_KEY, 'counts'],

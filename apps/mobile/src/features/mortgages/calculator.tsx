@@ -1,5 +1,6 @@
 import { formatRoubles } from '@realtor/domain/formats/numbers';
 import type { LoanTerms } from '@realtor/domain/mortgages/loan-terms';
+import type { MortgageProgram } from '@realtor/domain/mortgages/program';
 import { matchPrograms, type ProgramQuote } from '@realtor/domain/mortgages/program-matching';
 import { resolveTermsDraft, type TermsDraft } from '@realtor/domain/mortgages/terms-draft';
 import CalculatorIcon from 'lucide-react-native/icons/calculator';
@@ -14,7 +15,6 @@ import { SectionTitle } from '../../ui/section.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { ProgramRow } from './program-row.tsx';
 import { TermsFields } from './terms-fields.tsx';
-import type { MortgageProgram } from '@realtor/domain/mortgages/program';
 
 interface CalculatorProps {
   programs: MortgageProgram[];

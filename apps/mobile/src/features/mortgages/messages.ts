@@ -77,6 +77,7 @@ const en = {
   },
   list: {
     title: 'Mortgage applications',
+    tabs: { submitted: 'Waiting', approved: 'Approved', rejected: 'Rejected' },
     loanSummary: '{{loan}} at {{rate}} · {{term}}',
     openCalculator: 'Open the calculator',
     empty: { submitted: 'Nothing is waiting', approved: 'No approvals yet', rejected: 'No rejections' },
@@ -85,20 +86,30 @@ const en = {
     calculate: 'Calculate a mortgage',
   },
   detail: {
-    title: 'Application',
+    title: 'Mortgage application',
     program: 'Program',
-    sent: 'Sent',
     agent: 'Agent',
     request: 'Request {{number}}',
     documents: 'Documents',
-    approvedBy: 'Approved by {{name}}',
-    rejectedBy: 'Rejected by {{name}}',
+    outcomes: {
+      submitted: 'Waiting for a broker',
+      approved: 'Approved by {{name}}',
+      rejected: 'Rejected by {{name}}',
+    },
   },
   decision: {
-    approve: 'Approve',
-    reject: 'Reject',
-    approved: { title: 'Approve the application?', note: 'Note, optional', done: 'Application approved' },
-    rejected: { title: 'Reject the application?', note: 'Reason', done: 'Application rejected' },
+    approved: {
+      action: 'Approve',
+      title: 'Approve the application?',
+      note: 'Note, optional',
+      done: 'Application approved',
+    },
+    rejected: {
+      action: 'Reject',
+      title: 'Reject the application?',
+      note: 'Reason',
+      done: 'Application rejected',
+    },
     subtitle: 'The agent sees your note. The decision is final.',
   },
   errors: {
@@ -196,6 +207,7 @@ const ru = {
   },
   list: {
     title: 'Заявки на ипотеку',
+    tabs: { submitted: 'Ожидают', approved: 'Одобрены', rejected: 'Отказы' },
     loanSummary: '{{loan}} под {{rate}} · {{term}}',
     openCalculator: 'Открыть калькулятор',
     empty: { submitted: 'Ожидающих заявок нет', approved: 'Одобрений пока нет', rejected: 'Отказов нет' },
@@ -206,18 +218,23 @@ const ru = {
   detail: {
     title: 'Заявка на ипотеку',
     program: 'Программа',
-    sent: 'Отправлена',
     agent: 'Агент',
     request: 'Заявка {{number}}',
     documents: 'Документы',
-    approvedBy: 'Одобрено: {{name}}',
-    rejectedBy: 'Отклонено: {{name}}',
+    outcomes: {
+      submitted: 'Ожидает брокера',
+      approved: 'Одобрено: {{name}}',
+      rejected: 'Отклонено: {{name}}',
+    },
   },
   decision: {
-    approve: 'Одобрить',
-    reject: 'Отклонить',
-    approved: { title: 'Одобрить заявку?', note: 'Комментарий, если нужен', done: 'Заявка одобрена' },
-    rejected: { title: 'Отклонить заявку?', note: 'Причина', done: 'Заявка отклонена' },
+    approved: {
+      action: 'Одобрить',
+      title: 'Одобрить заявку?',
+      note: 'Комментарий, если нужен',
+      done: 'Заявка одобрена',
+    },
+    rejected: { action: 'Отклонить', title: 'Отклонить заявку?', note: 'Причина', done: 'Заявка отклонена' },
     subtitle: 'Агент увидит ваш комментарий. Решение нельзя изменить.',
   },
   errors: {

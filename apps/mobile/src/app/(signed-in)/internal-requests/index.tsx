@@ -1,0 +1,1 @@
+export { InternalRequestsScreen as default } from '../../../screens/internal-requests/internal-requests-screen.tsx';

@@ -1,0 +1,1 @@
+export { NewApplicationScreen as default } from '../../../../screens/mortgages/new-application-screen.tsx';

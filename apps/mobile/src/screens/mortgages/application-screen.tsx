@@ -1,0 +1,99 @@
+import { formatRequestNumber } from '@realtor/domain/client-requests/request-formats';
+import type { ApplicationDetail, Decision } from '@realtor/domain/mortgages/endpoints';
+import { router, useLocalSearchParams } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUserScope } from '../../api/user-scope.ts';
+import { useApplication } from '../../features/mortgages/application-queries.ts';
+import { ApplicationSummary } from '../../features/mortgages/application-summary.tsx';
+import { DecisionSheet } from '../../features/mortgages/decision-sheet.tsx';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Button } from '../../ui/button.tsx';
+import { RowGroup } from '../../ui/card.tsx';
+import { Header } from '../../ui/header.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { QueryContent } from '../../ui/query-content.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { CardListSkeleton } from '../../ui/skeleton.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+
+const DECISION_STATUSES = ['rejected', 'approved'] as const;
+
+export function ApplicationScreen(): ReactNode {
+  const { t } = useTranslation('mortgages');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { user } = useUserScope();
+  const query = useApplication(id);
+  const [openSheet, setOpenSheet] = useState<Decision['status'] | null>(null);
+  const canDecide = user.officeRole === 'broker' && query.data?.status === 'submitted';
+
+  const decisionButtons = (
+    <View style={styles.buttons}>
+      {DECISION_STATUSES.map((status) => (
+        <Button
+          key={status}
+          variant={status === 'approved' ? 'primary' : 'danger'}
+          label={t(`decision.${status}.action`)}
+          onPress={() => setOpenSheet(status)}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <Header title={t('detail.title')} subtitle={query.data?.clientName} />
+      <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} />}>
+        {(application) => (
+          <ScrollContent footer={canDecide && decisionButtons} onRefresh={() => query.refetch()}>
+            <ApplicationSummary application={application} />
+            <PeopleRows application={application} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+      {DECISION_STATUSES.map((status) => (
+        <DecisionSheet
+          key={status}
+          applicationId={id}
+          status={status}
+          isOpen={openSheet === status}
+          onClose={() => setOpenSheet(null)}
+        />
+      ))}
+    </Screen>
+  );
+}
+
+function PeopleRows({ application }: { application: ApplicationDetail }): ReactNode {
+  const { t } = useTranslation('mortgages');
+  const { user } = useUserScope();
+  const { agent, clientName, requestId, requestNumber, isRequestReadable } = application;
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon={ClipboardList} size={40} />}
+        title={clientName}
+        subtitle={t('detail.request', { number: formatRequestNumber(requestNumber) })}
+        onPress={isRequestReadable ? () => router.push(`/requests/${requestId}`) : undefined}
+      />
+      {agent.id !== user.id && (
+        <ListRow
+          leading={<Avatar fullName={agent.fullName} avatarUrl={agent.avatarUrl} size={40} />}
+          title={agent.fullName}
+          subtitle={t('detail.agent')}
+          onPress={() => router.push(`/staff/${agent.id}`)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});
