@@ -11,6 +11,14 @@ const FINAL_ERROR_CODES = new Set([
   'file_missing',
 ]);
 
+/** The user can only try again after these. */
+const UNEXPLAINED_ERROR_CODES = new Set([
+  'internal_error',
+  'invalid_signature',
+  'upload_url_used',
+  'length_required',
+]);
+
 /** A file that the phone refuses before sending it. `code` is the one that the server would answer with. */
 export class InvalidFileError extends Error {
   override name = 'InvalidFileError';
@@ -26,7 +34,11 @@ export function getFileErrorCode(error: unknown): string {
   if (error instanceof InvalidFileError) {
     return error.code;
   }
-  return error instanceof MissingFileError ? 'file_missing' : getErrorCode(error);
+  if (error instanceof MissingFileError) {
+    return 'file_missing';
+  }
+  const code = getErrorCode(error);
+  return UNEXPLAINED_ERROR_CODES.has(code) ? 'upload_failed' : code;
 }
 
 export function canRetryUpload(errorCode: string): boolean {

@@ -28,6 +28,8 @@ export interface UploadQueueDependencies extends SendDependencies {
 interface UploadQueueDefinition {
   storageKey: string;
   target: UploadTarget;
+  /** Runs before each file is sent. */
+  prepareTarget?: () => Promise<unknown>;
   /** Must be safe to repeat for the same `uploadId`. */
   attachFile: (targetId: string, sentFile: SentFile) => Promise<void>;
 }
@@ -51,12 +53,17 @@ export class UploadQueue {
     return this.#progress.get();
   }
 
-  getUploads(targetId: string): QueuedUpload[] {
-    return this.#uploads.get().filter((upload) => upload.targetId === targetId);
+  /** An attached file takes its upload's id. Passing those that the screen shows keeps one from showing twice. */
+  getUploads(targetId: string, attachedFiles: { id: string }[] = []): QueuedUpload[] {
+    return this.#uploads
+      .get()
+      .filter((upload) => upload.targetId === targetId)
+      .filter(({ sentFile }) => !attachedFiles.some(({ id }) => id === sentFile?.uploadId));
   }
 
   /** Reads the items of the previous launch, and marks the unfinished ones as failed. */
   async load(): Promise<void> {
+    this.#isClosed = false;
     const { storageKey } = this.#definition;
     const uploads = await readValue(this.#dependencies.database, storageKey, queuedUploadSchema.array());
     runInAction(() => this.#uploads.set((uploads ?? []).map(failIfUnfinished)));
@@ -139,11 +146,12 @@ export class UploadQueue {
   }
 
   async #sendAndAttach(upload: QueuedUpload, controller: AbortController): Promise<void> {
-    const { target, attachFile } = this.#definition;
+    const { target, prepareTarget, attachFile } = this.#definition;
     const { targetId, file } = upload;
     const onProgress = (fraction: number): void => runInAction(() => this.#progress.set(fraction));
     onProgress(0);
     await this.#updateUploads([upload], { status: 'uploading' });
+    await prepareTarget?.();
 
     const sentFile =
       upload.sentFile ??
