@@ -20,7 +20,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    entitlements: { 'com.apple.security.application-groups': [`group.${APPLICATION_ID}`] },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -32,6 +37,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    '@bacons/apple-targets',
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

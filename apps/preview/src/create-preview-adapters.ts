@@ -1,4 +1,5 @@
 import type { Adapters } from '@realtor/mobile/src/adapters/adapters.ts';
+import { previewCallerId } from './caller-id.ts';
 import { PreviewDateTimePicker } from './date-time-picker.tsx';
 import { createPreviewMediaAdapters } from './media.ts';
 import { createPreviewNetwork } from './network.ts';
@@ -10,6 +11,8 @@ export function createPreviewAdapters(): Adapters {
   return {
     ...createPreviewMediaAdapters(),
     createId: () => crypto.randomUUID(),
+    hashText: async (text) =>
+      new Uint8Array(await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text))).join(),
     setSystemAppearance: (appearance) => {
       document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
     },
@@ -24,6 +27,7 @@ export function createPreviewAdapters(): Adapters {
     shareSheet: previewShareSheet,
     linking: previewLinking,
     notifications: createPreviewNotifications(),
+    callerId: previewCallerId,
     DateTimePicker: PreviewDateTimePicker,
   };
 }

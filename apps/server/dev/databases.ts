@@ -14,6 +14,21 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
+/** Throws a two-line instruction when the PostgreSQL server of `databaseUrl` refuses or does not answer. */
+export async function assertServerReachable(databaseUrl: string): Promise<void> {
+  try {
+    await withDatabase(replaceDatabaseName(databaseUrl, 'postgres'), (database) =>
+      sql`SELECT 1`.execute(database),
+    );
+  } catch (cause) {
+    const reason = cause instanceof Error && cause.message ? cause.message : 'connection refused';
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host}: ${reason}.\n` +
+        'Start PostgreSQL, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/realtor_dev.',
+    );
+  }
+}
+
 export async function createDatabaseIfMissing(
   databaseUrl: string,
   templateName = 'template0',

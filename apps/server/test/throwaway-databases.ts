@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  assertServerReachable,
   createDatabaseIfMissing,
   DEFAULT_DATABASE_URL,
   getDatabaseName,
@@ -15,6 +16,7 @@ function createThrowawayUrl(): string {
 
 export async function createMigratedDatabase(): Promise<string> {
   const databaseUrl = createThrowawayUrl();
+  await assertServerReachable(databaseUrl);
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl);
   return databaseUrl;

@@ -1,5 +1,6 @@
 import { type ComponentType, createContext } from 'react';
 import { useRequiredContext } from '../required-context.ts';
+import type { CallerIdAdapter } from './caller-id.ts';
 import type { DateTimePickerProps } from './date-time-picker.ts';
 import type { DialogsAdapter } from './dialogs.ts';
 import type { LinkingAdapter } from './linking.ts';
@@ -14,6 +15,8 @@ import type { SqliteAdapter } from './sqlite.ts';
 export interface Adapters extends MediaAdapters {
   /** Returns a random UUID. */
   createId: () => string;
+  /** Returns the SHA-256 digest of `text`. */
+  hashText: (text: string) => Promise<string>;
   /** Makes system dialogs, sheets and pickers follow the app's appearance setting. */
   setSystemAppearance: (appearance: 'system' | 'light' | 'dark') => void;
   network: NetworkAdapter;
@@ -23,6 +26,7 @@ export interface Adapters extends MediaAdapters {
   shareSheet: ShareSheetAdapter;
   linking: LinkingAdapter;
   notifications: NotificationsAdapter;
+  callerId: CallerIdAdapter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

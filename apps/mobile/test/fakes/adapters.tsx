@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import { createFakeMediaAdapters } from './media.ts';
 import { createFakeNetwork } from './network.ts';
@@ -19,6 +19,7 @@ export function createFakeAdapters(apiUrl: string) {
   return {
     ...createFakeMediaAdapters(),
     createId: randomUUID,
+    hashText: async (text: string) => hash('sha256', text),
     setSystemAppearance: jest.fn(),
     network: createFakeNetwork(apiUrl),
     sqlite: createNodeSqlite(),
@@ -31,6 +32,11 @@ export function createFakeAdapters(apiUrl: string) {
     shareSheet: { shareText: jest.fn(async () => 'shared') },
     linking: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     notifications: createFakeNotifications(),
+    callerId: {
+      getStatus: jest.fn(async () => 'disabled'),
+      requestActivation: jest.fn(async () => {}),
+      replaceEntries: jest.fn(async () => 'replaced'),
+    },
     DateTimePicker: FakeDateTimePicker,
   };
 }

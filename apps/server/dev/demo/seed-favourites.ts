@@ -1,3 +1,6 @@
 import type { DemoContext } from './demo-context.ts';
 
-export async function seedFavourites(_context: DemoContext): Promise<void> {}
+export async function seedFavourites({ database, staffIds }: DemoContext): Promise<void> {
+  const rows = [staffIds.colleague, staffIds.lawyer].map((staffId) => ({ userId: staffIds.agent, staffId }));
+  await database.insertInto('favourites').values(rows).execute();
+}

@@ -23,6 +23,7 @@ import { registerRatingRoutes } from './ratings/routes.ts';
 import { registerSearchRoutes } from './search/routes.ts';
 import { registerSelectionRoutes } from './selections/routes.ts';
 import { registerShowingRoutes } from './showings/routes.ts';
+import { registerFavouriteRoutes } from './staff/favourite-routes.ts';
 import { registerStaffRoutes } from './staff/routes.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
 import { uploadJobs } from './uploads/jobs.ts';
@@ -39,6 +40,7 @@ export const FEATURE_ROUTES: ((router: Router, dependencies: Dependencies) => vo
   registerUploadRoutes,
   registerSyncRoutes,
   registerStaffRoutes,
+  registerFavouriteRoutes,
   registerDistrictRoutes,
   registerClientRequestRoutes,
   registerCommentRoutes,

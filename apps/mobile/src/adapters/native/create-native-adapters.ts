@@ -1,6 +1,7 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Appearance, Linking } from 'react-native';
 import type { Adapters } from '../adapters.ts';
+import { createNativeCallerId } from './caller-id.ts';
 import { NativeDateTimePicker } from './date-time-picker.tsx';
 import { nativeDialogs } from './dialogs.ts';
 import { createNativeMediaAdapters } from './media.ts';
@@ -14,6 +15,7 @@ export function createNativeAdapters(): Adapters {
   return {
     ...createNativeMediaAdapters(),
     createId: randomUUID,
+    hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
     network: createNativeNetwork(readApiUrl()),
@@ -23,6 +25,7 @@ export function createNativeAdapters(): Adapters {
     shareSheet: nativeShareSheet,
     linking: { openUrl: (url) => Linking.openURL(url), openSettings: () => Linking.openSettings() },
     notifications: createNativeNotifications(),
+    callerId: createNativeCallerId(),
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -10,6 +10,8 @@ const PREFERENCES_KEY = 'preferences';
 const preferencesSchema = type({
   language: "'system' | 'en' | 'ru' = 'system'",
   appearance: "'system' | 'light' | 'dark' = 'system'",
+  identifiesStaff: 'boolean = false',
+  identifiesClients: 'boolean = false',
 });
 export type Preferences = typeof preferencesSchema.infer;
 

@@ -18,7 +18,7 @@ export function AppearanceProvider({
   preferences,
   children,
 }: {
-  preferences: Preferences;
+  preferences: Pick<Preferences, 'language' | 'appearance'>;
   children: ReactNode;
 }): ReactNode {
   const { setSystemAppearance } = useAdapters();

@@ -3,6 +3,7 @@ import { districtsCollection } from '../../features/districts/districts-collecti
 import { programsCollection } from '../../features/mortgages/programs-collection.ts';
 import { notificationsCollection } from '../../features/notifications/notifications-collection.ts';
 import { showingsCollection } from '../../features/showings/showings-collection.ts';
+import { favouritesCollection } from '../../features/staff/favourites-collection.ts';
 import { staffCollection } from '../../features/staff/staff-collection.ts';
 import type { CollectionDefinition } from '../../offline/collection-definition.ts';
 
@@ -13,5 +14,6 @@ export const COLLECTIONS: CollectionDefinition[] = [
   districtsCollection,
   programsCollection,
   requestsCollection,
+  favouritesCollection,
   staffCollection,
 ];

@@ -5,6 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync } from 'expo-font';
 import type { Adapters } from '../../adapters/adapters.ts';
 import { SessionStore } from '../../features/auth/session-store.ts';
+import { CallerIdStore } from '../../features/caller-id/caller-id-store.ts';
 import { loadPreferences, type PreferencesStore } from '../../features/settings/preferences-store.ts';
 import { openDeviceDatabase } from '../../offline/device-database.ts';
 import { eraseDeviceData } from './erase-device-data.ts';
@@ -12,20 +13,22 @@ import { eraseDeviceData } from './erase-device-data.ts';
 export interface DeviceStores {
   session: SessionStore;
   preferences: PreferencesStore;
+  callerId: CallerIdStore;
 }
 
 /** Loads all that the first screen needs. None of it uses the network. */
 export async function loadDeviceStores(adapters: Adapters): Promise<DeviceStores> {
   const deviceDatabase = await openDeviceDatabase(adapters.sqlite);
+  const callerId = new CallerIdStore(adapters, deviceDatabase);
   const session = new SessionStore({
     adapters,
     deviceDatabase,
-    eraseDeviceData: () => eraseDeviceData(adapters),
+    eraseDeviceData: () => eraseDeviceData(adapters, callerId),
   });
   const [preferences] = await Promise.all([
     loadPreferences(deviceDatabase),
     session.restore(),
     loadAsync({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold }),
   ]);
-  return { session, preferences };
+  return { session, preferences, callerId };
 }

@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { SessionContext } from '../../features/auth/session-context.ts';
+import { CallerIdContext } from '../../features/caller-id/caller-id-store.ts';
 import { PreferencesContext } from '../../features/settings/preferences-store.ts';
 import { ToastHost } from '../../ui/toast.tsx';
 import { AppearanceProvider } from './appearance-provider.tsx';
@@ -19,32 +20,39 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
   if (!stores) {
     return null;
   }
-  const isSignedIn = stores.session.scope !== null;
   return (
-    <SessionContext value={stores.session}>
-      <PreferencesContext value={stores.preferences}>
-        <GestureHandlerRootView style={styles.root}>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <AppearanceProvider preferences={stores.preferences.values}>
-                <Stack screenOptions={{ headerShown: false }}>
-                  <Stack.Protected guard={isSignedIn}>
-                    <Stack.Screen name="(signed-in)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={!isSignedIn}>
-                    <Stack.Screen name="sign-in" />
-                    <Stack.Screen name="reset-password" />
-                  </Stack.Protected>
-                </Stack>
-                <ToastHost />
-              </AppearanceProvider>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </PreferencesContext>
-    </SessionContext>
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <SessionContext value={stores.session}>
+            <PreferencesContext value={stores.preferences}>
+              <CallerIdContext value={stores.callerId}>
+                <AppearanceProvider preferences={stores.preferences.values}>
+                  <RootStack isSignedIn={stores.session.scope !== null} />
+                  <ToastHost />
+                </AppearanceProvider>
+              </CallerIdContext>
+            </PreferencesContext>
+          </SessionContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 });
+
+function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="reset-password" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
 
 /** Returns null while the splash screen shows. A failure goes to the error boundary. */
 function useDeviceStores(): DeviceStores | null {

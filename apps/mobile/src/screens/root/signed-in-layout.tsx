@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryProvider } from '../../api/query-provider.tsx';
 import { UserScopeContext } from '../../api/user-scope.ts';
 import { useSession } from '../../features/auth/session-context.ts';
+import { CallerIdUpdater } from './caller-id-updater.tsx';
 import { RemindersRoot } from './reminders-root.tsx';
 import { SelectionsRoot } from './selections-root.tsx';
 import { StackLayout } from './stack-layout.tsx';
@@ -18,6 +19,7 @@ export const SignedInLayout = observer(function SignedInLayout(): ReactNode {
     <UserScopeContext value={scope}>
       <QueryProvider>
         <SyncRoot>
+          <CallerIdUpdater />
           <SelectionsRoot>
             <RemindersRoot>
               <StackLayout />

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useSession } from '../../features/auth/session-context.ts';
 import { PreferenceSections } from '../../features/settings/preference-sections.tsx';
+import { useSyncStatus } from '../../features/sync/use-sync-status.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { Header } from '../../ui/header.tsx';
@@ -19,17 +20,17 @@ import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
+import { CallerIdSection } from './caller-id-section.tsx';
 
 export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
   const { user } = useUserScope();
   const session = useSession();
   const confirm = useConfirm();
+  const { pendingCount, failedCount } = useSyncStatus();
 
   async function confirmSignOut(): Promise<void> {
-    if (
-      await confirm({ title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') })
-    ) {
+    if (await confirm({ title: t('signOutTitle'), message, confirmLabel: t('signOut') })) {
       await session.signOut();
     }
   }
@@ -39,6 +40,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
       <Header title={t('title')} />
       <ScrollContent>
         <PreferenceSections />
+        <CallerIdSection />
         <Section title={t('account')}>
           <RowGroup>
             <ListRow

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../screens/root/not-found-screen.tsx';
+export { DirectoryScreen as default } from '../../../screens/staff/directory-screen.tsx';
