@@ -33,6 +33,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/symbol.png',
       backgroundColor: ACCENT_COLOR,
     },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
   plugins: [

@@ -7,7 +7,10 @@ import { useConfirm } from './use-confirm.ts';
  * Asks before a screen with unsaved edits is left.
  * Returns the function with which to leave without the question: `leaveScreen(goBack)` after a save.
  */
-export function useDiscardGuard(hasUnsavedEdits: boolean): (navigate: () => void) => void {
+export function useDiscardGuard(
+  hasUnsavedEdits: boolean,
+  onDiscard?: () => Promise<void>,
+): (navigate: () => void) => void {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
@@ -20,6 +23,7 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): (navigate: () => void
       cancelLabel: t('discard.cancel'),
     };
     if (await confirm(question)) {
+      await onDiscard?.();
       setExit({ navigate: repeat });
     }
   });

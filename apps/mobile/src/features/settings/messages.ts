@@ -14,6 +14,7 @@ const en = {
   signOutUnsent_other: '{{count}} changes have not been sent and will be lost.',
   more: {
     myProperties: 'My properties',
+    selections: 'Sent selections',
     calculator: 'Mortgage calculator',
     applications: 'Mortgage applications',
     internalRequests: 'Internal requests',
@@ -41,6 +42,7 @@ const ru = {
   signOutUnsent_many: '{{count}} изменений не отправлены и будут потеряны.',
   more: {
     myProperties: 'Мои объекты',
+    selections: 'Отправленные подборки',
     calculator: 'Ипотечный калькулятор',
     applications: 'Заявки на ипотеку',
     internalRequests: 'Внутренние заявки',

@@ -8,6 +8,7 @@ import { RemindersRoot } from './reminders-root.tsx';
 import { SelectionsRoot } from './selections-root.tsx';
 import { StackLayout } from './stack-layout.tsx';
 import { SyncRoot } from './sync-root.tsx';
+import { UploadsRoot } from './uploads-root.tsx';
 
 /** Everything below is created for one session and dropped when it ends. */
 export const SignedInLayout = observer(function SignedInLayout(): ReactNode {
@@ -20,11 +21,13 @@ export const SignedInLayout = observer(function SignedInLayout(): ReactNode {
       <QueryProvider>
         <SyncRoot>
           <CallerIdUpdater />
-          <SelectionsRoot>
-            <RemindersRoot>
-              <StackLayout />
-            </RemindersRoot>
-          </SelectionsRoot>
+          <UploadsRoot>
+            <SelectionsRoot>
+              <RemindersRoot>
+                <StackLayout />
+              </RemindersRoot>
+            </SelectionsRoot>
+          </UploadsRoot>
         </SyncRoot>
       </QueryProvider>
     </UserScopeContext>

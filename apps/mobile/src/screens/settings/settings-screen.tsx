@@ -30,6 +30,9 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
   const { pendingCount, failedCount } = useSyncStatus();
 
   async function confirmSignOut(): Promise<void> {
+    const count = pendingCount + failedCount;
+    const message =
+      count > 0 ? `${t('signOutUnsent', { count })} ${t('signOutMessage')}` : t('signOutMessage');
     if (await confirm({ title: t('signOutTitle'), message, confirmLabel: t('signOut') })) {
       await session.signOut();
     }
