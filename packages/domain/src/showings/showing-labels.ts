@@ -1,5 +1,8 @@
+import { DateTime } from 'luxon';
+import { formatClientLabel } from '../client-requests/request-formats.ts';
+import { formatDate, formatDay, getDayOffset } from '../formats/dates.ts';
 import type { Language } from '../formats/language.ts';
-import type { ShowingOutcome } from './showing.ts';
+import type { ShowingClient, ShowingOutcome } from './showing.ts';
 
 export const SHOWING_OUTCOME_LABELS: Record<Language, Record<ShowingOutcome, string>> = {
   en: { liked: 'Liked', not_liked: 'Not liked', offer_made: 'Offer made', no_show: 'No-show' },
@@ -45,4 +48,16 @@ export function formatReminder(reminderMin: number | null, language: Language): 
   return words.formatLead(
     reminderMin % 60 === 0 ? `${reminderMin / 60} ${words.hours}` : `${reminderMin} ${words.minutes}`,
   );
+}
+
+/** `Today, 11 January` or `Thursday, 14 January` */
+export function formatDayHeading(isoDate: string, now: Date, language: Language): string {
+  const weekday = DateTime.fromISO(isoDate, { locale: language }).toFormat('cccc');
+  const dayName = Math.abs(getDayOffset(isoDate, now)) <= 1 ? formatDay(isoDate, now, language) : weekday;
+  return `${dayName.charAt(0).toUpperCase()}${dayName.slice(1)}, ${formatDate(isoDate, now, language)}`;
+}
+
+/** `Maria Kuznetsova · № 128` */
+export function formatShowingClient({ name, requestNumber }: ShowingClient): string {
+  return formatClientLabel({ clientName: name, number: requestNumber });
 }

@@ -6,7 +6,7 @@ const en = {
   route: 'Route',
   startsIn: 'in {{minutes}} min',
   tabs: { scheduled: 'Scheduled', completed: 'Completed' },
-  statuses: { scheduled: 'Scheduled', cancelled: 'Cancelled' },
+  cancelled: 'Cancelled',
   empty: {
     scheduled: {
       title: 'No showings scheduled',
@@ -29,11 +29,11 @@ const en = {
     result: 'Result',
     shareConfirmation: 'Share confirmation',
     bookAgain: 'Book another showing',
-    cancel: 'Cancel showing',
+    cancel: 'Cancel',
+    cancelConfirmation: 'Cancel showing',
     cancelQuestion: 'Cancel this showing?',
     cancelMessage: 'It moves to Completed and its reminder is removed. The client is not told.',
     keep: 'Keep it',
-    cancelled: 'Showing cancelled',
   },
   form: {
     createTitle: 'New showing',
@@ -71,7 +71,7 @@ const en = {
     setFollowUp: 'Set a follow-up',
     skip: 'Not now',
   },
-  unavailable: { title: 'Not possible now', open: 'Open the showing' },
+  wrongStatus: 'Not possible now',
   reminders: {
     channel: 'Reminders',
     showing: 'Showing · {{time}}',
@@ -96,7 +96,7 @@ const ru = {
   route: 'Маршрут',
   startsIn: 'через {{minutes}} мин',
   tabs: { scheduled: 'В плане', completed: 'Завершённые' },
-  statuses: { scheduled: 'Назначен', cancelled: 'Отменён' },
+  cancelled: 'Отменён',
   empty: {
     scheduled: {
       title: 'Показов в плане нет',
@@ -122,11 +122,11 @@ const ru = {
     result: 'Результат',
     shareConfirmation: 'Отправить подтверждение',
     bookAgain: 'Назначить ещё показ',
-    cancel: 'Отменить показ',
+    cancel: 'Отменить',
+    cancelConfirmation: 'Отменить показ',
     cancelQuestion: 'Отменить этот показ?',
     cancelMessage: 'Он перейдёт в завершённые, напоминание будет снято. Клиент об этом не узнает.',
     keep: 'Оставить',
-    cancelled: 'Показ отменён',
   },
   form: {
     createTitle: 'Новый показ',
@@ -164,7 +164,7 @@ const ru = {
     setFollowUp: 'Запланировать шаг',
     skip: 'Не сейчас',
   },
-  unavailable: { title: 'Сейчас это невозможно', open: 'Открыть показ' },
+  wrongStatus: 'Сейчас это невозможно',
   reminders: {
     channel: 'Напоминания',
     showing: 'Показ · {{time}}',

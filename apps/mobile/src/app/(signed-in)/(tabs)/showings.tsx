@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../screens/root/not-found-screen.tsx';
+export { ShowingsScreen as default } from '../../../screens/showings/showings-screen.tsx';

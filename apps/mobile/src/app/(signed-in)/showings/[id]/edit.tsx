@@ -1,0 +1,1 @@
+export { EditShowingScreen as default } from '../../../../screens/showings/edit-showing-screen.tsx';

@@ -1,0 +1,1 @@
+export { ShowingResultScreen as default } from '../../../../screens/showings/showing-result-screen.tsx';

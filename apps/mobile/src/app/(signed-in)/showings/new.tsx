@@ -1,0 +1,1 @@
+export { NewShowingScreen as default } from '../../../screens/showings/new-showing-screen.tsx';

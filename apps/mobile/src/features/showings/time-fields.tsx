@@ -1,0 +1,90 @@
+import { formatTime } from '@realtor/domain/formats/dates';
+import type { ShowingFields } from '@realtor/domain/showings/endpoints';
+import { findNearbyShowing, getReminderTime, hasStarted } from '@realtor/domain/showings/schedule';
+import { formatReminder } from '@realtor/domain/showings/showing-labels';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { DateTime } from 'luxon';
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../ui/banner.tsx';
+import { Chip } from '../../ui/chip.tsx';
+import { DateTimeField } from '../../ui/date-time-field.tsx';
+import { Field } from '../../ui/field.tsx';
+import { useFormField } from '../../ui/form-fields.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { useLanguage } from '../../ui/use-language.ts';
+import { useNow } from '../../ui/use-now.ts';
+import { useShowings } from './use-showings.ts';
+
+const REMINDER_OPTIONS_MIN = [15, 30, 60, 120, 24 * 60, null];
+
+interface TimeFieldsProps {
+  control: Control<ShowingFields>;
+  /** Null for a new showing. */
+  showingId: string | null;
+}
+
+/** The date, time and reminder of the showing form, with the warnings that depend on them. */
+export function TimeFields({ control, showingId }: TimeFieldsProps): ReactNode {
+  const { t } = useTranslation('showings');
+  const language = useLanguage();
+  const now = useNow();
+  const { showings } = useShowings();
+  const start = useFormField(control, 'startsAt');
+  const reminder = useFormField(control, 'reminderMin');
+  const timing = { startsAt: start.value, reminderMin: reminder.value };
+  const nearbyShowing = findNearbyShowing(showings, { id: showingId, startsAt: start.value });
+  const reminderTime = getReminderTime(timing);
+  const hasReminderPassed = reminderTime !== null && reminderTime <= now && !hasStarted(timing, now);
+
+  function changeStart(date: Date): void {
+    start.onChange(DateTime.fromJSDate(date).startOf('minute').toJSDate().toISOString());
+  }
+
+  return (
+    <>
+      <DateTimeField
+        label={t('form.date')}
+        mode="date"
+        value={new Date(start.value)}
+        onChange={changeStart}
+      />
+      <DateTimeField
+        label={t('form.time')}
+        mode="time"
+        value={new Date(start.value)}
+        onChange={changeStart}
+        error={start.error}
+      />
+      {nearbyShowing && (
+        <Banner
+          icon={TriangleAlert}
+          text={t('form.nearby', {
+            time: formatTime(nearbyShowing.startsAt),
+            address: nearbyShowing.address,
+          })}
+        />
+      )}
+      <Field label={t('form.reminder')}>
+        <View role="radiogroup" aria-label={t('form.reminder')} style={styles.options}>
+          {REMINDER_OPTIONS_MIN.map((option) => (
+            <Chip
+              key={String(option)}
+              isStretched
+              role="radio"
+              label={formatReminder(option, language)}
+              isSelected={option === reminder.value}
+              onPress={() => reminder.onChange(option)}
+            />
+          ))}
+        </View>
+      </Field>
+      {hasReminderPassed && <Banner icon={BellOff} text={t('form.reminderPassed')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm } });

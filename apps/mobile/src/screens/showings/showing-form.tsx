@@ -1,0 +1,126 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { type ShowingFields, showingFieldsSchema } from '@realtor/domain/showings/endpoints';
+import { getDoorContact, type PropertyChoice } from '@realtor/domain/showings/property-choice';
+import { hasStarted } from '@realtor/domain/showings/schedule';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useUserScope } from '../../api/user-scope.ts';
+import { RequestField } from '../../features/client-requests/request-field.tsx';
+import { useRequest } from '../../features/client-requests/use-requests.ts';
+import { readRecentProperty } from '../../features/properties/recent-properties.ts';
+import { useReminderPermission } from '../../features/reminders/use-reminder-permission.ts';
+import type { LinkedParts } from '../../features/showings/showing-changes.ts';
+import { TimeFields } from '../../features/showings/time-fields.tsx';
+import { Button } from '../../ui/button.tsx';
+import { FormTextField, useFormField } from '../../ui/form-fields.tsx';
+import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { showErrorToast } from '../../ui/toast.tsx';
+import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
+import { useErrorText } from '../../ui/use-error-text.ts';
+import { PropertyField } from './property-field.tsx';
+
+interface ShowingFormProps {
+  /** Null for a new showing. */
+  showingId: string | null;
+  initialFields: ShowingFields;
+  initialProperty: PropertyChoice | null;
+  onSave: (fields: ShowingFields, linkedParts: LinkedParts) => Promise<void>;
+  /** Leaves the screen. */
+  onSaved: () => void;
+}
+
+export function ShowingForm({
+  showingId,
+  initialFields,
+  initialProperty,
+  onSave,
+  onSaved,
+}: ShowingFormProps): ReactNode {
+  const { t } = useTranslation(['showings', 'common']);
+  const { translateError } = useErrorText();
+  const { database } = useUserScope();
+  const { requestIfAskable } = useReminderPermission();
+  const { control, handleSubmit, formState, getValues, setValue, setError } = useForm({
+    resolver: standardSchemaResolver(showingFieldsSchema),
+    defaultValues: initialFields,
+  });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const requestId = useFormField(control, 'requestId');
+  const { request } = useRequest(requestId.value);
+  const [choice, setChoice] = useState(initialProperty);
+
+  function chooseProperty(nextChoice: PropertyChoice | null): void {
+    setValue('propertyId', nextChoice?.id ?? null, { shouldDirty: true });
+    if (nextChoice) {
+      setValue('address', nextChoice.address, { shouldDirty: true, shouldValidate: true });
+    } else if (getValues('address') === choice?.address) {
+      setValue('address', '', { shouldDirty: true });
+    }
+    setChoice(nextChoice);
+  }
+
+  async function readLinkedParts(): Promise<LinkedParts> {
+    const detail = choice && (await readRecentProperty(database, choice.id));
+    return {
+      client: request && {
+        name: request.clientName,
+        phone: request.clientPhone,
+        requestNumber: request.number,
+      },
+      property: choice?.property ?? null,
+      doorContact: detail ? getDoorContact(detail) : (choice?.doorContact ?? null),
+    };
+  }
+
+  const save = useMutation({
+    mutationFn: async (fields: ShowingFields) => onSave(fields, await readLinkedParts()),
+    onSuccess: (_result, { reminderMin }) => {
+      if (reminderMin !== null) {
+        requestIfAskable();
+      }
+      leaveScreen(onSaved);
+    },
+    onError: (error) => showErrorToast(translateError(error)),
+  });
+
+  const submit = handleSubmit((fields) => {
+    const isStartNew = showingId === null || fields.startsAt !== initialFields.startsAt;
+    if (isStartNew && hasStarted(fields, new Date())) {
+      setError('startsAt', { message: 'showing_in_past' });
+    } else {
+      save.mutate(fields);
+    }
+  });
+
+  const submitLabel = showingId === null ? t('form.submit') : t('common:save');
+  return (
+    <ScrollContent
+      footer={<Button label={submitLabel} isBusy={save.isPending || save.isSuccess} onPress={submit} />}
+    >
+      <RequestField
+        isOptional
+        label={t('form.client')}
+        value={requestId.value}
+        onChange={requestId.onChange}
+      />
+      <PropertyField value={choice} onChange={chooseProperty} requestId={requestId.value} />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('form.address')}
+        hint={choice ? undefined : t('form.addressHint')}
+        autoComplete="off"
+      />
+      <TimeFields control={control} showingId={showingId} />
+      <FormTextField
+        control={control}
+        name="notes"
+        multiline
+        label={t('form.notes')}
+        placeholder={t('form.notesPlaceholder')}
+      />
+    </ScrollContent>
+  );
+}
