@@ -3,11 +3,12 @@ import { formatDecimal, formatRoubles, NO_BREAK_SPACE } from '../formats/numbers
 import { PROPERTY_TYPE_LABELS } from './property-labels.ts';
 import { MAX_ROOM_OPTION, type PropertyCard } from './property.ts';
 
+export const AREA_UNITS: Record<Language, string> = { en: 'm²', ru: 'м²' };
+
 const WORDS = {
   en: {
     studio: 'Studio',
     room: { one: 'room', many: 'rooms' },
-    squareMetres: 'm²',
     perMonth: 'a month',
     formatFloor: (floor: number, total: number | null) => `floor ${floor}${total ? ` of ${total}` : ''}`,
     formatMetro: (station: string) => `${station} metro`,
@@ -16,7 +17,6 @@ const WORDS = {
   ru: {
     studio: 'Студия',
     room: { one: 'комната', few: 'комнаты', many: 'комнат' },
-    squareMetres: 'м²',
     perMonth: 'в месяц',
     formatFloor: (floor: number, total: number | null) => `этаж ${floor}${total ? ` из ${total}` : ''}`,
     formatMetro: (station: string) => `м. ${station}`,
@@ -37,12 +37,12 @@ export function formatPricePerArea(
   { price, area }: Pick<PropertyCard, 'price' | 'area'>,
   language: Language,
 ): string {
-  return `${formatRoubles(price / area)}/${WORDS[language].squareMetres}`;
+  return `${formatRoubles(price / area)}/${AREA_UNITS[language]}`;
 }
 
 /** `64.2 m²` */
 export function formatArea(area: number, language: Language): string {
-  return `${formatDecimal(area, language)}${NO_BREAK_SPACE}${WORDS[language].squareMetres}`;
+  return `${formatDecimal(area, language)}${NO_BREAK_SPACE}${AREA_UNITS[language]}`;
 }
 
 /** `Studio` or `2 rooms` */

@@ -1,5 +1,46 @@
-const en = {};
+const en = {
+  title: 'Development',
+  available_one: '{{count}} flat available',
+  available_other: '{{count}} flats available',
+  availableFrom_one: '{{count}} flat from {{price}}',
+  availableFrom_other: '{{count}} flats from {{price}}',
+  noneAvailable: 'No flats available',
+  floors_one: '{{count}} floor',
+  floors_other: '{{count}} floors',
+  completion: 'completion {{completion}}',
+  rooms: 'Rooms',
+  allRooms: 'All',
+  shortStudio: 'St',
+  shortRooms: '{{rooms}} r',
+  status: { available: 'Available', reserved: 'Reserved', sold: 'Sold' },
+  unit: 'Floor {{floor}}, unit {{unitNo}}',
+  noListing: 'This flat has no listing yet.',
+  emptyTitle: 'No listings here yet',
+  emptyMessage: 'Flats appear once they are listed in this development.',
+};
 
-const ru = {};
+const ru = {
+  title: 'Жилой комплекс',
+  available_one: '{{count}} квартира в продаже',
+  available_few: '{{count}} квартиры в продаже',
+  available_many: '{{count}} квартир в продаже',
+  availableFrom_one: '{{count}} квартира от {{price}}',
+  availableFrom_few: '{{count}} квартиры от {{price}}',
+  availableFrom_many: '{{count}} квартир от {{price}}',
+  noneAvailable: 'Свободных квартир нет',
+  floors_one: '{{count}} этаж',
+  floors_few: '{{count}} этажа',
+  floors_many: '{{count}} этажей',
+  completion: 'сдача {{completion}}',
+  rooms: 'Комнаты',
+  allRooms: 'Все',
+  shortStudio: 'Ст',
+  shortRooms: '{{rooms}} к',
+  status: { available: 'Свободна', reserved: 'Бронь', sold: 'Продана' },
+  unit: 'Этаж {{floor}}, квартира {{unitNo}}',
+  noListing: 'У этой квартиры пока нет объявления.',
+  emptyTitle: 'Объектов пока нет',
+  emptyMessage: 'Квартиры появятся, когда их добавят в этот комплекс.',
+};
 
 export const developmentsMessages = { en, ru };

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../screens/root/not-found-screen.tsx';
+export { SearchScreen as default } from '../../../../screens/search/search-screen.tsx';

@@ -1,0 +1,1 @@
+export { PropertyScreen as default } from '../../../../screens/properties/property-screen.tsx';

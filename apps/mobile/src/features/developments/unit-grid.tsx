@@ -1,0 +1,112 @@
+import type { Unit } from '@realtor/domain/developments/development';
+import type { UnitGrid as Grid, UnitGridRow } from '@realtor/domain/developments/unit-grid';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { Text } from '../../ui/text.tsx';
+import { createStyles } from '../../ui/theme.ts';
+import { MAX_FONT_SCALE, RADII, SPACING } from '../../ui/tokens.ts';
+import { useLanguage } from '../../ui/use-language.ts';
+import { useRefreshControl } from '../../ui/use-refresh-control.tsx';
+import { UnitCell } from './unit-cell.tsx';
+
+const FLOOR_COLUMN_WIDTH = 36;
+const CELL_GAP = 5;
+const CELL_HEIGHT = 46;
+/** With the gap. Russian prices and statuses are longer. */
+const MIN_COLUMN_WIDTHS = { en: 62, ru: 74 };
+
+interface UnitGridProps {
+  grid: Grid;
+  /** Other units keep their cell, blank. */
+  isUnitShown: (unit: Unit) => boolean;
+  onUnitPress: (unit: Unit) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** Scrolls both ways, with unit numbers fixed at the top and floor numbers at the side. Floors are virtualized. */
+export function UnitGrid({ grid, isUnitShown, onUnitPress, onRefresh }: UnitGridProps): ReactNode {
+  const styles = useStyles();
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const fixedWidth = FLOOR_COLUMN_WIDTH + SPACING.sm;
+  const minWidth = fixedWidth + grid.columnCount * MIN_COLUMN_WIDTHS[useLanguage()] * fontScale;
+  const refreshControl = useRefreshControl(onRefresh);
+
+  const scrollX = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
+  const fixedColumnStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+
+  function renderRow({ floor, cells }: UnitGridRow): ReactElement {
+    return (
+      <View style={[styles.row, { height: CELL_HEIGHT * fontScale + CELL_GAP }]}>
+        <Animated.View style={[styles.floor, fixedColumnStyle]}>
+          <Text variant="caption" color="textSecondary">
+            {floor}
+          </Text>
+        </Animated.View>
+        {cells.map((unit, index) => (
+          <View key={index} style={styles.column}>
+            {unit &&
+              (isUnitShown(unit) ? (
+                <UnitCell unit={unit} onPress={onUnitPress} />
+              ) : (
+                <View style={styles.blankCell} />
+              ))}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.card} onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
+      <Animated.ScrollView horizontal bounces={false} onScroll={trackScroll} scrollEventThrottle={16}>
+        <View style={{ width: Math.max(minWidth, viewportWidth) }}>
+          <View style={styles.row}>
+            <Animated.View style={[styles.floor, fixedColumnStyle]} />
+            {Array.from({ length: grid.columnCount }, (_, index) => (
+              <Text key={index} variant="caption" color="textSecondary" style={styles.columnNumber}>
+                {index + 1}
+              </Text>
+            ))}
+          </View>
+          <FlashList
+            data={grid.rows}
+            keyExtractor={({ floor }) => String(floor)}
+            renderItem={({ item }) => renderRow(item)}
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.rows}
+          />
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { flex: 1, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.surface },
+  rows: { paddingBottom: SPACING.sm },
+  row: { flexDirection: 'row', paddingRight: SPACING.sm },
+  floor: {
+    zIndex: 1,
+    width: FLOOR_COLUMN_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
+  column: { flex: 1, paddingRight: CELL_GAP, paddingBottom: CELL_GAP },
+  columnNumber: {
+    flex: 1,
+    paddingRight: CELL_GAP,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    textAlign: 'center',
+  },
+  blankCell: { flex: 1, borderRadius: 10, borderWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,122 @@
+import {
+  DEAL_TYPES,
+  FIELDS_BY_PROPERTY_TYPE,
+  PROPERTY_TYPES,
+  ROOM_OPTIONS,
+} from '@realtor/domain/properties/property';
+import { formatRoomOption } from '@realtor/domain/properties/property-formats';
+import { DEAL_TYPE_LABELS, PROPERTY_TYPE_LABELS } from '@realtor/domain/properties/property-labels';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '../../ui/chip.tsx';
+import { Field } from '../../ui/field.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { Switch } from '../../ui/switch.tsx';
+import { Text } from '../../ui/text.tsx';
+import { HEIGHTS, SPACING } from '../../ui/tokens.ts';
+import { useLanguage } from '../../ui/use-language.ts';
+import { RangeField } from './range-field.tsx';
+import type { FilterForm } from './use-filter-form.ts';
+
+/** Shows only the fields that the chosen property type has. */
+export function FilterFields({
+  form,
+  districtField,
+}: {
+  form: FilterForm;
+  districtField: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation('search');
+  const language = useLanguage();
+  const { dealType = 'sale', type = 'flat', newBuildOnly = false } = form.values;
+  return (
+    <>
+      <SegmentedControl
+        options={DEAL_TYPES.map((value) => ({ value, label: DEAL_TYPE_LABELS[language][value] }))}
+        value={dealType}
+        onChange={(value) => form.update({ dealType: value })}
+      />
+      <PropertyTypeChips form={form} />
+      {FIELDS_BY_PROPERTY_TYPE[type].rooms && <RoomChips form={form} />}
+      {districtField}
+      <RangeField form={form} name="price" label={t(dealType === 'rent' ? 'filter.rent' : 'filter.price')} />
+      <View style={styles.ranges}>
+        <View style={styles.range}>
+          <RangeField form={form} name="area" label={t('filter.area')} />
+        </View>
+        {FIELDS_BY_PROPERTY_TYPE[type].floor && (
+          <View style={styles.range}>
+            <RangeField form={form} name="floor" label={t('filter.floor')} />
+          </View>
+        )}
+      </View>
+      <View style={styles.switchRow}>
+        <Text variant="input" style={styles.switchLabel}>
+          {t('filter.newBuildOnly')}
+        </Text>
+        <Switch
+          label={t('filter.newBuildOnly')}
+          isOn={newBuildOnly}
+          onChange={(isOn) => form.update({ newBuildOnly: isOn })}
+        />
+      </View>
+    </>
+  );
+}
+
+function PropertyTypeChips({ form }: { form: FilterForm }): ReactNode {
+  const { t } = useTranslation('search');
+  const language = useLanguage();
+  return (
+    <Field label={t('filter.propertyType')}>
+      <ChipRow label={t('filter.propertyType')}>
+        {PROPERTY_TYPES.map((type) => (
+          <Chip
+            key={type}
+            role="radio"
+            label={PROPERTY_TYPE_LABELS[language][type]}
+            isSelected={form.values.type === type}
+            onPress={() => form.update({ type })}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+function RoomChips({ form }: { form: FilterForm }): ReactNode {
+  const { t } = useTranslation('search');
+  const language = useLanguage();
+  const { rooms = [] } = form.values;
+
+  function toggleOption(option: number): void {
+    form.update({
+      rooms: rooms.includes(option) ? rooms.filter((other) => other !== option) : [...rooms, option],
+    });
+  }
+
+  return (
+    <Field label={t('filter.rooms')}>
+      <ChipRow label={t('filter.rooms')}>
+        {ROOM_OPTIONS.map((option) => (
+          <Chip
+            key={option}
+            isStretched
+            role="checkbox"
+            label={formatRoomOption(option, language)}
+            isSelected={rooms.includes(option)}
+            onPress={() => toggleOption(option)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  ranges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  range: { flexGrow: 1, flexBasis: 160 },
+  switchRow: { minHeight: HEIGHTS.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  switchLabel: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import { formatDayAndTime } from '@realtor/domain/formats/dates';
+import { formatInteger } from '@realtor/domain/formats/numbers';
+import type { SearchHistoryEntry } from '@realtor/domain/search/endpoints';
+import { formatFilterConditions, formatFilterTitle } from '@realtor/domain/search/filter-formats';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../ui/badge.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { useLanguage } from '../../ui/use-language.ts';
+import { useNow } from '../../ui/use-now.ts';
+
+interface HistoryCardProps {
+  entry: SearchHistoryEntry;
+  districtNames: string[];
+  onPress: () => void;
+}
+
+export function HistoryCard({ entry, districtNames, onPress }: HistoryCardProps): ReactNode {
+  const { t } = useTranslation('search');
+  const language = useLanguage();
+  const now = useNow();
+  const { filter, resultCount, createdAt } = entry;
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.titleLine}>
+        <Text variant="headline" style={styles.title}>
+          {formatFilterTitle(filter, language)}
+        </Text>
+        <Badge label={t('results.count', { count: resultCount, matchCount: formatInteger(resultCount) })} />
+      </View>
+      <Text>
+        {formatFilterConditions(filter, districtNames, language).join(' · ') || t('history.noConditions')}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {formatDayAndTime(createdAt, now, language)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import {
+  clearSearchHistoryEndpoint,
+  countPropertiesEndpoint,
+  listSearchHistoryEndpoint,
+  lookUpPropertiesEndpoint,
+  MAX_HISTORY_ENTRY_COUNT,
+  saveSearchEndpoint,
+  searchPropertiesEndpoint,
+} from '@realtor/domain/search/endpoints';
+import type { PropertyFilter, SortOrder } from '@realtor/domain/search/filter';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { usePagedQuery } from '../../api/use-paged-query.ts';
+import { useUserScope } from '../../api/user-scope.ts';
+
+const HISTORY_KEY = ['search-history'];
+
+export function useSearchResults(filter: PropertyFilter, sortOrder: SortOrder) {
+  const { api } = useUserScope();
+  return usePagedQuery({
+    queryKey: ['properties', 'search', filter, sortOrder],
+    fetchPage: (offset) => api.call(searchPropertiesEndpoint, { ...filter, sortOrder, offset }),
+  });
+}
+
+/** Returns undefined for a null `filter`, and while the count is loading or unavailable. */
+export function useMatchCount(filter: PropertyFilter | null): number | undefined {
+  const { api } = useUserScope();
+  const { data } = useQuery({
+    queryKey: ['properties', 'count', filter],
+    queryFn: filter ? () => api.call(countPropertiesEndpoint, filter) : skipToken,
+  });
+  return data?.totalCount;
+}
+
+export function useLookup(query: string) {
+  const { api } = useUserScope();
+  return usePagedQuery({
+    queryKey: ['properties', 'lookup', query],
+    fetchPage: (offset) => api.call(lookUpPropertiesEndpoint, { query, offset }),
+    keepsPreviousData: true,
+  });
+}
+
+export function useSearchHistory() {
+  const { api } = useUserScope();
+  return useQuery({
+    queryKey: HISTORY_KEY,
+    queryFn: () => api.call(listSearchHistoryEndpoint, { limit: MAX_HISTORY_ENTRY_COUNT }),
+  });
+}
+
+/** Returns a function that records a search. It reports no failure, because the search itself then fails too. */
+export function useSaveSearch(): (filter: PropertyFilter) => void {
+  const { api } = useUserScope();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: (filter: PropertyFilter) => api.call(saveSearchEndpoint, { filter }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: HISTORY_KEY }),
+  });
+  return mutate;
+}
+
+export function useClearSearchHistory() {
+  const { api } = useUserScope();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.call(clearSearchHistoryEndpoint, {}),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: HISTORY_KEY }),
+  });
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PropertyRow } from '../../features/properties/property-row.tsx';
+import { useRecentProperties } from '../../features/properties/use-recent-properties.ts';
+import { RowGroupItem } from '../../ui/card.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { goBack } from '../../ui/go-back.ts';
+import { List } from '../../ui/list.tsx';
+import { QueryContent } from '../../ui/query-content.tsx';
+import { CardListSkeleton } from '../../ui/skeleton.tsx';
+
+export function OpenedListings(): ReactNode {
+  const { t } = useTranslation('search');
+  return (
+    <QueryContent query={useRecentProperties()} skeleton={<CardListSkeleton />}>
+      {(properties) =>
+        properties.length === 0 ? (
+          <EmptyState
+            icon={Eye}
+            title={t('history.emptyOpenedTitle')}
+            message={t('history.emptyOpenedMessage')}
+            action={{ label: t('history.startSearch'), onPress: goBack }}
+          />
+        ) : (
+          <List
+            data={properties}
+            hasGaps={false}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, index }) => (
+              <RowGroupItem isFirst={index === 0} isLast={index === properties.length - 1}>
+                <PropertyRow property={item} onPress={() => router.push(`/properties/${item.id}`)} />
+              </RowGroupItem>
+            )}
+          />
+        )
+      }
+    </QueryContent>
+  );
+}
