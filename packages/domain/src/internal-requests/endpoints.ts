@@ -19,8 +19,7 @@ import {
   MAX_INTERNAL_TEXT_LENGTH,
 } from './internal-request.ts';
 
-export const internalTextSchema = createRequiredTextSchema(MAX_INTERNAL_TEXT_LENGTH);
-export const resultNoteSchema = createTextSchema(MAX_INTERNAL_TEXT_LENGTH);
+const optionalIdField = idSchema.or('null').default(null);
 
 /** The reply of every write: the current record, or null when the caller's access has ended. */
 const writeOutputSchema = internalRequestSchema.or('null');
@@ -57,17 +56,17 @@ export const createInternalRequestEndpoint = {
     id: idSchema,
     kind: internalRequestKindSchema,
     assigneeRole: officeRoleSchema,
-    text: internalTextSchema,
-    'propertyId?': idSchema,
-    'requestId?': idSchema,
+    text: createRequiredTextSchema(MAX_INTERNAL_TEXT_LENGTH),
+    propertyId: optionalIdField,
+    requestId: optionalIdField,
     /** A redraw starts from either a plan of the property or an upload for this internal request. */
-    'sourceMediaId?': idSchema,
-    'sourceUploadId?': idSchema,
+    sourceMediaId: optionalIdField,
+    sourceUploadId: optionalIdField,
     '+': 'reject',
   }).narrow(({ kind, propertyId, sourceMediaId, sourceUploadId }, context) => {
     const isRedraw = kind === 'plan_redraw';
-    if (isRedraw && propertyId === undefined) {
-      return context.reject({ path: ['propertyId'], message: 'required', expected: 'set for plan_redraw' });
+    if (isRedraw && !propertyId) {
+      return context.reject({ path: ['propertyId'], message: 'property_required', expected: 'set for plan_redraw' });
     }
     const sourceCount = [sourceMediaId, sourceUploadId].filter(Boolean).length;
     return (
@@ -112,14 +111,14 @@ export const finishInternalRequestEndpoint = {
   summary: 'Finish an internal request with a note, a file or both',
   input: type({
     id: idSchema,
-    note: resultNoteSchema.default(''),
-    'file?': type({ uploadId: idSchema, name: fileNameSchema, '+': 'reject' }),
+    note: createTextSchema(MAX_INTERNAL_TEXT_LENGTH).default(''),
+    file: type({ uploadId: idSchema, name: fileNameSchema, '+': 'reject' }).or('null').default(null),
     '+': 'reject',
   }).narrow(
     ({ note, file }, context) =>
       note !== '' ||
-      file !== undefined ||
-      context.reject({ path: ['note'], message: 'required', expected: 'non-empty when there is no file' }),
+      file !== null ||
+      context.reject({ path: ['note'], message: 'result_required', expected: 'non-empty when there is no file' }),
   ),
   output: writeOutputSchema,
 } satisfies Endpoint;

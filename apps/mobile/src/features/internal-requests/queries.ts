@@ -20,8 +20,7 @@ export const INTERNAL_REQUESTS_KEY = 'internal-requests';
 /** Refetches `query` when a request that the user wrote, or one for the user's role, changes. */
 function useLiveRefetch(query: { refetch: () => unknown }): void {
   const { user } = useUserScope();
-  useLiveTopic(`internal-requests:${user.id}`, () => query.refetch());
-  useLiveTopic(`internal-requests:${user.officeRole ?? user.role}`, () => query.refetch());
+  useLiveTopic(`internal-requests:${user.officeRole ?? user.id}`, () => query.refetch());
 }
 
 export function useInternalRequests(

@@ -7,23 +7,18 @@ import {
   submitApplicationEndpoint,
 } from '@realtor/domain/mortgages/endpoints';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { useIdempotencyKey } from '../../api/use-idempotency-key.ts';
-import { useUserScope } from '../../api/user-scope.ts';
+import { useIdempotentCall } from '../../api/use-idempotent-call.ts';
 import { useOffline } from '../../offline/hooks.ts';
 import { APPLICATIONS_KEY } from './application-queries.ts';
 
 type Submission = RawInput<typeof submitApplicationEndpoint>;
 
 export function useSubmitApplication(): UseMutationResult<unknown, Error, Submission> {
-  const { api } = useUserScope();
   const offline = useOffline();
   const queryClient = useQueryClient();
-  const getIdempotencyKey = useIdempotencyKey();
+  const submit = useIdempotentCall(submitApplicationEndpoint);
   return useMutation({
-    mutationFn: (input: Submission) =>
-      offline.writeOnline(clientRequestsContract, input.requestId, () =>
-        api.call(submitApplicationEndpoint, input, { idempotencyKey: getIdempotencyKey(input) }),
-      ),
+    mutationFn: (input: Submission) => offline.writeOnline(clientRequestsContract, input.requestId, () => submit(input)),
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: [APPLICATIONS_KEY] }),
     // A refusal usually means that the phone's copy of the program or of the request is out of date.
     onError: (error) => error instanceof ApiError && offline.loop.refresh(),
@@ -31,16 +26,10 @@ export function useSubmitApplication(): UseMutationResult<unknown, Error, Submis
 }
 
 export function useDecideApplication(id: string): UseMutationResult<unknown, Error, Decision> {
-  const { api } = useUserScope();
   const queryClient = useQueryClient();
-  const getIdempotencyKey = useIdempotencyKey();
+  const decide = useIdempotentCall(decideApplicationEndpoint);
   return useMutation({
-    mutationFn: (decision: Decision) =>
-      api.call(
-        decideApplicationEndpoint,
-        { id, ...decision },
-        { idempotencyKey: getIdempotencyKey(decision) },
-      ),
+    mutationFn: (decision: Decision) => decide({ id, ...decision }),
     onSuccess: (application) =>
       queryClient.setQueryData([APPLICATIONS_KEY, 'detail', id], application ?? undefined),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: [APPLICATIONS_KEY] }),

@@ -3,12 +3,10 @@ import { type Decision, decisionSchema } from '@realtor/domain/mortgages/endpoin
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button.tsx';
-import { InlineError } from '../../ui/field.tsx';
 import { FormTextField } from '../../ui/form-fields.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
-import { useErrorText } from '../../ui/use-error-text.ts';
 import { useDecideApplication } from './application-mutations.ts';
 
 interface DecisionSheetProps {
@@ -21,7 +19,6 @@ interface DecisionSheetProps {
 /** The form lives outside the sheet's content, so the note survives an accidental swipe down. */
 export function DecisionSheet({ applicationId, status, isOpen, onClose }: DecisionSheetProps): ReactNode {
   const { t } = useTranslation('mortgages');
-  const { translateError } = useErrorText();
   const decide = useDecideApplication(applicationId);
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(decisionSchema),
@@ -44,11 +41,10 @@ export function DecisionSheet({ applicationId, status, isOpen, onClose }: Decisi
       subtitle={t('decision.subtitle')}
     >
       <FormTextField control={control} name="note" multiline label={t(`decision.${status}.note`)} />
-      {decide.error && <InlineError text={translateError(decide.error)} />}
-      <Button
+      <SubmitButton
         variant={status === 'approved' ? 'primary' : 'danger'}
         label={t(`decision.${status}.action`)}
-        isBusy={decide.isPending}
+        mutation={decide}
         onPress={submit}
       />
     </Sheet>

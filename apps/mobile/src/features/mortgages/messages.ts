@@ -89,7 +89,6 @@ const en = {
     title: 'Mortgage application',
     program: 'Program',
     agent: 'Agent',
-    request: 'Request {{number}}',
     documents: 'Documents',
     outcomes: {
       submitted: 'Waiting for a broker',
@@ -219,7 +218,6 @@ const ru = {
     title: 'Заявка на ипотеку',
     program: 'Программа',
     agent: 'Агент',
-    request: 'Заявка {{number}}',
     documents: 'Документы',
     outcomes: {
       submitted: 'Ожидает брокера',

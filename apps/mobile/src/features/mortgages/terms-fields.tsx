@@ -3,7 +3,7 @@ import { resolveTermsDraft, type TermsDraft } from '@realtor/domain/mortgages/te
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../ui/chip.tsx';
+import { ChipField } from '../../ui/chip-field.tsx';
 import { Field } from '../../ui/field.tsx';
 import { NumberField } from '../../ui/number-field.tsx';
 import { SPACING } from '../../ui/tokens.ts';
@@ -72,20 +72,7 @@ export function TermsFields({ draft, onChange, showsRequiredErrors }: TermsField
           </View>
         </View>
       </Field>
-      <Field label={t('fields.category')}>
-        <ChipRow label={t('fields.category')}>
-          {BORROWER_CATEGORIES.map((borrowerCategory) => (
-            <Chip
-              key={borrowerCategory}
-              role="radio"
-              isStretched
-              label={t(`categories.${borrowerCategory}`)}
-              isSelected={borrowerCategory === draft.borrowerCategory}
-              onPress={() => onChange({ ...draft, borrowerCategory })}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+<ChipField label={t('fields.category')} options={BORROWER_CATEGORIES} getOptionLabel={(category) => t(`categories.${category}`)} value={draft.borrowerCategory} onChange={(borrowerCategory) => onChange({ ...draft, borrowerCategory })} />
     </View>
   );
 }

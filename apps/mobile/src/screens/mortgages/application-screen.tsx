@@ -1,11 +1,10 @@
-import { formatRequestNumber } from '@realtor/domain/client-requests/request-formats';
 import type { ApplicationDetail, Decision } from '@realtor/domain/mortgages/endpoints';
 import { router, useLocalSearchParams } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
+import { RequestLinkRow } from '../../features/client-requests/request-link-row.tsx';
 import { useApplication } from '../../features/mortgages/application-queries.ts';
 import { ApplicationSummary } from '../../features/mortgages/application-summary.tsx';
 import { DecisionSheet } from '../../features/mortgages/decision-sheet.tsx';
@@ -13,7 +12,6 @@ import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { Header } from '../../ui/header.tsx';
-import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -75,12 +73,7 @@ function PeopleRows({ application }: { application: ApplicationDetail }): ReactN
   const { agent, clientName, requestId, requestNumber, isRequestReadable } = application;
   return (
     <RowGroup>
-      <ListRow
-        leading={<IconTile icon={ClipboardList} size={40} />}
-        title={clientName}
-        subtitle={t('detail.request', { number: formatRequestNumber(requestNumber) })}
-        onPress={isRequestReadable ? () => router.push(`/requests/${requestId}`) : undefined}
-      />
+<RequestLinkRow request={{ id: requestId, number: requestNumber, clientName }} isReadable={isRequestReadable} />
       {agent.id !== user.id && (
         <ListRow
           leading={<Avatar fullName={agent.fullName} avatarUrl={agent.avatarUrl} size={40} />}

@@ -18,14 +18,12 @@ import { MismatchBanner } from '../../features/mortgages/mismatch-banner.tsx';
 import { QuoteCard } from '../../features/mortgages/quote-card.tsx';
 import { TermsFields } from '../../features/mortgages/terms-fields.tsx';
 import { usePrograms } from '../../features/mortgages/use-programs.ts';
-import { Button } from '../../ui/button.tsx';
-import { InlineError } from '../../ui/field.tsx';
 import { Header } from '../../ui/header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
 import { MissingProgramScreen } from './missing-program-screen.tsx';
 
 type Params = TermsParams & { programId: string; requestId?: string };
@@ -52,7 +50,6 @@ interface ApplicationFormProps {
 
 function ApplicationForm({ program, defaultValues }: ApplicationFormProps): ReactNode {
   const { t } = useTranslation('mortgages');
-  const { translateError } = useErrorText();
   const { createId } = useAdapters();
   const [id] = useState(createId);
   const { control, setValue, handleSubmit, formState } = useForm({ defaultValues });
@@ -77,15 +74,7 @@ function ApplicationForm({ program, defaultValues }: ApplicationFormProps): Reac
   return (
     <ScrollContent
       footer={
-        <>
-          {submission.error && <InlineError text={translateError(submission.error)} />}
-          <Button
-            label={t('form.submit')}
-            isDisabled={mismatches.length > 0}
-            isBusy={submission.isPending}
-            onPress={submit}
-          />
-        </>
+<SubmitButton label={t('form.submit')} mutation={submission} isDisabled={mismatches.length > 0} onPress={submit} />
       }
     >
       <RequestField

@@ -64,10 +64,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON internal_request_comments (internal_request_id, created_at);
 
-    -- Open screens refetch when the topic of the author or of the addressed role is announced.
+    -- Open screens refetch when their topic is announced. Office staff follow their role, and agents their id.
     CREATE FUNCTION announce_internal_request(request internal_requests) RETURNS void LANGUAGE sql AS $$
       SELECT pg_notify('topic_changes', 'internal-requests:' || audience)
-      FROM unnest(ARRAY[request.author_id::text, request.assignee_role::text]) AS audience
+      FROM staff, unnest(ARRAY[coalesce(office_role::text, id::text), request.assignee_role::text]) AS audience
+      WHERE id = request.author_id
     $$;
     CREATE FUNCTION announce_internal_change() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN

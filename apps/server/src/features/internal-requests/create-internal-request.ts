@@ -29,10 +29,10 @@ export async function createInternalRequest(
     throw new ApiError(409, 'duplicate_id', `An internal request with id ${input.id} exists`);
   }
 
-  if (sourceMediaId !== undefined) {
+  if (sourceMediaId !== null) {
     await attachPlanAsSource(transaction, mediaStorage, request, sourceMediaId);
   }
-  if (sourceUploadId !== undefined) {
+  if (sourceUploadId !== null) {
     const name = getSourceFileName(request);
     await attachUpload(transaction, user, request, { uploadId: sourceUploadId, name, purpose: 'source' });
   }
@@ -44,10 +44,10 @@ async function checkSubjects(
   user: StaffMember,
   { kind, requestId, propertyId }: CreateInput,
 ): Promise<void> {
-  if (requestId !== undefined) {
+  if (requestId !== null) {
     await lockEditableRequest(transaction, user, requestId);
   }
-  if (propertyId === undefined) {
+  if (propertyId === null) {
     return;
   }
   if (kind === 'plan_redraw') {

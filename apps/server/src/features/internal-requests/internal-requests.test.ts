@@ -223,7 +223,7 @@ describe('finishing', () => {
 
     const { error } = await api.callAs(lawyer, finishInternalRequestEndpoint, { id, note: ' ' });
 
-    expect(error?.fieldErrors).toEqual({ note: 'required' });
+    expect(error?.fieldErrors).toEqual({ note: 'result_required' });
   });
 
   test('only the assignee can finish a request', async () => {

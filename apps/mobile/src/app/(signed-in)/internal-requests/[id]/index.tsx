@@ -1,0 +1,1 @@
+export { InternalRequestScreen as default } from '../../../../screens/internal-requests/internal-request-screen.tsx';

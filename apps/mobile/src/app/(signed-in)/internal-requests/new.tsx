@@ -1,0 +1,1 @@
+export { NewInternalRequestScreen as default } from '../../../screens/internal-requests/new-internal-request-screen.tsx';

@@ -1,0 +1,24 @@
+import { formatRequestNumber } from '@realtor/domain/client-requests/request-formats';
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+
+interface RequestLinkRowProps {
+  request: { id: string; number: number; clientName: string };
+  /** False names the request without opening it. */
+  isReadable?: boolean;
+}
+
+/** The client request that another record refers to, as a row of a `RowGroup`. */
+export function RequestLinkRow({ request, isReadable = true }: RequestLinkRowProps): ReactNode {
+  return (
+    <ListRow
+      leading={<IconTile icon={ClipboardList} size={40} />}
+      title={request.clientName}
+      subtitle={formatRequestNumber(request.number)}
+      onPress={isReadable ? () => router.push(`/requests/${request.id}`) : undefined}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { formatRequestNumber } from '@realtor/domain/client-requests/request-formats';
+import type { InternalRequest } from '@realtor/domain/internal-requests/internal-request';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestLinkRow } from '../../features/client-requests/request-link-row.tsx';
+import { InternalCommentComposer, InternalComments } from '../../features/internal-requests/internal-comments.tsx';
+import { InternalRequestSummary } from '../../features/internal-requests/internal-request-summary.tsx';
+import { useInternalRequest } from '../../features/internal-requests/queries.ts';
+import { NextActionButtons, WithdrawButton } from '../../features/internal-requests/request-actions.tsx';
+import { PropertyRow } from '../../features/properties/property-row.tsx';
+import { RowGroup } from '../../ui/card.tsx';
+import { Header } from '../../ui/header.tsx';
+import { QueryContent } from '../../ui/query-content.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { CardListSkeleton } from '../../ui/skeleton.tsx';
+
+export function InternalRequestScreen(): ReactNode {
+  const { t } = useTranslation('internalRequests');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useInternalRequest(id);
+  const { data } = query;
+  return (
+    <Screen>
+      <Header
+        title={data ? t(`kinds.${data.kind}`) : t('detail.title')}
+        subtitle={data && formatRequestNumber(data.number)}
+      >
+        {data && <WithdrawButton request={data} />}
+      </Header>
+      <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} />}>
+        {(request) => (
+          <ScrollContent
+            onRefresh={() => query.refetch()}
+            footer={
+              <>
+                <InternalCommentComposer internalRequestId={id} />
+                <NextActionButtons request={request} />
+              </>
+            }
+          >
+            <InternalRequestSummary request={request} />
+            <SubjectRows request={request} />
+            <InternalComments comments={request.comments} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function SubjectRows({ request: { property, clientRequest } }: { request: InternalRequest }): ReactNode {
+  if (!property && !clientRequest) {
+    return null;
+  }
+  return (
+    <RowGroup>
+      {property && <PropertyRow property={property} onPress={() => router.push(`/properties/${property.id}`)} />}
+      {clientRequest && <RequestLinkRow request={clientRequest} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
+import { dropRequests } from '../support/network-faults.ts';
+
+async function openCalculator(page: Page) {
+  await signIn(page);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Mortgage calculator' }).click();
+  await expect(page.getByRole('textbox', { name: 'Price' })).toBeVisible();
+}
+
+async function enterTerms(page: Page, downPayment = '2000000') {
+  await page.getByRole('textbox', { name: 'Price' }).fill('10000000');
+  await page.getByRole('textbox', { name: 'Down payment', exact: true }).fill(downPayment);
+  await page.getByRole('textbox', { name: 'Term, years' }).fill('20');
+}
+
+function getStandardProgram(page: Page) {
+  return page.getByRole('button', { name: 'Standard 12% · Northern Bank' });
+}
+
+test('acceptance check 5: 10 000 000 with 2 000 000 down for 20 years at 12% is 88 087 a month', async ({ page }) => {
+  await openCalculator(page);
+
+  await enterTerms(page);
+
+  await expect(getStandardProgram(page)).toContainText('88 087 ₽');
+});
+
+test('acceptance check 6: paying 20 000 more shows the new term and the saving', async ({ page }) => {
+  await openCalculator(page);
+  await enterTerms(page);
+  await getStandardProgram(page).click();
+
+  await page.getByRole('slider', { name: 'Extra monthly payment' }).fill('20000');
+
+  await expect(page.getByText('11 yr 4 mo')).toBeVisible();
+  await expect(page.getByText('6 501 871 ₽')).toBeVisible();
+});
+
+test('after a restart with no signal, the calculator still gives its reasons', async ({ page }) => {
+  await openCalculator(page);
+  await dropRequests(page);
+  await page.reload();
+
+  await enterTerms(page, '1600000');
+
+  await expect(getStandardProgram(page)).toContainText('Needs 20% down: 400 000 ₽ more');
+});
+
+test("a broker approves an application, and the agent's open screen shows it", async ({ page, openDevice }) => {
+  await openCalculator(page);
+  await enterTerms(page);
+  await getStandardProgram(page).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await page.getByRole('button', { name: /^Client:/ }).click();
+  await page.getByRole('radio', { name: 'Daria Belova' }).click();
+  await page.getByRole('button', { name: 'Send to a broker' }).click();
+  await expect(page.getByText('Waiting for a broker')).toBeVisible();
+
+  const brokerPage = await openDevice();
+  await signIn(brokerPage, 'broker');
+  await navigateTo(brokerPage, '/mortgage/applications');
+  await brokerPage.getByRole('button', { name: 'Daria Belova' }).click();
+  await brokerPage.getByRole('button', { name: 'Approve', exact: true }).click();
+  await brokerPage.getByRole('textbox', { name: 'Note' }).fill('Valid for 90 days');
+  await brokerPage.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+
+  await expect(page.getByText('Approved by Irina Alekseeva')).toBeVisible();
+  await expect(page.getByText('Valid for 90 days')).toBeVisible();
+});
