@@ -64,7 +64,11 @@ test("a drafter's queue", async ({ page, capture, localize }) => {
 
   const restoreNetwork = await dropRequests(page, /^\/media/);
   await pressButton('Attach the plan', 'Приложить планировку');
-  await chooseFile(page, localize('Choose from library', 'Выбрать из галереи'), getDemoPlanPath('plan-3-rooms.png'));
+  await chooseFile(
+    page,
+    localize('Choose from library', 'Выбрать из галереи'),
+    getDemoPlanPath('plan-3-rooms.png'),
+  );
   await expect(page.getByRole('button', { name: localize('Retry', 'Повторить') })).toBeVisible();
   await capture('16-finish-upload-failed');
   await restoreNetwork();

@@ -7,7 +7,10 @@ const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 test('calculator, program and application form', async ({ page, capture, localize }) => {
   const pressButton = (english, russian = english) =>
     page.getByRole('button', { name: localize(english, russian) }).click();
-  const downPayment = page.getByRole('textbox', { name: localize('Down payment', 'Первый взнос'), exact: true });
+  const downPayment = page.getByRole('textbox', {
+    name: localize('Down payment', 'Первый взнос'),
+    exact: true,
+  });
   await signIn(page);
   await navigateTo(page, '/mortgage');
   await expect(downPayment).toBeVisible();

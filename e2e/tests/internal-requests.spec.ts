@@ -6,7 +6,10 @@ function getInternalRequestCard(page: Page, text: string) {
   return page.getByRole('button', { name: text });
 }
 
-test('a redraw goes from the agent to the drafter and back onto the listing', async ({ page, openDevice }) => {
+test('a redraw goes from the agent to the drafter and back onto the listing', async ({
+  page,
+  openDevice,
+}) => {
   await signIn(page);
   await navigateTo(page, '/my-properties');
   await page.getByRole('button', { name: '5 Alabyana St' }).first().click();

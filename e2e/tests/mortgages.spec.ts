@@ -19,7 +19,9 @@ function getStandardProgram(page: Page) {
   return page.getByRole('button', { name: 'Standard 12% · Northern Bank' });
 }
 
-test('acceptance check 5: 10 000 000 with 2 000 000 down for 20 years at 12% is 88 087 a month', async ({ page }) => {
+test('acceptance check 5: 10 000 000 with 2 000 000 down for 20 years at 12% is 88 087 a month', async ({
+  page,
+}) => {
   await openCalculator(page);
 
   await enterTerms(page);
@@ -48,7 +50,10 @@ test('after a restart with no signal, the calculator still gives its reasons', a
   await expect(getStandardProgram(page)).toContainText('Needs 20% down: 400 000 ₽ more');
 });
 
-test("a broker approves an application, and the agent's open screen shows it", async ({ page, openDevice }) => {
+test("a broker approves an application, and the agent's open screen shows it", async ({
+  page,
+  openDevice,
+}) => {
   await openCalculator(page);
   await enterTerms(page);
   await getStandardProgram(page).click();

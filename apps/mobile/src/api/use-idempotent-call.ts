@@ -18,7 +18,9 @@ export function useIdempotentCall<E extends Endpoint>(
     if (unconfirmedWrite.current?.inputJson !== inputJson) {
       unconfirmedWrite.current = { inputJson, idempotencyKey: createId() };
     }
-    const reply = await api.call(endpoint, input, { idempotencyKey: unconfirmedWrite.current.idempotencyKey });
+    const reply = await api.call(endpoint, input, {
+      idempotencyKey: unconfirmedWrite.current.idempotencyKey,
+    });
     unconfirmedWrite.current = null;
     return reply;
   };

@@ -66,7 +66,11 @@ export const createInternalRequestEndpoint = {
   }).narrow(({ kind, propertyId, sourceMediaId, sourceUploadId }, context) => {
     const isRedraw = kind === 'plan_redraw';
     if (isRedraw && !propertyId) {
-      return context.reject({ path: ['propertyId'], message: 'property_required', expected: 'set for plan_redraw' });
+      return context.reject({
+        path: ['propertyId'],
+        message: 'property_required',
+        expected: 'set for plan_redraw',
+      });
     }
     const sourceCount = [sourceMediaId, sourceUploadId].filter(Boolean).length;
     return (
@@ -118,7 +122,11 @@ export const finishInternalRequestEndpoint = {
     ({ note, file }, context) =>
       note !== '' ||
       file !== null ||
-      context.reject({ path: ['note'], message: 'result_required', expected: 'non-empty when there is no file' }),
+      context.reject({
+        path: ['note'],
+        message: 'result_required',
+        expected: 'non-empty when there is no file',
+      }),
   ),
   output: writeOutputSchema,
 } satisfies Endpoint;

@@ -52,7 +52,9 @@ export function Attachment({ upload, label, acceptsDocuments }: AttachmentProps)
           leading={<IconTile icon={Check} tone="success" size={40} />}
           title={sentFile.name}
           subtitle={t('attachment.uploaded')}
-          action={<IconButton icon={X} variant="subtle" label={t('attachment.remove')} onPress={clearUpload} />}
+          action={
+            <IconButton icon={X} variant="subtle" label={t('attachment.remove')} onPress={clearUpload} />
+          }
         />
       ) : (
         <UploadRow

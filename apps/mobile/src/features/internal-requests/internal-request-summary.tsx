@@ -36,7 +36,9 @@ export function InternalRequestSummary({ request }: { request: InternalRequest }
       )}
       <Card style={styles.card}>
         <CommentRow comment={request} isOwn={author.id === user.id} />
-        {sourceFile && <InternalFileTile internalRequestId={id} file={sourceFile} label={t('detail.source')} />}
+        {sourceFile && (
+          <InternalFileTile internalRequestId={id} file={sourceFile} label={t('detail.source')} />
+        )}
       </Card>
     </>
   );

@@ -34,15 +34,27 @@ export function NextActionButtons({ request }: { request: InternalRequest }): Re
   const release = useInternalWrite(releaseInternalRequestEndpoint);
   const addPlan = useInternalWrite(addRedrawnPlanEndpoint);
   const { id } = request;
-  const feedback = { onSuccess: playSuccessHaptic, onError: (error: Error) => showErrorToast(translateError(error)) };
+  const feedback = {
+    onSuccess: playSuccessHaptic,
+    onError: (error: Error) => showErrorToast(translateError(error)),
+  };
 
   function addPlanToListing(): void {
-    addPlan.mutate({ id }, { ...feedback, onSettled: () => queryClient.invalidateQueries({ queryKey: ['properties'] }) });
+    addPlan.mutate(
+      { id },
+      { ...feedback, onSettled: () => queryClient.invalidateQueries({ queryKey: ['properties'] }) },
+    );
   }
 
   switch (getNextAction(request, user)) {
     case 'take':
-      return <Button label={t('detail.take')} isBusy={take.isPending} onPress={() => take.mutate({ id }, feedback)} />;
+      return (
+        <Button
+          label={t('detail.take')}
+          isBusy={take.isPending}
+          onPress={() => take.mutate({ id }, feedback)}
+        />
+      );
     case 'finish':
       return (
         <View style={styles.buttons}>
@@ -99,7 +111,12 @@ export function WithdrawButton({ request }: { request: InternalRequest }): React
     return null;
   }
   return (
-    <IconButton icon={Trash} label={t('detail.withdraw')} isDisabled={withdraw.isPending} onPress={confirmWithdrawal} />
+    <IconButton
+      icon={Trash}
+      label={t('detail.withdraw')}
+      isDisabled={withdraw.isPending}
+      onPress={confirmWithdrawal}
+    />
   );
 }
 

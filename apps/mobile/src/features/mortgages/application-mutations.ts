@@ -18,7 +18,8 @@ export function useSubmitApplication(): UseMutationResult<unknown, Error, Submis
   const queryClient = useQueryClient();
   const submit = useIdempotentCall(submitApplicationEndpoint);
   return useMutation({
-    mutationFn: (input: Submission) => offline.writeOnline(clientRequestsContract, input.requestId, () => submit(input)),
+    mutationFn: (input: Submission) =>
+      offline.writeOnline(clientRequestsContract, input.requestId, () => submit(input)),
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: [APPLICATIONS_KEY] }),
     // A refusal usually means that the phone's copy of the program or of the request is out of date.
     onError: (error) => error instanceof ApiError && offline.loop.refresh(),

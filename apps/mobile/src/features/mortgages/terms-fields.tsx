@@ -72,7 +72,13 @@ export function TermsFields({ draft, onChange, showsRequiredErrors }: TermsField
           </View>
         </View>
       </Field>
-<ChipField label={t('fields.category')} options={BORROWER_CATEGORIES} getOptionLabel={(category) => t(`categories.${category}`)} value={draft.borrowerCategory} onChange={(borrowerCategory) => onChange({ ...draft, borrowerCategory })} />
+      <ChipField
+        label={t('fields.category')}
+        options={BORROWER_CATEGORIES}
+        getOptionLabel={(category) => t(`categories.${category}`)}
+        value={draft.borrowerCategory}
+        onChange={(borrowerCategory) => onChange({ ...draft, borrowerCategory })}
+      />
     </View>
   );
 }

@@ -4,7 +4,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestLinkRow } from '../../features/client-requests/request-link-row.tsx';
-import { InternalCommentComposer, InternalComments } from '../../features/internal-requests/internal-comments.tsx';
+import {
+  InternalCommentComposer,
+  InternalComments,
+} from '../../features/internal-requests/internal-comments.tsx';
 import { InternalRequestSummary } from '../../features/internal-requests/internal-request-summary.tsx';
 import { useInternalRequest } from '../../features/internal-requests/queries.ts';
 import { NextActionButtons, WithdrawButton } from '../../features/internal-requests/request-actions.tsx';
@@ -56,7 +59,9 @@ function SubjectRows({ request: { property, clientRequest } }: { request: Intern
   }
   return (
     <RowGroup>
-      {property && <PropertyRow property={property} onPress={() => router.push(`/properties/${property.id}`)} />}
+      {property && (
+        <PropertyRow property={property} onPress={() => router.push(`/properties/${property.id}`)} />
+      )}
       {clientRequest && <RequestLinkRow request={clientRequest} />}
     </RowGroup>
   );

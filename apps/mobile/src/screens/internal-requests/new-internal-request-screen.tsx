@@ -112,7 +112,12 @@ export function NewInternalRequestScreen(): ReactNode {
             onChange={role.onChange}
           />
         )}
-        <PropertyField isOwnOnly={isRedraw} value={property.value ?? null} error={property.error} onChange={changeProperty} />
+        <PropertyField
+          isOwnOnly={isRedraw}
+          value={property.value ?? null}
+          error={property.error}
+          onChange={changeProperty}
+        />
         {isRedraw && property.value ? (
           <SourceField
             propertyId={property.value}

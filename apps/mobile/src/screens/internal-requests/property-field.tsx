@@ -64,7 +64,15 @@ export function PropertyField({ value, onChange, isOwnOnly, error }: PropertyFie
   );
 }
 
-function ChosenProperty({ id, onPress, onRemove }: { id: string; onPress: () => void; onRemove: () => void }): ReactNode {
+function ChosenProperty({
+  id,
+  onPress,
+  onRemove,
+}: {
+  id: string;
+  onPress: () => void;
+  onRemove: () => void;
+}): ReactNode {
   const { t } = useTranslation(['internalRequests', 'common']);
   const { translateError } = useErrorText();
   const { data: property, error } = useProperty(id);
@@ -82,7 +90,13 @@ function ChosenProperty({ id, onPress, onRemove }: { id: string; onPress: () => 
   );
 }
 
-function PropertyOptions({ isOwnOnly, onPick }: { isOwnOnly: boolean; onPick: (id: string) => void }): ReactNode {
+function PropertyOptions({
+  isOwnOnly,
+  onPick,
+}: {
+  isOwnOnly: boolean;
+  onPick: (id: string) => void;
+}): ReactNode {
   const { t } = useTranslation(['internalRequests', 'common']);
   const { api } = useUserScope();
   const [text, setText] = useState('');

@@ -73,7 +73,10 @@ function PeopleRows({ application }: { application: ApplicationDetail }): ReactN
   const { agent, clientName, requestId, requestNumber, isRequestReadable } = application;
   return (
     <RowGroup>
-<RequestLinkRow request={{ id: requestId, number: requestNumber, clientName }} isReadable={isRequestReadable} />
+      <RequestLinkRow
+        request={{ id: requestId, number: requestNumber, clientName }}
+        isReadable={isRequestReadable}
+      />
       {agent.id !== user.id && (
         <ListRow
           leading={<Avatar fullName={agent.fullName} avatarUrl={agent.avatarUrl} size={40} />}

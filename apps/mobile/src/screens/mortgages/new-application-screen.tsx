@@ -74,7 +74,12 @@ function ApplicationForm({ program, defaultValues }: ApplicationFormProps): Reac
   return (
     <ScrollContent
       footer={
-<SubmitButton label={t('form.submit')} mutation={submission} isDisabled={mismatches.length > 0} onPress={submit} />
+        <SubmitButton
+          label={t('form.submit')}
+          mutation={submission}
+          isDisabled={mismatches.length > 0}
+          onPress={submit}
+        />
       }
     >
       <RequestField
