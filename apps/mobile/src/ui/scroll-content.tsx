@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { BottomBar } from './bottom-bar.tsx';
 import { useBottomInset } from './insets.ts';
 import { SPACING } from './tokens.ts';
@@ -12,16 +12,24 @@ interface ScrollContentProps {
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The body of every form and detail screen. It keeps the focused field above the keyboard and the footer. */
-export function ScrollContent({ children, footer, onRefresh, contentStyle }: ScrollContentProps): ReactNode {
+export function ScrollContent({
+  children,
+  footer,
+  onRefresh,
+  contentStyle,
+  ref,
+}: ScrollContentProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={footerHeight + SPACING.xl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
+import { createFieldEdit } from '../sync/merge-edit.ts';
 import type { RequestHeader } from './client-request.ts';
+import type { RequestChange } from './request-changes.ts';
 
 /** Tomorrow, in 3 days and in a week. */
 export const FOLLOW_UP_DAY_OFFSETS = [1, 3, 7] as const;
@@ -21,4 +23,20 @@ export function selectDueFollowUps<Request extends Pick<RequestHeader, 'followUp
     .filter((request): request is Request & { followUpAt: string } => request.followUpAt !== null)
     .filter(({ followUpAt }) => Date.parse(followUpAt) <= dayEndMs)
     .sort((first, second) => Date.parse(first.followUpAt) - Date.parse(second.followUpAt));
+}
+
+/** Returns the edit that sets the follow-up of `request`, or removes it when `followUp` is null. */
+export function createFollowUpChange(
+  request: RequestHeader,
+  followUp: { dueAt: Date; text: string } | null,
+): RequestChange {
+  const fields = {
+    followUpAt: followUp?.dueAt.toISOString() ?? null,
+    followUpText: followUp?.text.trim() ?? '',
+  };
+  return {
+    kind: 'edit',
+    recordId: request.id,
+    input: { id: request.id, ...createFieldEdit(request, fields) },
+  };
 }

@@ -1,3 +1,4 @@
+import { formatDistrictNames } from '../districts/district-formats.ts';
 import type { Language } from '../formats/language.ts';
 import { formatCompactRoubles, formatRoubles, NO_BREAK_SPACE } from '../formats/numbers.ts';
 import { formatPrice, formatRoomOptions } from '../properties/property-formats.ts';
@@ -39,12 +40,11 @@ export function formatRequestCriteria(
   language: Language,
 ): string {
   const { propertyType, rooms, budget } = request;
-  const [firstDistrict, ...otherDistricts] = districtNames;
   const parts = [
     (propertyType !== 'flat' || rooms.length === 0) && PROPERTY_TYPE_LABELS[language][propertyType],
     formatRoomOptions(rooms, language),
     budget !== null && formatShortBudget(request, budget, language),
-    otherDistricts.length > 0 ? `${firstDistrict}${NO_BREAK_SPACE}+${otherDistricts.length}` : firstDistrict,
+    formatDistrictNames(districtNames, 1),
   ];
   return parts.filter(Boolean).join(' · ');
 }

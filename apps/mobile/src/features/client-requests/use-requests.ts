@@ -13,10 +13,8 @@ import { requestsCollection } from './requests-collection.ts';
 export function useRequests(query = ''): { requests: RequestSummary[]; status: CacheStatus } {
   const { entries, status } = useEntries(requestsCollection);
   const now = useNow();
-  const requests = useMemo(
-    () => searchEntries(entries, query).map(({ summary }) => resumeIfDue(summary, now)),
-    [entries, query, now],
-  );
+  const matches = useMemo(() => searchEntries(entries, query), [entries, query]);
+  const requests = useMemo(() => matches.map(({ summary }) => resumeIfDue(summary, now)), [matches, now]);
   return { requests, status };
 }
 

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../screens/root/not-found-screen.tsx';
+export { RequestsScreen as default } from '../../../screens/client-requests/requests-screen.tsx';

@@ -1,0 +1,1 @@
+export { AgencyRequestsScreen as default } from '../../screens/client-requests/agency-requests-screen.tsx';

@@ -1,0 +1,1 @@
+export { EditRequestScreen as default } from '../../../../screens/client-requests/edit-request-screen.tsx';

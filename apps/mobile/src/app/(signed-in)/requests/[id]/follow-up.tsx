@@ -1,0 +1,1 @@
+export { FollowUpScreen as default } from '../../../../screens/client-requests/follow-up-screen.tsx';

@@ -1,0 +1,1 @@
+export { NewRequestScreen as default } from '../../../screens/client-requests/new-request-screen.tsx';

@@ -1,0 +1,25 @@
+import { DateTime } from 'luxon';
+import type { ReactNode } from 'react';
+import { DateTimeField } from '../../ui/date-time-field.tsx';
+
+export const ISO_DATE_FORMAT = 'yyyy-MM-dd';
+
+interface IsoDateFieldProps {
+  label: string;
+  /** A calendar day in the device's time zone: `2027-01-12`. */
+  value: string | null;
+  onChange: (value: string) => void;
+  error?: string;
+  hint?: string;
+}
+
+export function IsoDateField({ value, onChange, ...props }: IsoDateFieldProps): ReactNode {
+  return (
+    <DateTimeField
+      {...props}
+      mode="date"
+      value={value === null ? null : DateTime.fromISO(value).set({ hour: 12 }).toJSDate()}
+      onChange={(date) => onChange(DateTime.fromJSDate(date).toFormat(ISO_DATE_FORMAT))}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { REFUSE_REASONS, type RefuseReason } from '@realtor/domain/client-requests/client-request';
+import { MAX_REFUSE_NOTE_LENGTH } from '@realtor/domain/client-requests/request-fields';
+import { REFUSE_REASON_LABELS } from '@realtor/domain/client-requests/request-labels';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { RowGroup } from '../../ui/card.tsx';
+import { OptionRow } from '../../ui/option-row.tsx';
+import { TextField } from '../../ui/text-field.tsx';
+import { showSuccessToast } from '../../ui/toast.tsx';
+import { useLanguage } from '../../ui/use-language.ts';
+import { SheetScroll } from './sheet-scroll.tsx';
+import { SubmitButton } from './submit-button.tsx';
+import { useRequestChange } from './use-request-change.ts';
+
+export function RefuseForm({ requestId, onDone }: { requestId: string; onDone: () => void }): ReactNode {
+  const { t } = useTranslation('clientRequests');
+  const language = useLanguage();
+  const [reason, setReason] = useState<RefuseReason | null>(null);
+  const [note, setNote] = useState('');
+  const refuse = useRequestChange(() => {
+    onDone();
+    showSuccessToast(t('refuse.saved'));
+  });
+
+  function submit(pickedReason: RefuseReason): void {
+    const input = { id: requestId, reason: pickedReason, note: pickedReason === 'other' ? note.trim() : '' };
+    refuse.mutate({ kind: 'refuse', recordId: requestId, input });
+  }
+
+  return (
+    <>
+      <SheetScroll>
+        <RowGroup>
+          {REFUSE_REASONS.map((option) => (
+            <OptionRow
+              key={option}
+              label={REFUSE_REASON_LABELS[language][option]}
+              isSelected={option === reason}
+              onPress={() => setReason(option)}
+            />
+          ))}
+        </RowGroup>
+        {reason === 'other' && (
+          <TextField
+            label={t('refuse.note')}
+            value={note}
+            maxLength={MAX_REFUSE_NOTE_LENGTH}
+            returnKeyType="done"
+            onChangeText={setNote}
+            onSubmitEditing={() => Keyboard.dismiss()}
+          />
+        )}
+      </SheetScroll>
+      <SubmitButton mutation={refuse} isDisabled={reason === null} onPress={() => reason && submit(reason)} />
+    </>
+  );
+}

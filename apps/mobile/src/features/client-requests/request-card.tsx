@@ -1,0 +1,60 @@
+import type { RequestHeader } from '@realtor/domain/client-requests/client-request';
+import { formatRequestCriteria, formatRequestNumber } from '@realtor/domain/client-requests/request-formats';
+import { REQUEST_TYPE_LABELS } from '@realtor/domain/client-requests/request-labels';
+import { formatInitials } from '@realtor/domain/formats/initials';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../ui/badge.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING, TONES } from '../../ui/tokens.ts';
+import { useLanguage } from '../../ui/use-language.ts';
+import type { StatusLine } from './use-step-text.ts';
+
+interface RequestCardProps {
+  request: RequestHeader;
+  districtNames: string[];
+  statusLine: StatusLine;
+}
+
+export function RequestCard({ request, districtNames, statusLine }: RequestCardProps): ReactNode {
+  const language = useLanguage();
+  const { id, number, creator, owner } = request;
+  const statusColor = TONES[statusLine.tone].foreground;
+  // Numbers count per creator, so a transferred request could share its number with one of the owner's.
+  const creatorSuffix = creator.id === owner.id ? '' : ` · ${formatInitials(creator.fullName)}`;
+
+  return (
+    <Card onPress={() => router.push(`/requests/${id}`)} style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="headline" numberOfLines={2} style={styles.text}>
+          {request.clientName}
+        </Text>
+        {number !== null && (
+          <Text variant="caption" color="textSecondary">
+            {formatRequestNumber(number) + creatorSuffix}
+          </Text>
+        )}
+        <Badge label={REQUEST_TYPE_LABELS[language][request.type]} />
+      </View>
+      <Text color="textSecondary" numberOfLines={2}>
+        {formatRequestCriteria(request, districtNames, language)}
+      </Text>
+      <View style={[styles.row, styles.statusLine]}>
+        <Icon icon={statusLine.icon} size={16} color={statusColor} />
+        <Text variant="caption" color={statusColor} numberOfLines={2} style={styles.text}>
+          {statusLine.text}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flex: 1 },
+  statusLine: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,80 @@
+import { countRequestFilters, type RequestFilter } from '@realtor/domain/client-requests/request-filter';
+import { STATUS_GROUPS, type StatusGroup } from '@realtor/domain/client-requests/status-groups';
+import { formatInteger } from '@realtor/domain/formats/numbers';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { RequestFilterForm } from './request-filter-form.tsx';
+
+interface RequestSearchBarProps {
+  query: string;
+  filter: RequestFilter;
+  onQueryChange: (query: string) => void;
+  onFilterChange: (filter: RequestFilter) => void;
+}
+
+export function RequestSearchBar({
+  query,
+  filter,
+  onQueryChange,
+  onFilterChange,
+}: RequestSearchBarProps): ReactNode {
+  const { t } = useTranslation('clientRequests');
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const filterCount = countRequestFilters(filter);
+  return (
+    <View style={styles.row}>
+      <SearchField
+        placeholder={t('list.search')}
+        value={query}
+        onChange={onQueryChange}
+        style={styles.search}
+      />
+      <IconButton
+        icon={SlidersHorizontal}
+        variant={filterCount > 0 ? 'primary' : 'muted'}
+        label={t('filter.open', { count: filterCount })}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsFilterOpen(true);
+        }}
+      />
+      <Sheet isOpen={isFilterOpen} onClose={() => setIsFilterOpen(false)} title={t('filter.title')}>
+        <RequestFilterForm
+          initialFilter={filter}
+          onApply={(nextFilter) => {
+            onFilterChange(nextFilter);
+            setIsFilterOpen(false);
+          }}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+interface StatusTabsProps {
+  value: StatusGroup;
+  onChange: (group: StatusGroup) => void;
+  /** A group with a count of 0 shows its name alone. */
+  getCount: (group: StatusGroup) => number;
+}
+
+export function StatusTabs({ value, onChange, getCount }: StatusTabsProps): ReactNode {
+  const { t } = useTranslation('clientRequests');
+  const options = STATUS_GROUPS.map((group) => {
+    const name = t(`list.groups.${group}`);
+    return { value: group, label: getCount(group) > 0 ? `${name} ${formatInteger(getCount(group))}` : name };
+  });
+  return <SegmentedControl options={options} value={value} onChange={onChange} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  search: { flex: 1 },
+});

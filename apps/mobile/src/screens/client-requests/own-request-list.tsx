@@ -1,0 +1,89 @@
+import {
+  countRequestFilters,
+  EMPTY_REQUEST_FILTER,
+  groupRequests,
+} from '@realtor/domain/client-requests/request-filter';
+import { STATUS_GROUPS, type StatusGroup } from '@realtor/domain/client-requests/status-groups';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { EmptyRequestList, NoRequestsFound } from '../../features/client-requests/empty-request-list.tsx';
+import { RequestSearchBar, StatusTabs } from '../../features/client-requests/request-toolbar.tsx';
+import { useRequests } from '../../features/client-requests/use-requests.ts';
+import { useShowingAgenda } from '../../features/showings/use-showings.ts';
+import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
+import { useOffline } from '../../offline/hooks.ts';
+import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
+import { List } from '../../ui/list.tsx';
+import { Toolbar } from '../../ui/screen.tsx';
+import { CardListSkeleton } from '../../ui/skeleton.tsx';
+import { useNow } from '../../ui/use-now.ts';
+import { OwnRequestCard } from './own-request-card.tsx';
+import { TodayBlock } from './today-block.tsx';
+
+export function OwnRequestList(): ReactNode {
+  const { loop } = useOffline();
+  const now = useNow();
+  const agenda = useShowingAgenda(now);
+  const [group, setGroup] = useState<StatusGroup>('active');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(EMPTY_REQUEST_FILTER);
+  const appliedQuery = useDeferredValue(query);
+  const { requests, status } = useRequests(appliedQuery);
+  const groups = useMemo(() => groupRequests(requests, filter), [requests, filter]);
+  const isNarrowed = appliedQuery.trim() !== '' || countRequestFilters(filter) > 0;
+  const hasRequests = isNarrowed || requests.length > 0;
+
+  function clearSearch(): void {
+    setQuery('');
+    setFilter(EMPTY_REQUEST_FILTER);
+  }
+
+  function renderEmptyState(): ReactNode {
+    if (status === 'loading') {
+      return <CardListSkeleton />;
+    }
+    if (status === 'unavailable') {
+      return <CacheUnavailableState />;
+    }
+    if (isNarrowed) {
+      const matchingGroup = STATUS_GROUPS.find((other) => groups[other].length > 0);
+      return <NoRequestsFound matchingGroup={matchingGroup} onShowGroup={setGroup} onClear={clearSearch} />;
+    }
+    return <EmptyRequestList group={hasRequests ? group : null} onShowActive={() => setGroup('active')} />;
+  }
+
+  const todayBlock =
+    group === 'active' && !isNarrowed ? <TodayBlock requests={requests} agenda={agenda} now={now} /> : null;
+
+  return (
+    <>
+      <Toolbar>
+        <OfflineBanner />
+        {hasRequests && (
+          <RequestSearchBar
+            query={query}
+            filter={filter}
+            onQueryChange={setQuery}
+            onFilterChange={setFilter}
+          />
+        )}
+        <StatusTabs
+          value={group}
+          onChange={setGroup}
+          getCount={(other) => (status === 'ready' ? groups[other].length : 0)}
+        />
+      </Toolbar>
+      {groups[group].length === 0 ? (
+        renderEmptyState()
+      ) : (
+        <List
+          key={group}
+          data={groups[group]}
+          keyExtractor={({ id }) => id}
+          ListHeaderComponent={todayBlock}
+          renderItem={({ item }) => <OwnRequestCard request={item} agenda={agenda} now={now} />}
+          onRefresh={() => loop.refresh()}
+        />
+      )}
+    </>
+  );
+}

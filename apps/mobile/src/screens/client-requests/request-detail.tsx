@@ -1,0 +1,132 @@
+import { type ClientRequest, isRequestClosed } from '@realtor/domain/client-requests/client-request';
+import type { RequestChange } from '@realtor/domain/client-requests/request-changes';
+import { formatRequestNumber } from '@realtor/domain/client-requests/request-formats';
+import { router } from 'expo-router';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Phone from 'lucide-react-native/icons/phone';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useUserScope } from '../../api/user-scope.ts';
+import { FollowUpRow } from '../../features/client-requests/follow-up-row.tsx';
+import { RequestFacts } from '../../features/client-requests/request-facts.tsx';
+import { RequestHeading, RequestStatusBanner } from '../../features/client-requests/request-heading.tsx';
+import { OwnerTiles } from '../../features/client-requests/owner-tiles.tsx';
+import { useAddComment } from '../../features/client-requests/use-add-comment.ts';
+import { useDistrictNames } from '../../features/districts/use-district-names.ts';
+import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
+import type { QueuedMutation } from '../../offline/collection-definition.ts';
+import { getSyncState } from '../../offline/mutation-queue.ts';
+import { ActionTile, ActionTileRow } from '../../ui/action-tile.tsx';
+import { BottomBar } from '../../ui/bottom-bar.tsx';
+import { RowGroup } from '../../ui/card.tsx';
+import { CommentComposer } from '../../ui/comment-composer.tsx';
+import { Header } from '../../ui/header.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SyncMark } from '../../ui/sync-mark.tsx';
+import { useExternalApps } from '../../ui/use-external-apps.ts';
+import { RequestApplications } from '../mortgages/request-applications.tsx';
+import { RequestSheets, type SheetName } from './request-sheets.tsx';
+import { RequestTabs, useRequestTab } from './request-tabs.tsx';
+
+interface RequestDetailProps {
+  request: ClientRequest;
+  mutations: QueuedMutation<RequestChange>[];
+  /** True for the user's own request, whose changes are queued. */
+  isCached: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function RequestDetail({ request, mutations, isCached, onRefresh }: RequestDetailProps): ReactNode {
+  const { t } = useTranslation('clientRequests');
+  const { user, isReadOnly: isSessionReadOnly } = useUserScope();
+  const { callPhone } = useExternalApps();
+  const getDistrictNames = useDistrictNames();
+  const addComment = useAddComment(request.id, isCached);
+  const tab = useRequestTab();
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+
+  const canComment = !isRequestClosed(request) && !isSessionReadOnly;
+  const canEdit = canComment && isCached;
+  const syncState = getSyncState(mutations.filter(({ change }) => change.kind !== 'comment'));
+
+  async function submitComment(text: string, commentId: string): Promise<void> {
+    await addComment(text, commentId);
+    requestAnimationFrame(() => scrollView.current?.scrollToEnd());
+  }
+
+  return (
+    <Screen>
+      <RequestTitle request={request}>
+        {canEdit && (
+          <IconButton icon={Ellipsis} label={t('detail.more')} onPress={() => setOpenSheet('menu')} />
+        )}
+      </RequestTitle>
+      <ScrollContent ref={scrollView} onRefresh={onRefresh}>
+        <OfflineBanner />
+        <RequestHeading request={request} mark={syncState && <SyncMark state={syncState} />} />
+        <RequestStatusBanner request={request} />
+        <ActionTileRow>
+          <ActionTile icon={Phone} label={t('detail.call')} onPress={() => callPhone(request.clientPhone)} />
+          {canEdit && <OwnerTiles request={request} />}
+          {canComment && user.officeRole === 'manager' && (
+            <ActionTile
+              icon={ArrowRightLeft}
+              label={t('actions.transfer')}
+              onPress={() => setOpenSheet('transfer')}
+            />
+          )}
+        </ActionTileRow>
+        {request.followUpAt !== null && (
+          <RowGroup>
+            <FollowUpRow
+              request={request}
+              dueAt={request.followUpAt}
+              isReadOnly={!canEdit}
+              onPress={canEdit ? () => router.push(`/requests/${request.id}/follow-up`) : undefined}
+            />
+          </RowGroup>
+        )}
+        <RequestFacts request={request} districtNames={getDistrictNames(request.districtIds)} />
+        <RequestApplications request={request} isReadOnly={!canEdit} />
+        <RequestTabs request={request} mutations={mutations} isReadOnly={!canEdit} />
+      </ScrollContent>
+      {canComment && (
+        // Hidden rather than unmounted, so that a draft survives a look at another tab.
+        <View style={tab !== 'comments' && styles.hidden}>
+          <BottomBar>
+            <CommentComposer onSubmit={submitComment} />
+          </BottomBar>
+        </View>
+      )}
+      <RequestSheets request={request} openSheet={openSheet} onChange={setOpenSheet} />
+    </Screen>
+  );
+}
+
+function RequestTitle({ request, children }: { request: ClientRequest; children: ReactNode }): ReactNode {
+  const { t } = useTranslation('clientRequests');
+  const { number, creator, owner } = request;
+  if (number === null) {
+    return (
+      <Header title={t('detail.untitled')} subtitle={t('detail.unnumbered')}>
+        {children}
+      </Header>
+    );
+  }
+  return (
+    <Header
+      title={t('detail.title', { number: formatRequestNumber(number) })}
+      subtitle={creator.id === owner.id ? undefined : t('history.createdBy', { name: creator.fullName })}
+    >
+      {children}
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,0 +1,75 @@
+import { isSearchRequest } from '@realtor/domain/client-requests/client-request';
+import type { RequestFormFields, RequestFormValues } from '@realtor/domain/client-requests/request-form';
+import { PROPERTY_TYPE_LABELS } from '@realtor/domain/properties/property-labels';
+import { FIELDS_BY_PROPERTY_TYPE, PROPERTY_TYPES } from '@realtor/domain/properties/property';
+import type { ReactNode } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DistrictField, DistrictsField } from '../../features/districts/district-fields.tsx';
+import { Chip, ChipRow } from '../../ui/chip.tsx';
+import { FormNumberField, FormTextField, useFormField } from '../../ui/form-fields.tsx';
+import { RoomsField } from '../../ui/rooms-field.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { useLanguage } from '../../ui/use-language.ts';
+
+type RequestFormControl = Control<RequestFormValues, unknown, RequestFormFields>;
+
+/** What a buy or rent client looks for, or what a sell or let client owns. */
+export function RequestPropertyFields({ control }: { control: RequestFormControl }): ReactNode {
+  const { t } = useTranslation('clientRequests');
+  const language = useLanguage();
+  const type = useWatch({ control, name: 'type' });
+  const propertyType = useFormField(control, 'propertyType');
+  const rooms = useFormField(control, 'rooms');
+  const districts = useFormField(control, 'districtIds');
+  const isSearch = isSearchRequest({ type });
+
+  return (
+    <>
+      <Text role="heading" variant="headline" style={styles.heading}>
+        {t(isSearch ? 'form.lookingFor' : 'form.theirProperty')}
+      </Text>
+      <ChipRow label={t('form.propertyType')}>
+        {PROPERTY_TYPES.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={PROPERTY_TYPE_LABELS[language][option]}
+            isSelected={option === propertyType.value}
+            onPress={() => propertyType.onChange(option)}
+          />
+        ))}
+      </ChipRow>
+      {FIELDS_BY_PROPERTY_TYPE[propertyType.value].rooms && (
+        <RoomsField
+          label={t('fields.rooms')}
+          value={isSearch ? rooms.value : rooms.value.slice(0, 1)}
+          isSingle={!isSearch}
+          onChange={rooms.onChange}
+        />
+      )}
+      <FormNumberField control={control} name="budget" label={t(`form.budget.${type}`)} suffix="₽" />
+      {isSearch ? (
+        <DistrictsField
+          label={t('fields.districts')}
+          value={districts.value}
+          error={districts.error}
+          onChange={districts.onChange}
+        />
+      ) : (
+        <>
+          <DistrictField
+            label={t('fields.district')}
+            value={districts.value[0] ?? null}
+            onChange={(id) => districts.onChange(id === null ? [] : [id])}
+          />
+          <FormTextField control={control} name="address" label={t('fields.address')} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: SPACING.sm } });

@@ -1,0 +1,151 @@
+import { expect, signIn, test } from '../support/fixtures.ts';
+import { dropRequests } from '../support/network-faults.ts';
+
+const DAY_MS = 86_400_000;
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getCard = (page, clientName) => page.getByRole('button', { name: new RegExp(`^${clientName}.*№`) });
+const openGroup = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+
+/** The date in the browser's time zone, as a date input takes it. */
+function formatDateInDays(dayCount) {
+  return new Date(Date.now() + dayCount * DAY_MS).toLocaleDateString('en-CA', { timeZone: 'Europe/Moscow' });
+}
+
+async function openRequestsTab(page, account) {
+  await signIn(page, account);
+  await page.getByRole('tab', { name: 'Requests' }).click();
+}
+
+async function openRequest(page, clientName) {
+  await openRequestsTab(page, 'agent');
+  await getCard(page, clientName).click();
+}
+
+async function pickMenuAction(page, name) {
+  await getButton(page, 'More actions').click();
+  await getButton(page, name).click();
+}
+
+test('acceptance check 1: the first request of an empty account is active with number 1', async ({
+  page,
+}) => {
+  await openRequestsTab(page, 'new-agent');
+  await getButton(page, 'Create a request').click();
+
+  await page.getByRole('textbox', { name: 'Client name' }).fill('Ilya Smirnov');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('8 (912) 345-67-89');
+  await getButton(page, 'Create request').click();
+  await expect(page.getByRole('heading', { name: 'Request № 1' })).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('tab', { name: 'Active 1', selected: true })).toBeVisible();
+  await expect(getCard(page, 'Ilya Smirnov')).toContainText(/№\s1Buy/);
+
+  await test.step('the next form is blank', async () => {
+    await getButton(page, 'New request').click();
+    await expect(page.getByRole('textbox', { name: 'Client name' })).toHaveValue('');
+  });
+});
+
+test('acceptance check 2: postponing refuses yesterday and accepts tomorrow', async ({ page }) => {
+  await openRequest(page, 'Maria Kuznetsova');
+  await pickMenuAction(page, 'Postpone');
+  await getButton(page, 'Postpone until: Choose').click();
+  const dateInput = page.getByRole('textbox', { name: 'Postpone until' });
+
+  await dateInput.fill(formatDateInDays(-1));
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Pick today or a later date')).toBeVisible();
+
+  await dateInput.fill(formatDateInDays(1));
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('tab', { name: 'Active 11' })).toBeVisible();
+  await openGroup(page, 'Postponed');
+  await expect(getCard(page, 'Maria Kuznetsova')).toContainText('Postponed until');
+});
+
+test('acceptance check 3: refusing needs a reason, and closes the request for editing', async ({ page }) => {
+  await openRequest(page, 'Maria Kuznetsova');
+  await pickMenuAction(page, 'Refuse');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+
+  await page.getByRole('radio', { name: 'Went to another agency' }).click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await openGroup(page, 'Closed');
+  await expect(getCard(page, 'Maria Kuznetsova')).toContainText('Refused · Went to another agency');
+  await getCard(page, 'Maria Kuznetsova').click();
+
+  await expect(page.getByText('This request is read-only')).toBeVisible();
+  await expect(getButton(page, 'Edit')).toBeHidden();
+  await expect(getButton(page, 'More actions')).toBeHidden();
+});
+
+test("acceptance check 4: a transferred request moves to the colleague's list", async ({
+  page,
+  openDevice,
+}) => {
+  const colleaguePage = await openDevice();
+  await openRequestsTab(colleaguePage, 'colleague');
+  await expect(getCard(colleaguePage, 'Svetlana Gracheva')).toBeVisible();
+  await openRequest(page, 'Maria Kuznetsova');
+
+  await pickMenuAction(page, 'Transfer');
+  await page.getByRole('searchbox', { name: 'Name or department' }).fill('olga');
+  await page.getByRole('radio', { name: 'Olga Sokolova' }).click();
+  await getButton(page, 'Transfer to Olga Sokolova').click();
+
+  await expect(page.getByRole('tab', { name: 'Active 11' })).toBeVisible();
+  await expect(getCard(page, 'Maria Kuznetsova')).toBeHidden();
+  await getCard(colleaguePage, 'Maria Kuznetsova').click();
+  await expect(colleaguePage.getByText('Transferred from Anna Petrova')).toBeVisible();
+});
+
+test("a manager transfers a departed agent's request", async ({ page, backend }) => {
+  await backend.database
+    .updateTable('staff')
+    .set({ isActive: false })
+    .where('email', '=', 'colleague@example.com')
+    .execute();
+  await openRequestsTab(page, 'manager');
+  await getButton(page, 'Clients').click();
+  await page.getByRole('checkbox', { name: 'Former staff' }).click();
+  await getCard(page, 'Svetlana Gracheva').click();
+
+  await getButton(page, 'Transfer').click();
+  await page.getByRole('radio', { name: 'Anna Petrova' }).click();
+  await getButton(page, 'Transfer to Anna Petrova').click();
+
+  await expect(page.getByText('Transferred from Olga Sokolova to Anna Petrova')).toBeVisible();
+});
+
+test('a postponed request returns by itself on an offline phone', async ({ page }) => {
+  await page.clock.install();
+  await openRequestsTab(page, 'agent');
+  await expect(page.getByRole('tab', { name: 'Postponed 3' })).toBeVisible();
+  await dropRequests(page);
+
+  await page.clock.fastForward(7 * DAY_MS);
+
+  await expect(page.getByRole('tab', { name: 'Active 13' })).toBeVisible();
+});
+
+test('a follow-up that was set offline appears under Today on its day', async ({ page }) => {
+  await page.clock.install();
+  await openRequest(page, 'Maria Kuznetsova');
+  await dropRequests(page);
+  await pickMenuAction(page, 'Set a follow-up');
+  await page.getByRole('textbox', { name: 'Next step' }).fill('Ask about the school');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /^Ask about the school.*Tomorrow, 10:00/ })).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await page.clock.fastForward(DAY_MS);
+
+  await expect(
+    page.getByRole('button', { name: /^Ask about the school.*Today, 10:00.*Maria/ }),
+  ).toBeVisible();
+});
