@@ -76,10 +76,8 @@ test('filter and results', async ({ page, capture, press, captureFailures, local
   await capture('07-results-empty');
 
   const requestId = await findId(backend, 'clientRequests', 'clientName', 'Maria Kuznetsova');
-  await navigateTo(
-    page,
-    `/results?dealType=sale&type=flat&rooms=2,3&priceMax=18000000&requestId=${requestId}`,
-  );
+  await navigateTo(page, `/requests/${requestId}`);
+  await press('button', '^Matches', '^Подб');
   await capture('08-results-for-request');
   await captureFailures(
     '09-results',
@@ -95,7 +93,7 @@ test('lookup and history', async ({ page, capture, press, captureFailures }) => 
   await capture('10-lookup-short');
   await lookupField.fill('river');
   await capture('11-lookup');
-  await lookupField.fill('stromynka');
+  await lookupField.fill('2 stromynka');
   await expect(page.getByRole('button', { name: /Stromynka/ }).first()).toBeVisible();
   await capture('12-lookup-sold');
   await lookupField.fill('nowhere');
@@ -135,6 +133,8 @@ test('property detail', async ({ page, capture, press, captureFailures, backend 
     .getByRole('heading', { name: /Only you|только вам/ })
     .evaluate((title) => title.scrollIntoView({ block: 'center' }));
   await capture('25-detail-own');
+  const studioId = await findId(backend, 'properties', 'address', '9 Mytnaya St');
+  await backend.database.deleteFrom('media').where('propertyId', '=', studioId).execute();
   await openAddress('9 Mytnaya St');
   await capture('26-detail-no-photos');
   await openAddress('2 Stromynka St');
@@ -172,6 +172,7 @@ test('development', async ({ page, capture, press, captureFailures, backend }) =
   await capture('42-development-large');
   await press('button', 'Available$', 'Свободна$');
   await capture('43-unit-without-listing');
+  await press('button', '^Close', '^Закрыть');
 
   await backend.database.deleteFrom('units').execute();
   await captureFailures('44-development', await getUrl('Foundry Quarter'), /^\/developments\//);

@@ -14,7 +14,7 @@ const en = {
   shortRooms: '{{rooms}} r',
   status: { available: 'Available', reserved: 'Reserved', sold: 'Sold' },
   unit: 'Floor {{floor}}, unit {{unitNo}}',
-  noListing: 'This flat has no listing yet.',
+  noListing: 'This flat has no listing, so there is no price or photo to show.',
   emptyTitle: 'No listings here yet',
   emptyMessage: 'Flats appear once they are listed in this development.',
 };
@@ -38,7 +38,7 @@ const ru = {
   shortRooms: '{{rooms}} к',
   status: { available: 'Свободна', reserved: 'Бронь', sold: 'Продана' },
   unit: 'Этаж {{floor}}, квартира {{unitNo}}',
-  noListing: 'У этой квартиры пока нет объявления.',
+  noListing: 'У этой квартиры нет объявления, поэтому нет цены и фотографий.',
   emptyTitle: 'Объектов пока нет',
   emptyMessage: 'Квартиры появятся, когда их добавят в этот комплекс.',
 };

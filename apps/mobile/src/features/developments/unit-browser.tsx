@@ -10,11 +10,11 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Chip, ChipRow } from '../../ui/chip.tsx';
 import { useBottomInset } from '../../ui/insets.ts';
-import { showWarningToast } from '../../ui/toast.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { UNIT_TONES } from './unit-cell.tsx';
 import { UnitGrid } from './unit-grid.tsx';
+import { UnlistedUnitSheet } from './unlisted-unit-sheet.tsx';
 
 interface UnitBrowserProps {
   development: Development;
@@ -32,6 +32,7 @@ export function UnitBrowser({
   const language = useLanguage();
   const marginBottom = Math.max(useBottomInset(), SPACING.lg);
   const [selectedOption, setSelectedOption] = useState<number | null>(null);
+  const [unlistedUnit, setUnlistedUnit] = useState<Unit | null>(null);
   const grid = useMemo(() => buildUnitGrid(units, unitsPerFloor), [units, unitsPerFloor]);
   const roomOptions = ROOM_OPTIONS.filter((option) =>
     units.some(({ rooms }) => getRoomOption(rooms) === option),
@@ -40,11 +41,11 @@ export function UnitBrowser({
     selectedOption === null || getRoomOption(rooms) === selectedOption;
   const shownUnits = units.filter(isUnitShown);
 
-  function openUnit({ propertyId, floor, unitNo, status }: Unit): void {
-    if (propertyId === null) {
-      showWarningToast(`${t('unit', { floor, unitNo })} · ${t(`status.${status}`)}`, t('noListing'));
+  function openUnit(unit: Unit): void {
+    if (unit.propertyId === null) {
+      setUnlistedUnit(unit);
     } else {
-      onOpenProperty(propertyId);
+      onOpenProperty(unit.propertyId);
     }
   }
 
@@ -75,6 +76,7 @@ export function UnitBrowser({
         ))}
       </View>
       <UnitGrid grid={grid} isUnitShown={isUnitShown} onUnitPress={openUnit} onRefresh={onRefresh} />
+      {unlistedUnit && <UnlistedUnitSheet unit={unlistedUnit} onClose={() => setUnlistedUnit(null)} />}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useColors } from '../../ui/theme.ts';
-import { FONTS, SPACING, type Tone, TONES } from '../../ui/tokens.ts';
+import { FONTS, type Tone, TONES } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 
@@ -27,34 +27,38 @@ export function UnitCell({ unit, onPress }: { unit: Unit; onPress: (unit: Unit) 
   const { foreground, background } = TONES[UNIT_TONES[status]];
   const price = status === 'sold' ? null : unit.price;
   const statusLabel = t(`status.${status}`);
-  const roomsLabel = rooms === 0 ? t('shortStudio') : t('shortRooms', { rooms });
+  const shortRooms = rooms === 0 ? t('shortStudio') : t('shortRooms', { rooms });
+  const firstLine = rooms === null ? `№ ${unitNo}` : shortRooms;
+  const secondLine = price === null ? statusLabel : formatCompactNumber(price, language);
+  // Voice control needs the visible text in the label, so the unabbreviated values go in the hint.
   const labelParts = [
     t('unit', { floor, unitNo }),
-    rooms !== null && formatRooms(rooms, language),
-    statusLabel,
-    price !== null && formatRoubles(price),
+    price !== null && statusLabel,
+    `${firstLine} ${secondLine}`,
   ];
+  const hintParts = [rooms !== null && formatRooms(rooms, language), price !== null && formatRoubles(price)];
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint={hintParts.filter(Boolean).join(', ')}
       onPress={() => onPress(unit)}
       style={[styles.cell, { backgroundColor: colors[background] }]}
     >
       <View style={styles.firstLine}>
         <Text variant="label" color={foreground}>
-          {rooms === null ? `№ ${unitNo}` : roomsLabel}
+          {firstLine}
         </Text>
         {status === 'reserved' && <Icon icon={Clock} size={12} color={foreground} />}
       </View>
       <Text color={foreground} numberOfLines={1} style={styles.secondLine}>
-        {price === null ? statusLabel : formatCompactNumber(price, language)}
+        {secondLine}
       </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.sm, borderRadius: 10 },
+  cell: { flex: 1, justifyContent: 'center', paddingLeft: 6, borderRadius: 10 },
   firstLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingRight: 6 },
   secondLine: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15 },
 });

@@ -19,7 +19,7 @@ const FLOOR_COLUMN_WIDTH = 36;
 const CELL_GAP = 5;
 const CELL_HEIGHT = 46;
 /** With the gap. Russian prices and statuses are longer. */
-const MIN_COLUMN_WIDTHS = { en: 62, ru: 74 };
+const MIN_COLUMN_WIDTHS = { en: 62, ru: 72 };
 
 interface UnitGridProps {
   grid: Grid;

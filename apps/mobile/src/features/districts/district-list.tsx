@@ -1,11 +1,11 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useEntries, useSyncRefresh } from '../../offline/hooks.ts';
+import { useEntries } from '../../offline/hooks.ts';
 import { searchEntries } from '../../offline/list-entries.ts';
+import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
 import { RowGroupItem } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { List } from '../../ui/list.tsx';
@@ -25,7 +25,6 @@ interface DistrictListProps {
 export function DistrictList({ role, selectedIds, onPress }: DistrictListProps): ReactNode {
   const { t } = useTranslation(['districts', 'common']);
   const { entries, status } = useEntries(districtsCollection);
-  const { refresh } = useSyncRefresh();
   const [query, setQuery] = useState('');
   const [initialIds] = useState(selectedIds);
   const districts = useMemo(() => {
@@ -40,16 +39,7 @@ export function DistrictList({ role, selectedIds, onPress }: DistrictListProps):
     return <CardListSkeleton />;
   }
   if (status === 'unavailable') {
-    const action = { label: t('common:retry'), onPress: refresh };
-    return (
-      <EmptyState
-        icon={CloudOff}
-        tone="warning"
-        title={t('common:offline.title')}
-        message={t('unavailable')}
-        action={action}
-      />
-    );
+    return <CacheUnavailableState />;
   }
   if (entries.length === 0) {
     return <EmptyState icon={MapPin} title={t('empty.title')} message={t('empty.message')} />;

@@ -4,7 +4,6 @@ const en = {
   search: 'District name',
   done: 'Done · {{selectedCount}}',
   limit: 'Choose up to {{maxCount}} districts',
-  unavailable: 'Districts download the first time that you are online.',
   empty: { title: 'No districts yet', message: 'They appear when the agency adds or imports them.' },
 };
 
@@ -14,7 +13,6 @@ const ru = {
   search: 'Название района',
   done: 'Готово · {{selectedCount}}',
   limit: 'Можно выбрать до {{maxCount}} районов',
-  unavailable: 'Список районов загрузится, когда появится связь.',
   empty: { title: 'Районов пока нет', message: 'Они появятся, когда агентство добавит или импортирует их.' },
 };
 

@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Photo } from '../../ui/photo.tsx';
-import { PHOTO_COLORS, SPACING } from '../../ui/tokens.ts';
+import { HEIGHTS, PHOTO_COLORS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { GalleryTabs } from './gallery-tabs.tsx';
 import { NoPhotos } from './no-photos.tsx';
@@ -34,7 +34,10 @@ export function DetailPhotos({ gallery, onOpen }: DetailPhotosProps): ReactNode 
         <Touchable
           aria-label={getImageLabel(image)}
           onPress={() => onOpen(image.id)}
-          style={[styles.page, isPlan && [styles.plan, { paddingTop: top }]]}
+          style={[
+            styles.page,
+            isPlan && [styles.plan, { paddingTop: top + SPACING.xl, paddingBottom: HEIGHTS.touchTarget }],
+          ]}
         >
           <Photo
             image={image}

@@ -48,8 +48,8 @@ export function MapRow({ property }: { property: PropertyDetail }): ReactNode {
   return (
     <ListRow
       leading={<IconTile icon={MapPin} size={ROW_ICON_SIZE} />}
-      title={property.address}
-      subtitle={metro ? `${metro} · ${t('openMap')}` : t('openMap')}
+      title={t('openMap')}
+      subtitle={metro ?? property.address}
       onPress={() => openMap(`${property.address}, ${property.districtName}`)}
     />
   );

@@ -26,7 +26,7 @@ export function FilterChips({ filter, districtNames, onPress }: FilterChipsProps
         isSelected
         icon={SlidersHorizontal}
         label={String(labels.length)}
-        accessibleLabel={t('filter.change')}
+        accessibleLabel={`${t('filter.change')}: ${labels.length}`}
         onPress={onPress}
       />
       {labels.map((label) => (

@@ -9,6 +9,7 @@ import { DEAL_TYPE_LABELS, PROPERTY_TYPE_LABELS } from '@realtor/domain/properti
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ChipField } from '../../ui/chip-field.tsx';
 import { Chip, ChipRow } from '../../ui/chip.tsx';
 import { Field } from '../../ui/field.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
@@ -37,7 +38,13 @@ export function FilterFields({
         value={dealType}
         onChange={(value) => form.update({ dealType: value })}
       />
-      <PropertyTypeChips form={form} />
+      <ChipField
+        label={t('filter.propertyType')}
+        options={PROPERTY_TYPES}
+        getOptionLabel={(option) => PROPERTY_TYPE_LABELS[language][option]}
+        value={type}
+        onChange={(value) => form.update({ type: value })}
+      />
       {FIELDS_BY_PROPERTY_TYPE[type].rooms && <RoomChips form={form} />}
       {districtField}
       <RangeField form={form} name="price" label={t(dealType === 'rent' ? 'filter.rent' : 'filter.price')} />
@@ -62,26 +69,6 @@ export function FilterFields({
         />
       </View>
     </>
-  );
-}
-
-function PropertyTypeChips({ form }: { form: FilterForm }): ReactNode {
-  const { t } = useTranslation('search');
-  const language = useLanguage();
-  return (
-    <Field label={t('filter.propertyType')}>
-      <ChipRow label={t('filter.propertyType')}>
-        {PROPERTY_TYPES.map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            label={PROPERTY_TYPE_LABELS[language][type]}
-            isSelected={form.values.type === type}
-            onPress={() => form.update({ type })}
-          />
-        ))}
-      </ChipRow>
-    </Field>
   );
 }
 

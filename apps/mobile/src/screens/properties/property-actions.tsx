@@ -2,7 +2,7 @@ import type { PropertyCard } from '@realtor/domain/properties/property';
 import { isListingAvailable } from '@realtor/domain/selections/selection';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ListMinus from 'lucide-react-native/icons/list-minus';
+import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -52,7 +52,7 @@ export function PropertyActions({
             label={t('newShowing')}
             onPress={openShowingForm}
           />
-          <IconButton variant="muted" icon={ListMinus} label={t('removeFromSelection')} onPress={toggle} />
+          <IconButton variant="muted" icon={Minus} label={t('removeFromSelection')} onPress={toggle} />
           <Button
             label={t('openSelection', { size })}
             onPress={() => openDraft(draftId)}

@@ -33,6 +33,10 @@ import { SharePropertyButton } from './share-property-button.tsx';
 /** With `requestId`, the selection, the showing and the mortgage that start here belong to that request. */
 export function PropertyScreen(): ReactNode {
   const { id, requestId } = useLocalSearchParams<{ id: string; requestId?: string }>();
+  return <PropertyContent key={id} id={id} requestId={requestId} />;
+}
+
+function PropertyContent({ id, requestId }: { id: string; requestId: string | undefined }): ReactNode {
   const { t } = useTranslation('properties');
   const language = useLanguage();
   const query = useProperty(id);

@@ -5,7 +5,7 @@ import {
 } from '@realtor/domain/developments/endpoints';
 import { expect, test } from 'vitest';
 import { createDevelopment, createUnit } from '../../../test/factories/developments.ts';
-import { createProperty } from '../../../test/factories/properties.ts';
+import { createMedia, createProperty } from '../../../test/factories/properties.ts';
 import { createStaff } from '../../../test/factories/staff.ts';
 import { setUpTestApi } from '../../../test/test-api.ts';
 
@@ -61,6 +61,17 @@ test('takes the lowest price from active listings for sale', async () => {
   await createProperty(api, { developmentId, price: 90_000, dealType: 'rent' });
 
   expect((await readDevelopment(developmentId)).minPrice).toBe(8_200_000);
+});
+
+test('shows the photo that its listings share', async () => {
+  const { id: developmentId } = await createDevelopment(api);
+  const first = await createProperty(api, { developmentId });
+  const second = await createProperty(api, { developmentId });
+  await createMedia(api, { propertyId: first.id, position: 0, thumbhash: 'kitchen' });
+  const building = await createMedia(api, { propertyId: first.id, position: 1, thumbhash: 'building' });
+  await createMedia(api, { propertyId: second.id, position: 2, thumbhash: 'building' });
+
+  expect((await readDevelopment(developmentId)).photo.id).toBe(building.id);
 });
 
 test('lists active listings by price before sold ones', async () => {

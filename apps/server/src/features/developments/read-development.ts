@@ -8,6 +8,8 @@ import { signImageUrl } from '../media/stored-images.ts';
 
 type ReadDependencies = Pick<Dependencies, 'database' | 'urlSigner'>;
 
+const PHOTO_SAMPLE_LISTING_COUNT = 20;
+
 const unitStatus = sql<UnitStatus>`
   CASE
     WHEN properties.id IS NULL THEN units.status
@@ -32,18 +34,28 @@ export function readUnits(database: Database, developmentId: string): Promise<Un
     .execute();
 }
 
-/** A development has no images of its own, so it shows the main photo of its earliest listing that has one. */
+/**
+ * A development has no images of its own. The photo that its listings repeat most is usually of the building;
+ * equal photos have equal thumbhashes.
+ */
 async function readPhoto(
   { database, urlSigner }: ReadDependencies,
   developmentId: string,
 ): Promise<Image | null> {
-  const photo = await database
+  const earliestListingIds = database
     .selectFrom('properties')
-    .innerJoin('media', 'media.propertyId', 'properties.id')
-    .select(['media.id', 'objectKey'])
-    .where((builder) => builder.and({ developmentId, kind: 'photo' }))
+    .select('id')
+    .where('developmentId', '=', developmentId)
     .orderBy('number')
+    .limit(PHOTO_SAMPLE_LISTING_COUNT);
+  const photo = await database
+    .selectFrom('media')
+    .select(['id', 'objectKey'])
+    .where('propertyId', 'in', earliestListingIds)
+    .where('kind', '=', 'photo')
+    .orderBy(sql`count(*) OVER (PARTITION BY thumbhash)`, 'desc')
     .orderBy('position')
+    .orderBy('id')
     .limit(1)
     .executeTakeFirst();
   return photo ? { id: photo.id, url: signImageUrl(urlSigner, photo.objectKey, 'card') } : null;
