@@ -37,7 +37,7 @@ export const DEMO_ARTICLES: DemoArticle[] = [
     title: 'Floor plans are now redrawn in one working day',
     ageHours: 4 * 24,
     paragraphs: [
-      'Open your listing, choose "Request plan redraw" and attach a photo of the registry plan or your own sketch. Add the room areas if they are hard to read.',
+      'Open your listing, choose “Request plan redraw” and attach a photo of the registry plan or your own sketch. Add the room areas if they are hard to read.',
       'Listings with a clean plan got almost twice as many showings last quarter.',
     ],
     comments: [

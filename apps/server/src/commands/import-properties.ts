@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import sharp from 'sharp';
 import { withDatabase } from '../database/with-database.ts';
 import { MediaStorage } from '../features/media/media-storage.ts';
 import { importFile } from '../features/property-import/import-file.ts';
@@ -13,6 +14,9 @@ const USAGE = `Usage: npm run import:properties -- FILE --owner EMAIL [options]
   --owner EMAIL      the agent who owns new listings that name no owner
   --encoding NAME    the encoding of FILE, such as windows-1251 (default: utf-8)
   --allow-host HOST  download images from HOST even at a private address; may be repeated`;
+
+// No image is decoded twice, so the cache would only hold memory.
+sharp.cache(false);
 
 await runCommand(async () => {
   const { values: options, positionals } = parseArgs({

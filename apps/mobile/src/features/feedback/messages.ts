@@ -11,7 +11,7 @@ const en = {
   },
   attachment: 'Sent with your name and the app version: {{appVersion}}',
   send: 'Send feedback',
-  sent: 'Thank you! Your feedback has been sent',
+  sent: 'Thank you! Feedback sent',
 };
 
 const ru = {

@@ -9,7 +9,7 @@ export const LIGHT_TONES: Record<Light, Tone> = { red: 'danger', yellow: 'warnin
 const LAMP_ORDER: Light[] = ['red', 'yellow', 'green'];
 const LAMP_SIZE = 32;
 
-/** Decorative: the score beside it carries the meaning. */
+/** Decorative: its parent carries the label. */
 export function LightDot({ light, size }: { light: Light; size: number }): ReactNode {
   const style = { width: size, height: size, borderRadius: RADII.round };
   return <View style={[style, { backgroundColor: TRAFFIC_LIGHT_COLORS[light] }]} />;
@@ -18,7 +18,7 @@ export function LightDot({ light, size }: { light: Light; size: number }): React
 /** No lamp is lit when `light` is null. */
 export function TrafficLight({ light }: { light: Light | null }): ReactNode {
   const { t } = useTranslation('ratings');
-  const label = light ? t('lightLabel', { light: t(`lights.${light}`) }) : t('notRated.title');
+  const label = light ? t('trafficLightLabel', { light: t(`lights.${light}`) }) : t('notRated.title');
   return (
     <View role="img" accessible aria-label={label} style={styles.housing}>
       {LAMP_ORDER.map((lamp) => (

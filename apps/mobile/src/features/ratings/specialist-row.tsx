@@ -1,6 +1,7 @@
 import type { RankedSpecialist } from '@realtor/domain/ratings/rating';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
@@ -21,7 +22,6 @@ export function SpecialistRow({ specialist, isOwn, onPress }: SpecialistRowProps
   const name = isOwn ? t('common:you') : fullName;
   return (
     <Touchable
-      aria-label={`${rank}. ${name}. ${t('scoreLabel', { score, light: t(`lights.${light}`) })}`}
       onPress={() => onPress()}
       style={[styles.row, isOwn && styles.ownRow]}
     >
@@ -33,7 +33,7 @@ export function SpecialistRow({ specialist, isOwn, onPress }: SpecialistRowProps
         {name}
       </Text>
       <Text variant="headline">{score}</Text>
-      <LightDot light={light} size={14} />
+      <View role="img" aria-label={t('lightLabel', { light: t(`lights.${light}`) })}><LightDot light={light} size={14} /></View>
     </Touchable>
   );
 }

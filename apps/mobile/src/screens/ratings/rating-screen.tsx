@@ -37,6 +37,8 @@ export function RatingScreen(): ReactNode {
           <PagedList
             query={specialists}
             hasGaps={false}
+            // Rows keyed by id would move on sorting, but keep their old order for screen readers.
+            keyExtractor={(_specialist, index) => String(index)}
             onRefresh={() => Promise.all([ownRatings.refetch(), specialists.refetch()])}
             ListHeaderComponent={
               <>

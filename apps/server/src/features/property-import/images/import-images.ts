@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Database } from '../../../database/database.ts';
 import type { MediaStorage } from '../../media/media-storage.ts';
 import { type ProcessedImage, processImage } from '../../media/process-image.ts';
@@ -8,7 +8,9 @@ import { createPropertyImageKey, getImageSizeKey, storeImage } from '../../media
 import type { ImageDownloader } from './image-downloader.ts';
 import { hasMediaCapacity, type PendingImage, readPendingImages } from './image-queue.ts';
 
-const CONCURRENCY = 4;
+const DOWNLOAD_CONCURRENCY = 4;
+/** Each further encoder would add up to 50 MB to the peak memory. */
+const ENCODING_CONCURRENCY = 1;
 
 export interface ImageCounts {
   attachedCount: number;
@@ -26,9 +28,7 @@ interface ImageImport {
 
 /** Reads the copy that another listing already has, or else downloads `url`. */
 async function loadImage(
-  { database, mediaStorage, downloader }: ImageImport,
-  url: string,
-): Promise<ProcessedImage> {
+  { database, mediaStorage, downloader }: ImageImport, url: string, limitEncoding: LimitFunction): Promise<ProcessedImage> {
   const stored = await database
     .selectFrom('media')
     .select(['objectKey', 'width', 'height', 'thumbhash'])
@@ -36,7 +36,7 @@ async function loadImage(
     .limit(1)
     .executeTakeFirst();
   if (!stored) {
-    return processImage(await downloader.download(url));
+    return limitEncoding(processImage, await downloader.download(url));
   }
   const full = await readFile(mediaStorage.getPath(stored.objectKey));
   const card = await readFile(mediaStorage.getPath(getImageSizeKey(stored.objectKey, 'card')));
@@ -89,12 +89,13 @@ function describeError(error: Error): string {
 export async function importImages(imageImport: ImageImport): Promise<ImageCounts> {
   const { database, importId, reportFailure, reportProgress } = imageImport;
   const counts: ImageCounts = { attachedCount: 0, failedCount: 0 };
+  const limitEncoding = pLimit(ENCODING_CONCURRENCY);
 
   async function importUrl([url, uses]: [string, PendingImage[]]): Promise<void> {
     let image: ProcessedImage | Error | undefined;
     for (const use of uses) {
       if (await hasMediaCapacity(database, use.propertyId, use.kind)) {
-        image ??= await loadImage(imageImport, url).catch((error: Error) => error);
+        image ??= await loadImage(imageImport, url, limitEncoding).catch((error: Error) => error);
         if (image instanceof Error) {
           counts.failedCount += 1;
           reportFailure(use, describeError(image));
@@ -107,7 +108,7 @@ export async function importImages(imageImport: ImageImport): Promise<ImageCount
   }
 
   for await (const page of readPendingImages(database, importId)) {
-    await pLimit(CONCURRENCY).map(
+    await pLimit(DOWNLOAD_CONCURRENCY).map(
       Map.groupBy(page, ({ url }) => url),
       importUrl,
     );
