@@ -15,20 +15,18 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useAdapters } from '../../adapters/adapters.ts';
-import { useUserScope } from '../../api/user-scope.ts';
-import { Button } from '../../ui/button.tsx';
+import { useIdempotentCall } from '../../api/use-idempotent-call.ts';
 import { RowGroup } from '../../ui/card.tsx';
-import { Field, InlineError } from '../../ui/field.tsx';
+import { Field } from '../../ui/field.tsx';
 import { FormTextField, useFormField } from '../../ui/form-fields.tsx';
 import { goBack } from '../../ui/go-back.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { OptionRow } from '../../ui/option-row.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
 
 type FeedbackValues = typeof feedbackFormSchema.infer;
 
@@ -41,9 +39,7 @@ const CATEGORY_ICONS: Record<FeedbackCategory, LucideIcon> = {
 
 export function FeedbackForm(): ReactNode {
   const { t } = useTranslation('feedback');
-  const { translateError } = useErrorText();
-  const { api } = useUserScope();
-  const { createId } = useAdapters();
+  const sendFeedback = useIdempotentCall(sendFeedbackEndpoint);
   const appVersion = `${Constants.expoConfig?.version} (${Platform.OS})`;
   const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(feedbackFormSchema),
@@ -53,28 +49,16 @@ export function FeedbackForm(): ReactNode {
   const leaveScreen = useDiscardGuard(formState.dirtyFields.text === true);
 
   const send = useMutation({
-    mutationFn: ({ idempotencyKey, ...values }: FeedbackValues & { idempotencyKey: string }) =>
-      api.call(sendFeedbackEndpoint, { ...values, appVersion }, { idempotencyKey }),
+    mutationFn: (values: FeedbackValues) => sendFeedback({ ...values, appVersion }),
     onSuccess: () => {
       showSuccessToast(t('sent'));
       leaveScreen(goBack);
     },
   });
-  const submit = handleSubmit((values) => {
-    // A repeat keeps its key, since the failure may have been a lost response.
-    const isRepeat = send.variables?.text === values.text && send.variables.category === values.category;
-    send.mutate(isRepeat && send.variables ? send.variables : { ...values, idempotencyKey: createId() });
-  });
+  const submit = handleSubmit((values) => send.mutate(values));
 
   return (
-    <ScrollContent
-      footer={
-        <>
-          {send.error && <InlineError text={translateError(send.error)} />}
-          <Button label={t('send')} isBusy={send.isPending} onPress={submit} />
-        </>
-      }
-    >
+    <ScrollContent footer={<SubmitButton mutation={send} label={t('send')} onPress={submit} />}>
       <Text color="textSecondary">{t('introduction')}</Text>
       <Field label={t('category')}>
         <RowGroup>

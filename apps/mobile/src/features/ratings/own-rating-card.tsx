@@ -10,6 +10,8 @@ import { RADII, SPACING } from '../../ui/tokens.ts';
 import { LIGHT_TONES, TrafficLight } from './lights.tsx';
 import { RatingHistory } from './rating-history.tsx';
 
+const SKELETON_ROW_COUNT = 5;
+
 /** `ratings` has the latest first, and is empty for a user who has never been rated. */
 export function OwnRatingCard({ ratings }: { ratings: Rating[] }): ReactNode {
   const [latest] = ratings;
@@ -74,6 +76,14 @@ export function RatingSkeleton(): ReactNode {
           </View>
         </View>
         <SkeletonBlock height={72} />
+      </Card>
+      <Card style={styles.card}>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <View key={index} style={styles.summary}>
+            <SkeletonBlock width={40} height={40} radius={RADII.round} />
+            <SkeletonBlock width="55%" />
+          </View>
+        ))}
       </Card>
     </Skeleton>
   );

@@ -21,10 +21,7 @@ export function SpecialistRow({ specialist, isOwn, onPress }: SpecialistRowProps
   const { rank, fullName, avatarUrl, score, light } = specialist;
   const name = isOwn ? t('common:you') : fullName;
   return (
-    <Touchable
-      onPress={() => onPress()}
-      style={[styles.row, isOwn && styles.ownRow]}
-    >
+    <Touchable onPress={() => onPress()} style={[styles.row, isOwn && styles.ownRow]}>
       <Text variant="caption" color="textSecondary" style={styles.rank}>
         {rank}
       </Text>
@@ -33,7 +30,9 @@ export function SpecialistRow({ specialist, isOwn, onPress }: SpecialistRowProps
         {name}
       </Text>
       <Text variant="headline">{score}</Text>
-      <View role="img" aria-label={t('lightLabel', { light: t(`lights.${light}`) })}><LightDot light={light} size={14} /></View>
+      <View role="img" aria-label={t('lightLabel', { light: t(`lights.${light}`) })}>
+        <LightDot light={light} size={14} />
+      </View>
     </Touchable>
   );
 }

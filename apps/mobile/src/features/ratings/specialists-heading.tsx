@@ -13,11 +13,17 @@ import { SPACING } from '../../ui/tokens.ts';
 interface SpecialistsHeadingProps {
   /** The list's month, when it differs from the one in the screen's header. */
   subtitle?: string;
+  isSortable: boolean;
   sortOrder: RatingSortOrder;
   onSort: (sortOrder: RatingSortOrder) => void;
 }
 
-export function SpecialistsHeading({ subtitle, sortOrder, onSort }: SpecialistsHeadingProps): ReactNode {
+export function SpecialistsHeading({
+  subtitle,
+  isSortable,
+  sortOrder,
+  onSort,
+}: SpecialistsHeadingProps): ReactNode {
   const { t } = useTranslation('ratings');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -38,12 +44,14 @@ export function SpecialistsHeading({ subtitle, sortOrder, onSort }: SpecialistsH
           </Text>
         ) : null}
       </View>
-      <Chip
-        icon={ArrowUpDown}
-        label={t(`sort.chips.${sortOrder}`)}
-        accessibleLabel={`${t('sort.title')}: ${t(`sort.options.${sortOrder}`)}`}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {isSortable && (
+        <Chip
+          icon={ArrowUpDown}
+          label={t(`sort.chips.${sortOrder}`)}
+          accessibleLabel={`${t('sort.title')}: ${t(`sort.options.${sortOrder}`)}`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('sort.title')}>
         <RowGroup>
           {RATING_SORT_ORDERS.map((order) => (

@@ -11,7 +11,5 @@ test('shows colleagues to a user who is not rated yet', async () => {
   await renderApp('/rating', 'new-agent');
 
   expect(await screen.findByRole('heading', { name: 'Not rated yet' })).toBeVisible();
-  expect(
-    await screen.findByRole('button', { name: /Olga Sokolova 94 Green light/ }),
-  ).toBeVisible();
+  expect(await screen.findByRole('button', { name: /Olga Sokolova 94 Green light/ })).toBeVisible();
 });

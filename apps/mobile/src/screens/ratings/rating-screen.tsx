@@ -43,7 +43,12 @@ export function RatingScreen(): ReactNode {
             ListHeaderComponent={
               <>
                 <OwnRatingCard ratings={ratings} />
-                <SpecialistsHeading subtitle={listSubtitle} sortOrder={sortOrder} onSort={setSortOrder} />
+                <SpecialistsHeading
+                  subtitle={listSubtitle}
+                  isSortable={specialists.data?.totalCount !== 0}
+                  sortOrder={sortOrder}
+                  onSort={setSortOrder}
+                />
               </>
             }
             ListEmptyComponent={<ListStatus query={specialists} emptyMessage={t('nobodyRated')} />}

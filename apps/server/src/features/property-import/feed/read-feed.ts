@@ -37,7 +37,7 @@ function readAreaAndPrice(offer: XmlElement): Cells {
 /** Resale offers name their building too, but only a new-build has a development. */
 function readDevelopment(offer: XmlElement): Cells {
   if (!isFlagSet(offer, 'new-flat')) {
-    return { development: '' };
+    return {};
   }
   const quarter = findText(offer, 'ready-quarter');
   const year = findText(offer, 'built-year');

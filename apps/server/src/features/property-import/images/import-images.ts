@@ -28,7 +28,10 @@ interface ImageImport {
 
 /** Reads the copy that another listing already has, or else downloads `url`. */
 async function loadImage(
-  { database, mediaStorage, downloader }: ImageImport, url: string, limitEncoding: LimitFunction): Promise<ProcessedImage> {
+  { database, mediaStorage, downloader }: ImageImport,
+  url: string,
+  limitEncoding: LimitFunction,
+): Promise<ProcessedImage> {
   const stored = await database
     .selectFrom('media')
     .select(['objectKey', 'width', 'height', 'thumbhash'])
