@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from './go-back.ts';
@@ -17,22 +17,26 @@ interface HeaderProps {
 /** The header of a pushed screen. */
 export function Header({ title, subtitle, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  // Both sides are as wide as the buttons at the end, which keeps the title centred.
+  const [sideWidth, setSideWidth] = useState(HEIGHTS.touchTarget);
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={{ width: sideWidth }}>
         <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />
       </View>
       <View style={styles.titles}>
-        <Text role="heading" variant="headline" numberOfLines={1}>
+        <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      <View style={[styles.side, styles.end]}>{children}</View>
+      <View style={styles.end} onLayout={(event) => setSideWidth(event.nativeEvent.layout.width)}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -57,9 +61,9 @@ export function TabHeader({ title, children }: Omit<HeaderProps, 'subtitle'>): R
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  side: { flexGrow: 1, minWidth: HEIGHTS.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  end: { justifyContent: 'flex-end' },
-  titles: { flexShrink: 1, alignItems: 'center' },
+  end: { minWidth: HEIGHTS.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
+  title: { textAlign: 'center' },
   tabHeader: {
     minHeight: 64,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
-import { SPACING } from './tokens.ts';
+import { HEIGHTS, SPACING } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 
 interface ListRowProps {
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
     flex: 1,
-    minHeight: 56,
+    minHeight: HEIGHTS.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -2,15 +2,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionError } from '../../api/failures.ts';
 import { type DirectoryFilter, DirectoryFilterChips } from '../../features/staff/directory-filter.tsx';
 import { DirectoryList } from '../../features/staff/directory-list.tsx';
 import { useFavouriteIds } from '../../features/staff/use-favourite-ids.ts';
 import { useStaff } from '../../features/staff/use-staff.ts';
 import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
-import { useOffline } from '../../offline/hooks.ts';
+import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { ErrorState } from '../../ui/error-state.tsx';
 import { TabHeader } from '../../ui/header.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
@@ -47,7 +45,6 @@ interface DirectoryContentProps {
 
 function DirectoryContent({ query, filter, onShowEveryone }: DirectoryContentProps): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
-  const { loop } = useOffline();
   const { entries, status } = useStaff(query);
   const favouriteIds = useFavouriteIds();
   const visibleEntries = useMemo(() => {
@@ -67,13 +64,7 @@ function DirectoryContent({ query, filter, onShowEveryone }: DirectoryContentPro
     return <CardListSkeleton />;
   }
   if (status === 'unavailable') {
-    return (
-      <ErrorState
-        error={new ConnectionError()}
-        offlineMessage={t('notDownloaded')}
-        onRetry={() => loop.refresh()}
-      />
-    );
+    return <CacheUnavailableState />;
   }
   if (filter === 'favourites' && query === '') {
     return (
