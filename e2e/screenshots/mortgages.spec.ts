@@ -16,7 +16,7 @@ test('calculator, program and application form', async ({ page, capture, localiz
   await expect(downPayment).toBeVisible();
   await capture('01-calculator-blank');
 
-  await page.getByRole('textbox', { name: localize('Price', 'Стоимость') }).fill('10000000');
+  await page.getByRole('textbox', { name: localize('Price', 'Стоимость'), exact: true }).fill('10000000');
   await capture('02-calculator');
   await downPayment.fill('12000000');
   await capture('03-calculator-invalid');
@@ -65,7 +65,7 @@ test('applications of an agent and of a broker', async ({ page, capture, localiz
 
   const brokerPage = await openDevice();
   await signIn(brokerPage, 'broker');
-  await navigateTo(brokerPage, '/mortgage/applications');
+  await navigateTo(brokerPage, '/requests');
   await expect(brokerPage.getByText('Kirill Yermakov')).toBeVisible();
   await capture('14-broker-queue', brokerPage);
   await brokerPage.getByRole('button', { name: 'Kirill Yermakov' }).click();

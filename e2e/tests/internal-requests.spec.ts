@@ -49,7 +49,7 @@ test("a lawyer's question reaches the agent's open screen", async ({ page, openD
   await navigateTo(lawyerPage, '/internal-requests');
   await getInternalRequestCard(lawyerPage, 'power of attorney').click();
   await lawyerPage.getByRole('textbox', { name: 'Add a comment' }).fill('Which notary issued it?');
-  await lawyerPage.getByRole('button', { name: 'Send' }).click();
+  await lawyerPage.getByRole('button', { name: 'Send comment' }).click();
 
   await expect(page.getByText('Which notary issued it?')).toBeVisible();
 });

@@ -1,16 +1,16 @@
 import type { Page } from '@playwright/test';
-import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
+import { expect, signIn, test } from '../support/fixtures.ts';
 import { dropRequests } from '../support/network-faults.ts';
 
 async function openCalculator(page: Page) {
   await signIn(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Mortgage calculator' }).click();
-  await expect(page.getByRole('textbox', { name: 'Price' })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Price', exact: true })).toBeVisible();
 }
 
 async function enterTerms(page: Page, downPayment = '2000000') {
-  await page.getByRole('textbox', { name: 'Price' }).fill('10000000');
+  await page.getByRole('textbox', { name: 'Price', exact: true }).fill('10000000');
   await page.getByRole('textbox', { name: 'Down payment', exact: true }).fill(downPayment);
   await page.getByRole('textbox', { name: 'Term, years' }).fill('20');
 }
@@ -65,7 +65,7 @@ test("a broker approves an application, and the agent's open screen shows it", a
 
   const brokerPage = await openDevice();
   await signIn(brokerPage, 'broker');
-  await navigateTo(brokerPage, '/mortgage/applications');
+  await brokerPage.getByRole('tab', { name: 'Requests' }).click();
   await brokerPage.getByRole('button', { name: 'Daria Belova' }).click();
   await brokerPage.getByRole('button', { name: 'Approve', exact: true }).click();
   await brokerPage.getByRole('textbox', { name: 'Note' }).fill('Valid for 90 days');

@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ export function ListStatus({
   query,
   emptyMessage,
 }: {
-  query: UseInfiniteQueryResult;
+  query: UseInfiniteQueryResult | UseQueryResult;
   emptyMessage: string;
 }): ReactNode {
   const { t } = useTranslation();

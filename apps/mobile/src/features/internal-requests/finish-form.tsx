@@ -49,11 +49,14 @@ export function FinishForm({ request: { id, kind } }: { request: InternalRequest
       }
     >
       <Text color="textSecondary">{t('finish.introduction')}</Text>
-      <Field label={t(isRedraw ? 'detail.result' : 'finish.file')}>
+      <Field
+        label={t(isRedraw ? 'detail.result' : 'finish.file')}
+        hint={isRedraw ? t('errors.plan_not_image') : undefined}
+      >
         <Attachment
           upload={upload}
           label={t(isRedraw ? 'attachment.addPlan' : 'attachment.addFile')}
-          acceptsDocuments={!isRedraw}
+          acceptsDocuments
         />
       </Field>
       <FormTextField control={control} name="note" multiline label={t('finish.note')} />

@@ -23,7 +23,19 @@ export function InternalComments({ comments }: Pick<InternalRequest, 'comments'>
   );
 }
 
-export function InternalCommentComposer({ internalRequestId }: { internalRequestId: string }): ReactNode {
+interface InternalCommentComposerProps {
+  internalRequestId: string;
+  onSent: () => void;
+}
+
+export function InternalCommentComposer({
+  internalRequestId,
+  onSent,
+}: InternalCommentComposerProps): ReactNode {
   const addComment = useInternalWrite(addInternalCommentEndpoint);
-  return <CommentComposer onSubmit={(text, id) => addComment.mutateAsync({ internalRequestId, id, text })} />;
+  return (
+    <CommentComposer
+      onSubmit={(text, id) => addComment.mutateAsync({ internalRequestId, id, text }, { onSuccess: onSent })}
+    />
+  );
 }

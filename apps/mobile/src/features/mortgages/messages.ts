@@ -90,6 +90,7 @@ const en = {
     program: 'Program',
     agent: 'Agent',
     documents: 'Documents',
+    noDocuments: 'The agent has not added any documents yet.',
     outcomes: {
       submitted: 'Waiting for a broker',
       approved: 'Approved by {{name}}',
@@ -219,6 +220,7 @@ const ru = {
     program: 'Программа',
     agent: 'Агент',
     documents: 'Документы',
+    noDocuments: 'Агент пока не добавил документы.',
     outcomes: {
       submitted: 'Ожидает брокера',
       approved: 'Одобрено: {{name}}',

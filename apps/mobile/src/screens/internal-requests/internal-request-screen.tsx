@@ -1,8 +1,9 @@
 import { formatRequestNumber } from '@realtor/domain/client-requests/request-formats';
 import type { InternalRequest } from '@realtor/domain/internal-requests/internal-request';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { RequestLinkRow } from '../../features/client-requests/request-link-row.tsx';
 import {
   InternalCommentComposer,
@@ -24,6 +25,7 @@ export function InternalRequestScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useInternalRequest(id);
   const { data } = query;
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <Screen>
       <Header
@@ -35,10 +37,14 @@ export function InternalRequestScreen(): ReactNode {
       <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} />}>
         {(request) => (
           <ScrollContent
+            ref={scrollView}
             onRefresh={() => query.refetch()}
             footer={
               <>
-                <InternalCommentComposer internalRequestId={id} />
+                <InternalCommentComposer
+                  internalRequestId={id}
+                  onSent={() => requestAnimationFrame(() => scrollView.current?.scrollToEnd())}
+                />
                 <NextActionButtons request={request} />
               </>
             }

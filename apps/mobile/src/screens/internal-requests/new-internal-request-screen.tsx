@@ -64,18 +64,24 @@ export function NewInternalRequestScreen(): ReactNode {
 
   useEffect(() => setValue('sourceUploadId', upload.sentFile?.uploadId ?? null), [upload.sentFile, setValue]);
 
+  function clearSource(): void {
+    sourcePlan.onChange(null);
+    upload.clearUpload();
+  }
+
   function changeKind(nextKind: InternalRequestKind): void {
     kind.onChange(nextKind);
     role.onChange(DEFAULT_ROLE_BY_KIND[nextKind]);
-    if (nextKind !== 'plan_redraw') {
-      sourcePlan.onChange(null);
-      upload.clearUpload();
+    if (nextKind === 'plan_redraw') {
+      request.onChange(null);
+    } else {
+      clearSource();
     }
   }
 
   function changeProperty(propertyId: string | null): void {
     property.onChange(propertyId);
-    sourcePlan.onChange(null);
+    clearSource();
   }
 
   function openRequest(): void {

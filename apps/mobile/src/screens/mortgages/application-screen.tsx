@@ -1,4 +1,5 @@
 import type { ApplicationDetail, Decision } from '@realtor/domain/mortgages/endpoints';
+import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { ApplicationDocuments } from './application-documents.tsx';
 
 const DECISION_STATUSES = ['rejected', 'approved'] as const;
 
@@ -25,6 +27,7 @@ export function ApplicationScreen(): ReactNode {
   const { t } = useTranslation('mortgages');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { user } = useUserScope();
+  const queryClient = useQueryClient();
   const query = useApplication(id);
   const [openSheet, setOpenSheet] = useState<Decision['status'] | null>(null);
   const canDecide = user.officeRole === 'broker' && query.data?.status === 'submitted';
@@ -48,8 +51,12 @@ export function ApplicationScreen(): ReactNode {
       <Header title={t('detail.title')} subtitle={query.data?.clientName} />
       <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} />}>
         {(application) => (
-          <ScrollContent footer={canDecide && decisionButtons} onRefresh={() => query.refetch()}>
+          <ScrollContent
+            footer={canDecide && decisionButtons}
+            onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+          >
             <ApplicationSummary application={application} />
+            {canDecide && <ApplicationDocuments requestId={application.requestId} />}
             <PeopleRows application={application} />
           </ScrollContent>
         )}
