@@ -127,6 +127,7 @@ test('property detail', async ({ page, capture, press, captureFailures, backend 
   await page.mouse.dblclick(160, 320, { delay: 30 });
   await capture('24-gallery-zoomed');
   await press('button', 'Close', 'Закрыть');
+  await expect(page).not.toHaveURL(/gallery/);
 
   await openAddress('10 Efremova St');
   await page

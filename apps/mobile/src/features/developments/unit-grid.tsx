@@ -18,6 +18,8 @@ import { UnitCell } from './unit-cell.tsx';
 const FLOOR_COLUMN_WIDTH = 36;
 const CELL_GAP = 5;
 const CELL_HEIGHT = 46;
+/** Fewer than the list's default, because a row can hold 20 cells. */
+const OFFSCREEN_ROW_COUNT = 3;
 /** With the gap. Russian prices and statuses are longer. */
 const MIN_COLUMN_WIDTHS = { en: 62, ru: 72 };
 
@@ -78,6 +80,7 @@ export function UnitGrid({ grid, isUnitShown, onUnitPress, onRefresh }: UnitGrid
           </View>
           <FlashList
             data={grid.rows}
+            drawDistance={OFFSCREEN_ROW_COUNT * CELL_HEIGHT}
             keyExtractor={({ floor }) => String(floor)}
             renderItem={({ item }) => renderRow(item)}
             refreshControl={refreshControl}

@@ -1,17 +1,10 @@
-import {
-  DEAL_TYPES,
-  FIELDS_BY_PROPERTY_TYPE,
-  PROPERTY_TYPES,
-  ROOM_OPTIONS,
-} from '@realtor/domain/properties/property';
-import { formatRoomOption } from '@realtor/domain/properties/property-formats';
+import { DEAL_TYPES, FIELDS_BY_PROPERTY_TYPE, PROPERTY_TYPES } from '@realtor/domain/properties/property';
 import { DEAL_TYPE_LABELS, PROPERTY_TYPE_LABELS } from '@realtor/domain/properties/property-labels';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipField } from '../../ui/chip-field.tsx';
-import { Chip, ChipRow } from '../../ui/chip.tsx';
-import { Field } from '../../ui/field.tsx';
+import { RoomsField } from '../../ui/rooms-field.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Switch } from '../../ui/switch.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -30,7 +23,7 @@ export function FilterFields({
 }): ReactNode {
   const { t } = useTranslation('search');
   const language = useLanguage();
-  const { dealType = 'sale', type = 'flat', newBuildOnly = false } = form.values;
+  const { dealType = 'sale', type = 'flat', rooms = [], newBuildOnly = false } = form.values;
   return (
     <>
       <SegmentedControl
@@ -45,7 +38,13 @@ export function FilterFields({
         value={type}
         onChange={(value) => form.update({ type: value })}
       />
-      {FIELDS_BY_PROPERTY_TYPE[type].rooms && <RoomChips form={form} />}
+      {FIELDS_BY_PROPERTY_TYPE[type].rooms && (
+        <RoomsField
+          label={t('filter.rooms')}
+          value={rooms}
+          onChange={(value) => form.update({ rooms: value })}
+        />
+      )}
       {districtField}
       <RangeField form={form} name="price" label={t(dealType === 'rent' ? 'filter.rent' : 'filter.price')} />
       <View style={styles.ranges}>
@@ -69,35 +68,6 @@ export function FilterFields({
         />
       </View>
     </>
-  );
-}
-
-function RoomChips({ form }: { form: FilterForm }): ReactNode {
-  const { t } = useTranslation('search');
-  const language = useLanguage();
-  const { rooms = [] } = form.values;
-
-  function toggleOption(option: number): void {
-    form.update({
-      rooms: rooms.includes(option) ? rooms.filter((other) => other !== option) : [...rooms, option],
-    });
-  }
-
-  return (
-    <Field label={t('filter.rooms')}>
-      <ChipRow label={t('filter.rooms')}>
-        {ROOM_OPTIONS.map((option) => (
-          <Chip
-            key={option}
-            isStretched
-            role="checkbox"
-            label={formatRoomOption(option, language)}
-            isSelected={rooms.includes(option)}
-            onPress={() => toggleOption(option)}
-          />
-        ))}
-      </ChipRow>
-    </Field>
   );
 }
 

@@ -37,6 +37,7 @@ export function DevelopmentScreen(): ReactNode {
             </Toolbar>
             {development.units.length > 0 ? (
               <UnitBrowser
+                key={id}
                 development={development}
                 onOpenProperty={openProperty}
                 onRefresh={query.refetch}
