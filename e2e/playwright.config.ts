@@ -1,6 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/find-chromium.ts';
 
+// The demo data is seeded for the process's time zone, which the browser must share.
+const TIME_ZONE = 'Europe/Moscow';
+process.env.TZ = TIME_ZONE;
+
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export default defineConfig({
@@ -16,7 +20,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
-    timezoneId: 'Europe/Moscow',
+    timezoneId: TIME_ZONE,
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },

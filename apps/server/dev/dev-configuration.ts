@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
+import ipaddr from 'ipaddr.js';
 import { type Configuration, readConfiguration } from '../src/configuration.ts';
 import { DEFAULT_DATABASE_URL } from './databases.ts';
 
@@ -11,8 +12,10 @@ const SETTINGS_PATH = '.env';
 
 /** Links and photo URLs must work on a phone, where `localhost` is the phone itself. */
 function findLanAddress(): string {
-  const addresses = Object.values(networkInterfaces()).flat();
-  return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ?? 'localhost';
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && ipaddr.parse(entry.address).range() === 'private');
+  return lanInterface?.address ?? 'localhost';
 }
 
 /** Reads the environment over `.env`, which it creates on the first run so that other commands can read it too. */

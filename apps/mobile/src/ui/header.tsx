@@ -60,7 +60,12 @@ export function TabHeader({ title, children }: Omit<HeaderProps, 'subtitle'>): R
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  header: {
+    minHeight: HEIGHTS.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
   end: { minWidth: HEIGHTS.touchTarget, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
   title: { textAlign: 'center' },

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { playSuccessHaptic } from './haptics.ts';
 import { createStyles, useIsDark } from './theme.ts';
-import { MAX_FONT_SCALE, RADII, TYPOGRAPHY } from './tokens.ts';
+import { HEIGHTS, MAX_FONT_SCALE, RADII, TYPOGRAPHY } from './tokens.ts';
 
 const LONG_DURATION_MS = 7000;
 
@@ -21,9 +22,11 @@ export function showWarningToast(message: string, description?: string): void {
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   return (
     <Toaster
       theme={useIsDark() ? 'dark' : 'light'}
+      offset={top + HEIGHTS.header}
       visibleToasts={2}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       toastOptions={{ style: styles.toast, titleStyle: styles.title, descriptionStyle: styles.description }}

@@ -83,7 +83,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const RADII = { card: 16, button: 14, field: 12, badge: 7, sheet: 28, round: 999 };
 
-export const HEIGHTS = { button: 52, field: 48, touchTarget: 44, chip: 36, tabBar: 56 };
+export const HEIGHTS = { button: 52, field: 48, touchTarget: 44, chip: 36, header: 56, tabBar: 56 };
 
 /** Layouts hold up to this multiple of the default text size. */
 export const MAX_FONT_SCALE = 1.5;
