@@ -6,8 +6,8 @@ import { ErrorState } from './error-state.tsx';
 const READ_ONLY_ERROR = new ConnectionError('A read-only session does not sync');
 
 /** The state for the cache status `unavailable`: why the first download failed, and a way to repeat it. */
-export function CacheUnavailableState(): ReactNode {
+export function CacheUnavailableState({ offlineMessage }: { offlineMessage?: string }): ReactNode {
   const { loop } = useOffline();
   const error = useObservedValue(() => loop.lastError ?? READ_ONLY_ERROR);
-  return <ErrorState error={error} onRetry={() => loop.refresh()} />;
+  return <ErrorState error={error} offlineMessage={offlineMessage} onRetry={() => loop.refresh()} />;
 }

@@ -14,10 +14,11 @@ export const SHOWING_OUTCOME_LABELS: Record<Language, Record<ShowingOutcome, str
   },
 };
 
+const MINUTES_PER_DAY = 24 * 60;
+
 const REMINDER_WORDS = {
   en: {
     none: 'No reminder',
-    atStart: 'At the start',
     minutes: 'min',
     hours: 'h',
     oneDay: '1 day',
@@ -25,7 +26,6 @@ const REMINDER_WORDS = {
   },
   ru: {
     none: 'Без напоминания',
-    atStart: 'В начале',
     minutes: 'мин',
     hours: 'ч',
     oneDay: '1 день',
@@ -33,21 +33,19 @@ const REMINDER_WORDS = {
   },
 };
 
-/** `30 min before`, `2 h before` or `No reminder` */
+/** `30 min`, `2 h` or `1 day` */
+export function formatDuration(durationMin: number, language: Language): string {
+  const words = REMINDER_WORDS[language];
+  if (durationMin === MINUTES_PER_DAY) {
+    return words.oneDay;
+  }
+  return durationMin % 60 === 0 ? `${durationMin / 60} ${words.hours}` : `${durationMin} ${words.minutes}`;
+}
+
+/** `30 min before` or `No reminder` */
 export function formatReminder(reminderMin: number | null, language: Language): string {
   const words = REMINDER_WORDS[language];
-  if (reminderMin === null) {
-    return words.none;
-  }
-  if (reminderMin === 0) {
-    return words.atStart;
-  }
-  if (reminderMin === 24 * 60) {
-    return words.formatLead(words.oneDay);
-  }
-  return words.formatLead(
-    reminderMin % 60 === 0 ? `${reminderMin / 60} ${words.hours}` : `${reminderMin} ${words.minutes}`,
-  );
+  return reminderMin === null ? words.none : words.formatLead(formatDuration(reminderMin, language));
 }
 
 /** `Today, 11 January` or `Thursday, 14 January` */

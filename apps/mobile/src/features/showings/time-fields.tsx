@@ -1,20 +1,18 @@
 import { formatTime } from '@realtor/domain/formats/dates';
 import type { ShowingFields } from '@realtor/domain/showings/endpoints';
 import { findNearbyShowing, getReminderTime, hasStarted } from '@realtor/domain/showings/schedule';
-import { formatReminder } from '@realtor/domain/showings/showing-labels';
+import { formatDuration } from '@realtor/domain/showings/showing-labels';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner.tsx';
-import { Chip } from '../../ui/chip.tsx';
+import { Chip, ChipRow } from '../../ui/chip.tsx';
 import { DateTimeField } from '../../ui/date-time-field.tsx';
 import { Field } from '../../ui/field.tsx';
 import { useFormField } from '../../ui/form-fields.tsx';
-import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { useShowings } from './use-showings.ts';
@@ -68,23 +66,21 @@ export function TimeFields({ control, showingId }: TimeFieldsProps): ReactNode {
           })}
         />
       )}
-      <Field label={t('form.reminder')}>
-        <View role="radiogroup" aria-label={t('form.reminder')} style={styles.options}>
+      <Field label={t('form.reminderLead')}>
+        <ChipRow label={t('form.reminderLead')}>
           {REMINDER_OPTIONS_MIN.map((option) => (
             <Chip
               key={String(option)}
               isStretched
               role="radio"
-              label={formatReminder(option, language)}
+              label={option === null ? t('form.noReminder') : formatDuration(option, language)}
               isSelected={option === reminder.value}
               onPress={() => reminder.onChange(option)}
             />
           ))}
-        </View>
+        </ChipRow>
       </Field>
       {hasReminderPassed && <Banner icon={BellOff} text={t('form.reminderPassed')} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm } });

@@ -76,7 +76,7 @@ export function UpdatesScreen(): ReactNode {
         />
       )}
       {notifications.length === 0 && status === 'loading' && <CardListSkeleton />}
-      {status === 'unavailable' && <CacheUnavailableState />}
+      {status === 'unavailable' && <CacheUnavailableState offlineMessage={t('neverDownloaded')} />}
       {notifications.length === 0 && status === 'ready' && (
         <EmptyState
           icon={Bell}

@@ -1,6 +1,7 @@
 import type { Showing } from '@realtor/domain/showings/showing';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { showingsCollection } from '../../features/showings/showings-collection.ts';
 import { useRecord } from '../../offline/hooks.ts';
 import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
@@ -15,6 +16,7 @@ interface ShowingContentProps {
 
 /** Shows the showing that the URL names, or the reason why there is none. */
 export function ShowingContent({ isSnapshot, children }: ShowingContentProps): ReactNode {
+  const { t } = useTranslation('showings');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, status } = useRecord(showingsCollection, id);
   const [snapshot, setSnapshot] = useState<Showing | null>(null);
@@ -28,5 +30,9 @@ export function ShowingContent({ isSnapshot, children }: ShowingContentProps): R
   if (status === 'loading') {
     return <CardListSkeleton cardCount={3} />;
   }
-  return status === 'ready' ? <NotFoundState /> : <CacheUnavailableState />;
+  return status === 'ready' ? (
+    <NotFoundState />
+  ) : (
+    <CacheUnavailableState offlineMessage={t('neverDownloaded')} />
+  );
 }

@@ -2,6 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ShowingFields, showingFieldsSchema } from '@realtor/domain/showings/endpoints';
 import { getDoorContact, type PropertyChoice } from '@realtor/domain/showings/property-choice';
 import { hasStarted } from '@realtor/domain/showings/schedule';
+import { timestampSchema } from '@realtor/domain/validation/date-schemas';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -31,6 +32,16 @@ interface ShowingFormProps {
   onSaved: () => void;
 }
 
+/** The start must be in the future, unless it is the unchanged `savedStartsAt`. */
+function createFormSchema(savedStartsAt: string | null) {
+  const startSchema = timestampSchema.pipe((startsAt, context) =>
+    startsAt !== savedStartsAt && hasStarted({ startsAt }, new Date())
+      ? context.error({ message: 'showing_in_past', expected: 'in the future' })
+      : startsAt,
+  );
+  return showingFieldsSchema.merge({ startsAt: startSchema });
+}
+
 export function ShowingForm({
   showingId,
   initialFields,
@@ -42,8 +53,9 @@ export function ShowingForm({
   const { translateError } = useErrorText();
   const { database } = useUserScope();
   const { requestIfAskable } = useReminderPermission();
-  const { control, handleSubmit, formState, getValues, setValue, setError } = useForm({
-    resolver: standardSchemaResolver(showingFieldsSchema),
+  const [schema] = useState(() => createFormSchema(showingId === null ? null : initialFields.startsAt));
+  const { control, handleSubmit, formState, getValues, setValue } = useForm({
+    resolver: standardSchemaResolver(schema),
     defaultValues: initialFields,
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
@@ -85,15 +97,7 @@ export function ShowingForm({
     onError: (error) => showErrorToast(translateError(error)),
   });
 
-  const submit = handleSubmit((fields) => {
-    const isStartNew = showingId === null || fields.startsAt !== initialFields.startsAt;
-    if (isStartNew && hasStarted(fields, new Date())) {
-      setError('startsAt', { message: 'showing_in_past' });
-    } else {
-      save.mutate(fields);
-    }
-  });
-
+  const submit = handleSubmit((fields) => save.mutate(fields));
   const submitLabel = showingId === null ? t('form.submit') : t('common:save');
   return (
     <ScrollContent

@@ -56,7 +56,7 @@ export function ShowingsScreen(): ReactNode {
         <SegmentedControl options={options} value={tab} onChange={setTab} />
       </Toolbar>
       {status === 'loading' && <CardListSkeleton />}
-      {status === 'unavailable' && <CacheUnavailableState />}
+      {status === 'unavailable' && <CacheUnavailableState offlineMessage={t('neverDownloaded')} />}
       {status === 'ready' && sectionsByTab[tab].length === 0 && <NoShowingsState tab={tab} />}
       {status === 'ready' && sectionsByTab[tab].length > 0 && (
         <ShowingList key={tab} sections={sectionsByTab[tab]} now={now} />
