@@ -95,6 +95,8 @@ test('request detail and its sheets', async ({ page, capture, press, openRequest
   await openRequest('Maria Kuznetsova');
   await expect(page.getByText('Wants a school')).toBeVisible();
   await capture('15-detail');
+  await press('Selections', 'Подборки', 'tab');
+  await capture('15-detail-selections');
   await press('More actions', 'Другие действия');
   await capture('16-menu');
   await press('Refuse', 'Закрыть отказом');

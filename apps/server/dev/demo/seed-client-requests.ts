@@ -13,8 +13,8 @@ import { AGENT_CLOSED_REQUESTS } from './client-requests/closed-requests.ts';
 import type { DemoRequest } from './client-requests/demo-request.ts';
 import { AGENT_OPEN_REQUESTS, COLLEAGUE_OPEN_REQUESTS } from './client-requests/open-requests.ts';
 import type { DemoContext } from './demo-context.ts';
+import { getTimeHoursAgo } from './lookups.ts';
 
-const HOUR_MS = 3_600_000;
 const DAYS_UNTIL_STATUS_CHANGE = 10;
 
 export async function seedClientRequests(context: DemoContext): Promise<void> {
@@ -24,10 +24,6 @@ export async function seedClientRequests(context: DemoContext): Promise<void> {
   for (const request of [...AGENT_CLOSED_REQUESTS, ...AGENT_OPEN_REQUESTS]) {
     await seedRequest(context, context.staffIds.agent, request);
   }
-}
-
-function subtractHours(now: Date, hours: number): string {
-  return new Date(now.getTime() - hours * HOUR_MS).toISOString();
 }
 
 function getStatusFields({ closedAs, postponedForDays }: DemoRequest, now: Date): StatusFields {
@@ -84,7 +80,7 @@ async function seedRequest(context: DemoContext, ownerId: string, demo: DemoRequ
         .select('id')
         .where((builder) => builder.and({ ownerId, address }))
         .limit(1),
-      createdAt: subtractHours(now, demo.createdDaysAgo * 24),
+      createdAt: getTimeHoursAgo(context, demo.createdDaysAgo * 24),
       ...statusFields,
       ...getFollowUpFields(demo, now),
     })
@@ -98,7 +94,7 @@ async function seedRequest(context: DemoContext, ownerId: string, demo: DemoRequ
       requestId,
       kind: 'transferred',
       ...parties,
-      createdAt: subtractHours(now, transfer.daysAgo * 24),
+      createdAt: getTimeHoursAgo(context, transfer.daysAgo * 24),
     });
   }
   if (statusFields.status !== 'active') {
@@ -107,7 +103,7 @@ async function seedRequest(context: DemoContext, ownerId: string, demo: DemoRequ
       kind: getStatusEventKind(statusFields.status),
       actorId: ownerId,
       postponedUntil: statusFields.postponedUntil,
-      createdAt: subtractHours(now, (demo.createdDaysAgo - DAYS_UNTIL_STATUS_CHANGE) * 24),
+      createdAt: getTimeHoursAgo(context, (demo.createdDaysAgo - DAYS_UNTIL_STATUS_CHANGE) * 24),
     });
   }
   await database.insertInto('requestEvents').values(events).execute();
@@ -116,7 +112,7 @@ async function seedRequest(context: DemoContext, ownerId: string, demo: DemoRequ
     const authorId = author ? staffIds[author] : ownerId;
     await database
       .insertInto('requestComments')
-      .values({ requestId, authorId, text, createdAt: subtractHours(now, hoursAgo) })
+      .values({ requestId, authorId, text, createdAt: getTimeHoursAgo(context, hoursAgo) })
       .execute();
   }
 }

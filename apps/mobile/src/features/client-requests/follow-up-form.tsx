@@ -14,11 +14,11 @@ import { DateTimeField } from '../../ui/date-time-field.tsx';
 import { Field } from '../../ui/field.tsx';
 import { goBack } from '../../ui/go-back.ts';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { useNow } from '../../ui/use-now.ts';
-import { SubmitButton } from './submit-button.tsx';
 import { useRequestChange } from './use-request-change.ts';
 
 interface FollowUpFormProps {
@@ -28,7 +28,7 @@ interface FollowUpFormProps {
 }
 
 export function FollowUpForm({ request, onScheduled }: FollowUpFormProps): ReactNode {
-  const { t } = useTranslation('clientRequests');
+  const { t } = useTranslation(['clientRequests', 'common']);
   const now = useNow();
   const [initialTime] = useState(() =>
     request.followUpAt ? new Date(request.followUpAt) : suggestFollowUpTime(1, now),
@@ -48,7 +48,16 @@ export function FollowUpForm({ request, onScheduled }: FollowUpFormProps): React
   const submit = (): void => save.mutate(createFollowUpChange(request, { dueAt, text }));
 
   return (
-    <ScrollContent footer={<SubmitButton mutation={save} isDisabled={isInPast} onPress={submit} />}>
+    <ScrollContent
+      footer={
+        <SubmitButton
+          label={t('common:save')}
+          mutation={save}
+          isDisabled={isInPast || save.isSuccess}
+          onPress={submit}
+        />
+      }
+    >
       <TextField
         label={t('followUp.text')}
         placeholder={t('followUp.textPlaceholder')}

@@ -59,7 +59,7 @@ export function FollowUpRow({
         !isReadOnly && (
           <IconButton
             icon={Check}
-            variant="subtle"
+            variant="muted"
             label={t('followUp.finish')}
             isDisabled={finish.isPending}
             onPress={finishFollowUp}

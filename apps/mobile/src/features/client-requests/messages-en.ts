@@ -28,6 +28,7 @@ export const en = {
     noResultsTitle: 'Nothing found',
     noResultsMessage: 'Try part of the name or the phone number, or fewer filters.',
     foundElsewhere: 'There are matches in another list.',
+    notDownloaded: 'Your requests have not reached this phone yet. You can still create new ones.',
     clearSearch: 'Clear search and filters',
   },
   agency: {
@@ -117,7 +118,7 @@ export const en = {
     matches: 'Matches',
     showing: 'Showing',
     listing: 'Listing',
-    createListing: 'List it',
+    createListing: 'Add listing',
     edit: 'Edit',
     call: 'Call',
     tabs: { comments: 'Comments', documents: 'Documents', selections: 'Selections', showings: 'Showings' },
@@ -143,19 +144,15 @@ export const en = {
     month: 'In a month',
     date: 'Postpone until',
     todayHint: 'It returns when today ends.',
-    saved: 'Request postponed',
   },
-  resumed: 'The request is active again',
   refuse: {
     title: 'Refuse the request?',
     subtitle: 'It moves to Closed and can’t be changed again.',
     note: 'What happened (optional)',
-    saved: 'Request refused',
   },
   complete: {
     title: 'Mark the request as done?',
     subtitle: 'The deal is won. It moves to Closed and can’t be changed again.',
-    saved: 'Request marked as done',
   },
   transfer: {
     title: 'Transfer the request',

@@ -5,10 +5,10 @@ import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../ui/chip.tsx';
-import { showSuccessToast } from '../../ui/toast.tsx';
+import { playSuccessHaptic } from '../../ui/haptics.ts';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { ISO_DATE_FORMAT, IsoDateField } from './iso-date-field.tsx';
 import { SheetScroll } from './sheet-scroll.tsx';
-import { SubmitButton } from './submit-button.tsx';
 import { useRequestChange } from './use-request-change.ts';
 
 const PRESETS = [
@@ -27,13 +27,13 @@ function findDateError(date: string): DateError | null {
 }
 
 export function PostponeForm({ request, onDone }: { request: RequestHeader; onDone: () => void }): ReactNode {
-  const { t } = useTranslation('clientRequests');
+  const { t } = useTranslation(['clientRequests', 'common']);
   const [today] = useState(() => DateTime.local());
   const [date, setDate] = useState(request.postponedUntil);
   const [dateError, setDateError] = useState<DateError | null>(null);
   const postpone = useRequestChange(() => {
     onDone();
-    showSuccessToast(t('postpone.saved'));
+    playSuccessHaptic();
   });
 
   function pickDate(pickedDate: string): void {
@@ -78,7 +78,12 @@ export function PostponeForm({ request, onDone }: { request: RequestHeader; onDo
           hint={date === today.toFormat(ISO_DATE_FORMAT) ? t('postpone.todayHint') : undefined}
         />
       </SheetScroll>
-      <SubmitButton mutation={postpone} isDisabled={date === null} onPress={() => date && submit(date)} />
+      <SubmitButton
+        label={t('common:save')}
+        mutation={postpone}
+        isDisabled={date === null || postpone.isSuccess}
+        onPress={() => date && submit(date)}
+      />
     </>
   );
 }

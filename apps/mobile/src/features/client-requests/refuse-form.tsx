@@ -5,22 +5,22 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { RowGroup } from '../../ui/card.tsx';
+import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { OptionRow } from '../../ui/option-row.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { TextField } from '../../ui/text-field.tsx';
-import { showSuccessToast } from '../../ui/toast.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 import { SheetScroll } from './sheet-scroll.tsx';
-import { SubmitButton } from './submit-button.tsx';
 import { useRequestChange } from './use-request-change.ts';
 
 export function RefuseForm({ requestId, onDone }: { requestId: string; onDone: () => void }): ReactNode {
-  const { t } = useTranslation('clientRequests');
+  const { t } = useTranslation(['clientRequests', 'common']);
   const language = useLanguage();
   const [reason, setReason] = useState<RefuseReason | null>(null);
   const [note, setNote] = useState('');
   const refuse = useRequestChange(() => {
     onDone();
-    showSuccessToast(t('refuse.saved'));
+    playSuccessHaptic();
   });
 
   function submit(pickedReason: RefuseReason): void {
@@ -52,7 +52,12 @@ export function RefuseForm({ requestId, onDone }: { requestId: string; onDone: (
           />
         )}
       </SheetScroll>
-      <SubmitButton mutation={refuse} isDisabled={reason === null} onPress={() => reason && submit(reason)} />
+      <SubmitButton
+        label={t('common:save')}
+        mutation={refuse}
+        isDisabled={reason === null || refuse.isSuccess}
+        onPress={() => reason && submit(reason)}
+      />
     </>
   );
 }

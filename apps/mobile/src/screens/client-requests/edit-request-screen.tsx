@@ -18,7 +18,7 @@ function createEditChange(request: ClientRequest, fields: RequestFormFields): Re
 }
 
 export function EditRequestScreen(): ReactNode {
-  const { t } = useTranslation('clientRequests');
+  const { t } = useTranslation(['clientRequests', 'common']);
   return (
     <EditableRequestScreen title={t('form.editTitle')}>
       {(request) => (
@@ -27,6 +27,7 @@ export function EditRequestScreen(): ReactNode {
           requestId={request.id}
           initialValues={createRequestFormValues(request)}
           createChange={(fields) => createEditChange(request, fields)}
+          submitLabel={t('common:save')}
           onSaved={goBack}
         />
       )}

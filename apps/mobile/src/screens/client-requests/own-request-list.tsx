@@ -5,8 +5,9 @@ import {
 } from '@realtor/domain/client-requests/request-filter';
 import { STATUS_GROUPS, type StatusGroup } from '@realtor/domain/client-requests/status-groups';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EmptyRequestList, NoRequestsFound } from '../../features/client-requests/empty-request-list.tsx';
-import { RequestSearchBar, StatusTabs } from '../../features/client-requests/request-toolbar.tsx';
+import { RequestSearchBar } from '../../features/client-requests/request-search-bar.tsx';
 import { useRequests } from '../../features/client-requests/use-requests.ts';
 import { useShowingAgenda } from '../../features/showings/use-showings.ts';
 import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
@@ -15,11 +16,13 @@ import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
 import { List } from '../../ui/list.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
+import { StatusTabs } from '../../ui/status-tabs.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { OwnRequestCard } from './own-request-card.tsx';
 import { TodayBlock } from './today-block.tsx';
 
 export function OwnRequestList(): ReactNode {
+  const { t } = useTranslation('clientRequests');
   const { loop } = useOffline();
   const now = useNow();
   const agenda = useShowingAgenda(now);
@@ -30,6 +33,11 @@ export function OwnRequestList(): ReactNode {
   const { requests, status } = useRequests(appliedQuery);
   const groups = useMemo(() => groupRequests(requests, filter), [requests, filter]);
   const isNarrowed = appliedQuery.trim() !== '' || countRequestFilters(filter) > 0;
+  const counts = {
+    active: groups.active.length,
+    postponed: groups.postponed.length,
+    closed: groups.closed.length,
+  };
   const hasRequests = isNarrowed || requests.length > 0;
 
   function clearSearch(): void {
@@ -42,7 +50,7 @@ export function OwnRequestList(): ReactNode {
       return <CardListSkeleton />;
     }
     if (status === 'unavailable') {
-      return <CacheUnavailableState />;
+      return <CacheUnavailableState offlineMessage={t('list.notDownloaded')} />;
     }
     if (isNarrowed) {
       const matchingGroup = STATUS_GROUPS.find((other) => groups[other].length > 0);
@@ -66,12 +74,14 @@ export function OwnRequestList(): ReactNode {
             onFilterChange={setFilter}
           />
         )}
-        <StatusTabs
-          value={group}
-          onChange={setGroup}
-          getCount={(other) => (status === 'ready' ? groups[other].length : 0)}
-        />
       </Toolbar>
+      <StatusTabs
+        statuses={STATUS_GROUPS}
+        getLabel={(option) => t(`list.groups.${option}`)}
+        counts={status === 'ready' ? counts : undefined}
+        value={group}
+        onChange={setGroup}
+      />
       {groups[group].length === 0 ? (
         renderEmptyState()
       ) : (

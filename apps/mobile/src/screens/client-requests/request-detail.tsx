@@ -94,7 +94,12 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
         )}
         <RequestFacts request={request} districtNames={getDistrictNames(request.districtIds)} />
         <RequestApplications request={request} isReadOnly={!canEdit} />
-        <RequestTabs request={request} mutations={mutations} isReadOnly={!canEdit} />
+        <RequestTabs
+          request={request}
+          mutations={mutations}
+          isReadOnly={!canEdit}
+          onReveal={(y) => scrollView.current?.scrollTo({ y })}
+        />
       </ScrollContent>
       {canComment && (
         // Hidden rather than unmounted, so that a draft survives a look at another tab.

@@ -13,13 +13,13 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KnownClientWarning } from '../../features/client-requests/known-client-warning.tsx';
-import { SubmitButton } from '../../features/client-requests/submit-button.tsx';
 import { useRequestChange } from '../../features/client-requests/use-request-change.ts';
 import { Field } from '../../ui/field.tsx';
 import { FormTextField, useFormField } from '../../ui/form-fields.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { RequestPropertyFields } from './request-property-fields.tsx';
@@ -27,7 +27,7 @@ import { RequestPropertyFields } from './request-property-fields.tsx';
 interface RequestFormProps {
   requestId: string;
   initialValues: RequestFormValues;
-  submitLabel?: string;
+  submitLabel: string;
   /** Returns null when there is nothing to save. */
   createChange: (fields: RequestFormFields) => RequestChange | null;
   /** Leaves the screen. */
@@ -65,7 +65,11 @@ export function RequestForm({
   });
 
   return (
-    <ScrollContent footer={<SubmitButton label={submitLabel} mutation={save} onPress={submit} />}>
+    <ScrollContent
+      footer={
+        <SubmitButton label={submitLabel} mutation={save} isDisabled={save.isSuccess} onPress={submit} />
+      }
+    >
       <Field label={t('form.type')}>
         <SegmentedControl
           options={REQUEST_TYPES.map((type) => ({ value: type, label: REQUEST_TYPE_LABELS[language][type] }))}

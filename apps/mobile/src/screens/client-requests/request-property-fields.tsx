@@ -7,7 +7,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DistrictField, DistrictsField } from '../../features/districts/district-fields.tsx';
-import { Chip, ChipRow } from '../../ui/chip.tsx';
+import { ChipField } from '../../ui/chip-field.tsx';
 import { FormNumberField, FormTextField, useFormField } from '../../ui/form-fields.tsx';
 import { RoomsField } from '../../ui/rooms-field.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -31,17 +31,13 @@ export function RequestPropertyFields({ control }: { control: RequestFormControl
       <Text role="heading" variant="headline" style={styles.heading}>
         {t(isSearch ? 'form.lookingFor' : 'form.theirProperty')}
       </Text>
-      <ChipRow label={t('form.propertyType')}>
-        {PROPERTY_TYPES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={PROPERTY_TYPE_LABELS[language][option]}
-            isSelected={option === propertyType.value}
-            onPress={() => propertyType.onChange(option)}
-          />
-        ))}
-      </ChipRow>
+      <ChipField
+        label={t('form.propertyType')}
+        options={PROPERTY_TYPES}
+        getOptionLabel={(option) => PROPERTY_TYPE_LABELS[language][option]}
+        value={propertyType.value}
+        onChange={propertyType.onChange}
+      />
       {FIELDS_BY_PROPERTY_TYPE[propertyType.value].rooms && (
         <RoomsField
           label={t('fields.rooms')}

@@ -14,8 +14,9 @@ import { PostponeForm } from '../../features/client-requests/postpone-form.tsx';
 import { RefuseForm } from '../../features/client-requests/refuse-form.tsx';
 import { useRequestChange } from '../../features/client-requests/use-request-change.ts';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet.tsx';
+import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { Sheet } from '../../ui/sheet.tsx';
-import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
+import { showErrorToast } from '../../ui/toast.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useErrorText } from '../../ui/use-error-text.ts';
 import { TransferForm } from './transfer-form.tsx';
@@ -72,9 +73,7 @@ function useMenuActions(
   const { t } = useTranslation('clientRequests');
   const { translateError } = useErrorText();
   const confirm = useConfirm();
-  const changeStatus = useRequestChange(({ kind }) =>
-    showSuccessToast(t(kind === 'resume' ? 'resumed' : 'complete.saved')),
-  );
+  const changeStatus = useRequestChange(playSuccessHaptic);
 
   function saveChange(change: RequestChange): void {
     changeStatus.mutate(change, { onError: (error) => showErrorToast(translateError(error)) });

@@ -6,39 +6,34 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../../adapters/adapters.ts';
+import { StyleSheet, View } from 'react-native';
+import { useIdempotentCall } from '../../api/use-idempotent-call.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useInvalidateRemoteRequests } from '../../features/client-requests/queries.ts';
-import { SubmitButton } from '../../features/client-requests/submit-button.tsx';
 import { useIsOffline, useOffline } from '../../offline/hooks.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { Toolbar } from '../../ui/screen.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 import { AgentOptions } from './agent-options.tsx';
-
-interface Transfer {
-  recipient: StaffMember;
-  /** A repeat after a lost response must not be refused for the transfer that it made itself. */
-  idempotencyKey: string;
-}
 
 export function TransferForm({ request, onDone }: { request: RequestHeader; onDone: () => void }): ReactNode {
   const { t } = useTranslation('clientRequests');
-  const { api, user } = useUserScope();
-  const { createId } = useAdapters();
+  const { user } = useUserScope();
+  const transferRequest = useIdempotentCall(transferRequestEndpoint);
   const offline = useOffline();
   const isOffline = useIsOffline();
   const invalidateRemoteRequests = useInvalidateRemoteRequests();
-  const [transfer, setTransfer] = useState<Transfer | null>(null);
+  const [recipient, setRecipient] = useState<StaffMember | null>(null);
 
   const send = useMutation({
-    mutationFn: ({ recipient, idempotencyKey }: Transfer) =>
+    mutationFn: (agent: StaffMember) =>
       offline.writeOnline(clientRequestsContract, request.id, () =>
-        api.call(transferRequestEndpoint, { id: request.id, toId: recipient.id }, { idempotencyKey }),
+        transferRequest({ id: request.id, toId: agent.id }),
       ),
-    onSuccess: (_reply, { recipient }) => {
+    onSuccess: (_reply, agent) => {
       onDone();
-      showSuccessToast(t('transfer.saved', { name: recipient.fullName }));
+      showSuccessToast(t('transfer.saved', { name: agent.fullName }));
       if (request.owner.id === user.id) {
         router.dismissTo('/requests');
       } else {
@@ -49,22 +44,20 @@ export function TransferForm({ request, onDone }: { request: RequestHeader; onDo
 
   return (
     <>
-      <AgentOptions
-        selectedId={transfer?.recipient.id}
-        excludedId={request.owner.id}
-        onSelect={(recipient) => setTransfer({ recipient, idempotencyKey: createId() })}
-      />
-      <Toolbar>
+      <AgentOptions selectedId={recipient?.id} excludedId={request.owner.id} onSelect={setRecipient} />
+      <View style={styles.footer}>
         {isOffline && <Banner icon={CloudOff} text={t('transfer.offline')} />}
         <SubmitButton
-          label={
-            transfer ? t('transfer.confirm', { name: transfer.recipient.fullName }) : t('actions.transfer')
-          }
+          label={recipient ? t('transfer.confirm', { name: recipient.fullName }) : t('actions.transfer')}
           mutation={send}
-          isDisabled={transfer === null || isOffline}
-          onPress={() => transfer && send.mutate(transfer)}
+          isDisabled={recipient === null || isOffline || send.isSuccess}
+          onPress={() => recipient && send.mutate(recipient)}
         />
-      </Toolbar>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,13 +1,10 @@
 import { countRequestFilters, type RequestFilter } from '@realtor/domain/client-requests/request-filter';
-import { STATUS_GROUPS, type StatusGroup } from '@realtor/domain/client-requests/status-groups';
-import { formatInteger } from '@realtor/domain/formats/numbers';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { RequestFilterForm } from './request-filter-form.tsx';
@@ -56,22 +53,6 @@ export function RequestSearchBar({
       </Sheet>
     </View>
   );
-}
-
-interface StatusTabsProps {
-  value: StatusGroup;
-  onChange: (group: StatusGroup) => void;
-  /** A group with a count of 0 shows its name alone. */
-  getCount: (group: StatusGroup) => number;
-}
-
-export function StatusTabs({ value, onChange, getCount }: StatusTabsProps): ReactNode {
-  const { t } = useTranslation('clientRequests');
-  const options = STATUS_GROUPS.map((group) => {
-    const name = t(`list.groups.${group}`);
-    return { value: group, label: getCount(group) > 0 ? `${name} ${formatInteger(getCount(group))}` : name };
-  });
-  return <SegmentedControl options={options} value={value} onChange={onChange} />;
 }
 
 const styles = StyleSheet.create({
