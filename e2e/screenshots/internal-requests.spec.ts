@@ -1,4 +1,4 @@
-import { chooseFile, getDemoPlanPath } from '../support/demo-files.ts';
+import { chooseFiles, getDemoImagePath } from '../support/choose-files.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
@@ -64,10 +64,9 @@ test("a drafter's queue", async ({ page, capture, localize }) => {
 
   const restoreNetwork = await dropRequests(page, /^\/media/);
   await pressButton('Attach the plan', 'Приложить планировку');
-  await chooseFile(
-    page,
-    localize('Choose from library', 'Выбрать из галереи'),
-    getDemoPlanPath('plan-3-rooms.png'),
+  await chooseFiles(
+    page.getByRole('button', { name: localize('Choose from library', 'Выбрать из галереи') }),
+    getDemoImagePath('plans/plan-3-rooms.png'),
   );
   await expect(page.getByRole('button', { name: localize('Retry', 'Повторить') })).toBeVisible();
   await capture('16-finish-upload-failed');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { chooseFiles, getDemoImagePath } from '../support/choose-files.ts';
 import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
-import { chooseFile, getDemoPlanPath } from '../support/demo-files.ts';
 
 function getInternalRequestCard(page: Page, text: string) {
   return page.getByRole('button', { name: text });
@@ -26,7 +26,10 @@ test('a redraw goes from the agent to the drafter and back onto the listing', as
   await drafterPage.getByRole('button', { name: 'Take it' }).click();
   await drafterPage.getByRole('button', { name: 'Finish', exact: true }).click();
   await drafterPage.getByRole('button', { name: 'Attach the plan' }).click();
-  await chooseFile(drafterPage, 'Choose from library', getDemoPlanPath('plan-1-room.png'));
+  await chooseFiles(
+    drafterPage.getByRole('button', { name: 'Choose from library' }),
+    getDemoImagePath('plans/plan-1-room.png'),
+  );
   await expect(drafterPage.getByText('Uploaded')).toBeVisible();
   await drafterPage.getByRole('button', { name: 'Send the result' }).click();
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/fixtures.ts';
-import { dropRequests } from '../support/network-faults.ts';
+import { dropRequests, holdRequests } from '../support/network-faults.ts';
 
 async function openCalculator(page: Page) {
   await signIn(page);
@@ -17,6 +17,15 @@ async function enterTerms(page: Page, downPayment = '2000000') {
 
 function getStandardProgram(page: Page) {
   return page.getByRole('button', { name: 'Standard 12% · Northern Bank' });
+}
+
+async function fillApplicationForm(page: Page) {
+  await openCalculator(page);
+  await enterTerms(page);
+  await getStandardProgram(page).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await page.getByRole('button', { name: /^Client:/ }).click();
+  await page.getByRole('radio', { name: 'Daria Belova' }).click();
 }
 
 test('acceptance check 5: 10 000 000 with 2 000 000 down for 20 years at 12% is 88 087 a month', async ({
@@ -54,12 +63,7 @@ test("a broker approves an application, and the agent's open screen shows it", a
   page,
   openDevice,
 }) => {
-  await openCalculator(page);
-  await enterTerms(page);
-  await getStandardProgram(page).click();
-  await page.getByRole('button', { name: 'Apply' }).click();
-  await page.getByRole('button', { name: /^Client:/ }).click();
-  await page.getByRole('radio', { name: 'Daria Belova' }).click();
+  await fillApplicationForm(page);
   await page.getByRole('button', { name: 'Send to a broker' }).click();
   await expect(page.getByText('Waiting for a broker')).toBeVisible();
 
@@ -73,4 +77,19 @@ test("a broker approves an application, and the agent's open screen shows it", a
 
   await expect(page.getByText('Approved by Irina Alekseeva')).toBeVisible();
   await expect(page.getByText('Valid for 90 days')).toBeVisible();
+});
+
+test('an application at an outdated rate is refused, and the form shows the new payment', async ({
+  page,
+  backend,
+}) => {
+  await fillApplicationForm(page);
+  const releaseRequests = await holdRequests(page, /^\/mortgage-applications$/);
+  await page.getByRole('button', { name: 'Send to a broker' }).click();
+
+  await backend.database.updateTable('mortgagePrograms').set({ rate: 14 }).execute();
+  await releaseRequests();
+
+  await expect(page.getByRole('alert')).toContainText('The rate has changed');
+  await expect(page.getByText('99 482 ₽').filter({ visible: true })).toBeVisible();
 });

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
 
 test('keeps the text of a request that could not be sent', async () => {
   const { adapters } = await renderApp('/internal-requests/new');
   await fireEvent.changeText(await screen.findByLabelText('What to check'), 'Check the deed');
-  adapters.network.setOnline(false);
+  await act(() => adapters.network.setOnline(false));
 
   await fireEvent.press(screen.getByRole('button', { name: 'Send to the office' }));
 
@@ -19,5 +19,5 @@ test('removes a withdrawn request from the list', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: 'Withdraw' }));
 
   expect(await screen.findByRole('tab', { name: 'Waiting 1' })).toBeVisible();
-  expect(screen.queryByText(/lower commission/)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(/lower commission/)).toBeNull());
 });
