@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+import type { TestBackend } from '@realtor/server/test/test-backend';
+
+export async function findRequestId(backend: TestBackend, clientName: string): Promise<string> {
+  const { id } = await backend.database
+    .selectFrom('clientRequests')
+    .select('id')
+    .where('clientName', '=', clientName)
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Ticks the first `count` unticked listings of Results, with one tap each. */
+export async function selectListings(page: Page, count: number): Promise<void> {
+  const name = /^(Add to selection|Добавить в подборку)/;
+  for (let index = 0; index < count; index += 1) {
+    await page.getByRole('checkbox', { name, checked: false }).first().click();
+  }
+}
+
+export function pressSelectionBar(page: Page): Promise<void> {
+  return page.getByRole('button', { name: /^(Selection|Подборка) \(\d+\)/ }).click();
+}
+
+export function extractLink(text: string | undefined): string {
+  const [link] = text?.match(/http\S+\/s\/[0-9a-f]{32}/) ?? [];
+  if (!link) {
+    throw new Error(`text has no selection link: ${text}`);
+  }
+  return link;
+}
