@@ -40,7 +40,9 @@ test("the client's page and e-mail", async ({ page, backend, capture, localize }
 
   await listing.getByRole('button', { name: localize('Like', 'Нравится') }).click();
   await listing.getByText(localize('Add a note', 'Заметка'), { exact: true }).click();
-  await listing.getByRole('textbox').fill(localize('Could we see it on Saturday?', 'Можно посмотреть в субботу?'));
+  await listing
+    .getByRole('textbox')
+    .fill(localize('Could we see it on Saturday?', 'Можно посмотреть в субботу?'));
   await capture('02-page-note');
 
   await listing.getByRole('button', { name: localize('Send note', 'Отправить заметку') }).click();
@@ -48,9 +50,16 @@ test("the client's page and e-mail", async ({ page, backend, capture, localize }
   await page.mouse.wheel(0, 260);
   await capture('03-page-details');
 
-  await database.updateTable('properties').set({ status: 'sold' }).where('id', '=', items[1].propertyId).execute();
+  await database
+    .updateTable('properties')
+    .set({ status: 'sold' })
+    .where('id', '=', items[1].propertyId)
+    .execute();
   await page.goto(url);
-  await page.getByRole('article').nth(1).evaluate((article) => article.scrollIntoView());
+  await page
+    .getByRole('article')
+    .nth(1)
+    .evaluate((article) => article.scrollIntoView());
   await capture('04-page-sold');
 
   await page.setViewportSize(DESKTOP_VIEWPORT);
@@ -58,7 +67,6 @@ test("the client's page and e-mail", async ({ page, backend, capture, localize }
   await capture('05-page-desktop');
 
   await backend.callAs(agent, emailSelectionEndpoint, { id });
-  await page.goto('about:blank');
   await page.setContent((await backend.smtp.waitForMail('maria.kuznetsova@example.com')).html);
   await capture('06-mail-desktop');
   await page.setViewportSize(phoneViewport);

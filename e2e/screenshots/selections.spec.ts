@@ -4,7 +4,8 @@ import { test } from '../support/screenshot-fixtures.ts';
 import { findRequestId, pressSelectionBar, selectListings } from '../support/selections.ts';
 
 test('Send selection', async ({ page, backend, capture, localize }) => {
-  const pressButton = (english, russian) => page.getByRole('button', { name: localize(english, russian) }).click();
+  const pressButton = (english, russian) =>
+    page.getByRole('button', { name: localize(english, russian) }).click();
   const sendByEmail = () => pressButton('Send to client by e-mail', 'Отправить по почте');
   await signIn(page);
   await navigateTo(page, '/selection');
@@ -19,7 +20,12 @@ test('Send selection', async ({ page, backend, capture, localize }) => {
   await pressSelectionBar(page);
   await page
     .getByRole('textbox', { name: localize('Message', 'Сообщение') })
-    .fill(localize('Maria, here are three more flats close to the school.', 'Мария, вот ещё три квартиры у школы.'));
+    .fill(
+      localize(
+        'Maria, here are three more flats close to the school.',
+        'Мария, вот ещё три квартиры у школы.',
+      ),
+    );
   await page.getByRole('heading', { name: localize('Send selection', 'Подборка') }).click();
   await capture('03-send');
 
@@ -35,13 +41,17 @@ test('Send selection', async ({ page, backend, capture, localize }) => {
 
   backend.smtp.fault = null;
   const releaseRequests = await holdRequests(page, /\/email$/);
-  await page.getByRole('textbox', { name: localize('Client’s e-mail', 'Эл. почта клиента') }).fill('maria@example.com');
+  await page
+    .getByRole('textbox', { name: localize('Client’s e-mail', 'Эл. почта клиента') })
+    .fill('maria@example.com');
   await pressButton('Save and send', 'Сохранить и отправить');
   await expect(page.getByRole('button', { name: localize('To myself', 'Себе') })).toBeDisabled();
   await capture('06-sending');
 
   await releaseRequests();
-  await expect(page.getByText(localize('Sent by e-mail', 'Отправлена по почте'), { exact: true })).toHaveCount(2);
+  await expect(
+    page.getByText(localize('Sent by e-mail', 'Отправлена по почте'), { exact: true }),
+  ).toHaveCount(2);
   await capture('07-sent');
 });
 

@@ -22,7 +22,7 @@ export function pressSelectionBar(page: Page): Promise<void> {
   return page.getByRole('button', { name: /^(Selection|Подборка) \(\d+\)/ }).click();
 }
 
-export function extractLink(text: string | undefined): string {
+export function extractLink(text: string | null | undefined): string {
   const [link] = text?.match(/http\S+\/s\/[0-9a-f]{32}/) ?? [];
   if (!link) {
     throw new Error(`text has no selection link: ${text}`);

@@ -11,7 +11,9 @@ async function openDraft(clientName: string | null) {
   const device = await createTestDevice('agent');
   const { backend, adapters } = device;
   const [user] = await backend.runSql("SELECT id FROM staff WHERE email = 'agent@example.com'");
-  const [request] = await backend.runSql(`SELECT id FROM client_requests WHERE client_name = '${clientName}'`);
+  const [request] = await backend.runSql(
+    `SELECT id FROM client_requests WHERE client_name = '${clientName}'`,
+  );
   const [property] = await backend.runSql(
     `SELECT id, status, deal_type AS "dealType", type, address, price, rooms, area, NULL AS photo
      FROM properties WHERE address = '10 Efremova St' LIMIT 1`,
