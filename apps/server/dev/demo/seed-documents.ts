@@ -14,6 +14,7 @@ const DOCUMENTS = [
   { clientName: 'Tamara Isaeva', name: 'Exclusive listing agreement.pdf' },
   { clientName: 'Tamara Isaeva', name: 'Sketch from the owner.png', mediaPath: 'plans/plan-sketch.png' },
   { clientName: 'Kirill Yermakov', name: 'Income statement.pdf' },
+  { clientName: 'Kirill Yermakov', name: 'Employment certificate.pdf' },
 ];
 
 export async function seedDocuments({ database, mediaStorage, now }: DemoContext): Promise<void> {

@@ -1,0 +1,1 @@
+export { MyPropertiesScreen as default } from '../../screens/my-properties/my-properties-screen.tsx';

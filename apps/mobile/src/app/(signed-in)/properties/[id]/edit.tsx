@@ -1,0 +1,1 @@
+export { EditPropertyScreen as default } from '../../../../screens/my-properties/edit-property-screen.tsx';

@@ -1,0 +1,117 @@
+import { MAX_MEDIA_COUNTS, type MediaKind } from '@realtor/domain/media/image';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Sortable from 'react-native-sortables';
+import { canRetryUpload } from '../../files/file-errors.ts';
+import { FileSourceSheet } from '../../files/file-source-sheet.tsx';
+import { useUploadQueues } from '../../files/upload-queues.ts';
+import { Button } from '../../ui/button.tsx';
+import { InlineError } from '../../ui/field.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { useErrorText } from '../../ui/use-error-text.ts';
+import { MediaActionsSheet } from './media-actions-sheet.tsx';
+import { AddTile, DRAG_DELAY_MS, MediaTile } from './media-tile.tsx';
+import type { MediaItem, MediaItems, MediaSubject } from './use-media-items.ts';
+
+const COLUMN_COUNT = 3;
+
+type Cell = MediaItem | 'add';
+
+export function MediaGrid({ subject, media }: { subject: MediaSubject; media: MediaItems }): ReactNode {
+  const { kind, propertyId, gallery } = subject;
+  const { t } = useTranslation('myProperties');
+  const queue = useUploadQueues()[kind];
+  const [isPicking, setIsPicking] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedItem = media.items.find(({ id }) => id === selectedId);
+  const freeCount = MAX_MEDIA_COUNTS[kind] - media.items.length;
+  const status = gallery === null ? 'held' : 'waiting';
+
+  function renderCell(cell: Cell): ReactNode {
+    if (cell === 'add') {
+      return (
+        <Sortable.Handle mode="fixed-order">
+          <AddTile label={t(`media.${kind}.add`)} onPress={() => setIsPicking(true)} />
+        </Sortable.Handle>
+      );
+    }
+    const index = media.items.indexOf(cell);
+    const isMovable = index < media.movableCount;
+    return (
+      <Sortable.Handle mode={isMovable ? 'draggable' : 'fixed-order'}>
+        <MediaTile
+          kind={kind}
+          item={cell}
+          name={t(`media.${kind}.name`, { position: index + 1 })}
+          isMain={kind === 'photo' && index === 0 && isMovable}
+          onPress={() => setSelectedId(cell.id)}
+        />
+      </Sortable.Handle>
+    );
+  }
+
+  return (
+    <>
+      <Sortable.Grid<Cell>
+        customHandle
+        columns={COLUMN_COUNT}
+        rowGap={SPACING.sm}
+        columnGap={SPACING.sm}
+        dragActivationDelay={DRAG_DELAY_MS}
+        data={freeCount > 0 ? [...media.items, 'add'] : media.items}
+        keyExtractor={(cell) => (cell === 'add' ? cell : cell.id)}
+        renderItem={({ item }) => renderCell(item)}
+        onDragEnd={({ fromIndex, toIndex }) => {
+          const item = media.items[fromIndex];
+          if (item && toIndex !== fromIndex) {
+            media.moveTo(item, toIndex);
+          }
+        }}
+      />
+      <UploadFailures kind={kind} items={media.items} />
+      {selectedItem && (
+        <MediaActionsSheet
+          kind={kind}
+          media={media}
+          item={selectedItem}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+      <FileSourceSheet
+        isOpen={isPicking}
+        onClose={() => setIsPicking(false)}
+        title={t(`media.${kind}.add`)}
+        maxCount={freeCount}
+        recoveryDestination={{ queueName: kind, targetId: propertyId, status }}
+        onPick={(files) => queue.addFiles(propertyId, files, status)}
+      />
+    </>
+  );
+}
+
+/** A tile has no room for the reason why its upload failed. */
+function UploadFailures({ kind, items }: { kind: MediaKind; items: MediaItem[] }): ReactNode {
+  const { t } = useTranslation('myProperties');
+  const { translateCode } = useErrorText();
+  const queue = useUploadQueues()[kind];
+  const uploads = items.flatMap(({ upload }) => upload ?? []);
+  const errorCodes = new Set(uploads.flatMap(({ errorCode }) => errorCode ?? []));
+  const retryableUploads = uploads.filter(({ errorCode }) => errorCode !== null && canRetryUpload(errorCode));
+  return (
+    <>
+      {[...errorCodes].map((code) => (
+        <InlineError key={code} text={translateCode(code)} />
+      ))}
+      {retryableUploads.length > 1 && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={RotateCw}
+          label={t('media.retryAll')}
+          onPress={() => queue.startUploads(retryableUploads)}
+        />
+      )}
+    </>
+  );
+}

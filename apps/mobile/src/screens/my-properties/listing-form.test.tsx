@@ -1,0 +1,48 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchApp, renderApp } from '../../../test/render-app.tsx';
+import { CameraPermissionError } from '../../adapters/file-picker.ts';
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('hides rooms and floors for land', async () => {
+  await renderApp('/properties/new');
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Land' }));
+
+  expect(screen.queryAllByLabelText(/^(Rooms|Floor|Floors in building)$/)).toEqual([]);
+  expect(screen.getByLabelText('Area')).toBeVisible();
+});
+
+test('names the top floor when the floor is above it', async () => {
+  await renderApp('/my-properties');
+  await pressButton('Edit 10 Efremova St');
+
+  await fireEvent.changeText(await screen.findByLabelText('Floor'), '19');
+  await fireEvent.changeText(screen.getByLabelText('Floors in building'), '17');
+  await pressButton('Save');
+
+  expect(await screen.findByText('The floor can’t be higher than 17')).toBeVisible();
+});
+
+test('restores what was typed after the app is destroyed', async () => {
+  const device = await renderApp('/properties/new');
+  await fireEvent.changeText(await screen.findByLabelText('Address'), '5 Arbat St');
+
+  await screen.unmount();
+  await launchApp(device, '/properties/new');
+
+  expect(await screen.findByLabelText('Address')).toHaveDisplayValue('5 Arbat St');
+});
+
+test('links to the settings when the camera permission is denied', async () => {
+  const { adapters } = await renderApp('/properties/new');
+  adapters.filePicker.takePhoto.mockRejectedValue(new CameraPermissionError());
+
+  await pressButton('Add photos');
+  await pressButton('Take a photo');
+
+  await waitFor(() => expect(adapters.linking.openSettings).toHaveBeenCalled());
+  expect(adapters.dialogs.confirm).toHaveBeenCalledWith(expect.objectContaining({ title: 'Camera access is off' }));
+});

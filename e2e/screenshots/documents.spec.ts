@@ -1,0 +1,62 @@
+import { createPdf } from '@realtor/server/test/factories/uploads';
+import { chooseFiles } from '../support/choose-files.ts';
+import { expect, navigateTo, signIn } from '../support/fixtures.ts';
+import { holdRequests } from '../support/network-faults.ts';
+import { test } from '../support/screenshot-fixtures.ts';
+
+test('documents', async ({ page, capture, localize, backend }) => {
+  const getButton = (english, russian) => page.getByRole('button', { name: localize(english, russian), exact: true });
+  const addButton = getButton('Add a document', 'Добавить документ');
+
+  async function openDocuments(column, value) {
+    const request = await backend.database
+      .selectFrom('clientRequests')
+      .innerJoin('staff', 'staff.id', 'clientRequests.ownerId')
+      .select('clientRequests.id')
+      .where((builder) => builder.and({ [column]: value, email: 'agent@example.com' }))
+      .executeTakeFirstOrThrow();
+    await navigateTo(page, `/requests/${request.id}?tab=documents`);
+  }
+
+  async function captureAtEnd(name) {
+    await page.getByRole('tab', { name: localize('Documents', 'Документы') }).last().evaluate((tab) => tab.scrollIntoView({ block: 'start' }));
+    await capture(name);
+  }
+
+  function chooseFile(name, mimeType) {
+    return chooseFiles(getButton('Choose a file', 'Выбрать файл'), { name, mimeType, buffer: createPdf() });
+  }
+
+  await signIn(page);
+  await openDocuments('status', 'done');
+  await captureAtEnd('01-read-only-empty');
+  await getButton('Back', 'Назад').click();
+  await openDocuments('clientName', 'Elena Volkova');
+  await captureAtEnd('02-empty');
+  await getButton('Back', 'Назад').click();
+  await openDocuments('clientName', 'Maria Kuznetsova');
+  await captureAtEnd('03-list');
+
+  await addButton.click();
+  await capture('04-source');
+  await chooseFile('Offer.docx', 'application/msword');
+
+  await page.context().setOffline(true);
+  await addButton.click();
+  await capture('05-source-offline');
+  await chooseFile('Passport.pdf', 'application/pdf');
+  await expect(getButton('Retry', 'Повторить')).toBeVisible();
+  await page.context().setOffline(false);
+
+  const release = await holdRequests(page, /\/documents$/);
+  await addButton.click();
+  await chooseFile('Договор №5.pdf', 'application/pdf');
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
+  await captureAtEnd('06-uploading-and-failed');
+  await release();
+
+  await getButton('Delete Agency agreement.pdf', 'Удалить Agency agreement.pdf').click();
+  await capture('07-delete-question');
+  await getButton('Delete', 'Удалить').click();
+  await expect(page.getByRole('button', { name: /^Agency agreement/ })).toBeHidden();
+});

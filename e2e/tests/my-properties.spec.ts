@@ -1,0 +1,138 @@
+import { createJpeg } from '@realtor/server/test/factories/properties';
+import { createRotatedPhotoWithGps } from '@realtor/server/test/factories/uploads';
+import sharp from 'sharp';
+import { chooseFiles, getDemoImagePath } from '../support/choose-files.ts';
+import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
+import { dropRequests } from '../support/network-faults.ts';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function openEditor(page, address) {
+  await signIn(page);
+  await navigateTo(page, '/my-properties');
+  await getButton(page, `Edit ${address}`).click();
+}
+
+async function addPhotos(page, files) {
+  await getButton(page, 'Add photos').click();
+  await chooseFiles(getButton(page, 'Choose from library'), files);
+}
+
+/** Adds one photo, and returns the body that the app uploaded. */
+async function uploadPhoto(page, buffer) {
+  const upload = page.waitForRequest((request) => request.method() === 'PUT');
+  const attachment = page.waitForResponse((response) => response.url().endsWith('/media') && response.ok());
+  await addPhotos(page, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await attachment;
+  return (await upload).postDataBuffer();
+}
+
+/** Returns the paths of a listing's stored photos, the main one first. */
+async function listPhotoPaths({ database, dependencies }, address) {
+  const photos = await database
+    .selectFrom('media')
+    .innerJoin('properties', 'properties.id', 'media.propertyId')
+    .innerJoin('staff', 'staff.id', 'properties.ownerId')
+    .select('objectKey')
+    .where((builder) => builder.and({ address, kind: 'photo', email: 'agent@example.com' }))
+    .orderBy('media.position')
+    .execute();
+  return photos.map(({ objectKey }) => dependencies.mediaStorage.getPath(objectKey));
+}
+
+test('acceptance check 10: a 6000 px photo is stored at 2048 px and can be set as main', async ({ page, backend }) => {
+  await openEditor(page, '10 Efremova St');
+
+  const uploadedBody = await uploadPhoto(page, await createJpeg(6000, 4000));
+
+  const photoPaths = await listPhotoPaths(backend, '10 Efremova St');
+  expect(await sharp(uploadedBody).metadata()).toMatchObject({ width: 2048, height: 1365 });
+  expect(await sharp(photoPaths.at(-1)).metadata()).toMatchObject({ width: 2048, height: 1365 });
+
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await getButton(page, `Photo ${photoPaths.length}`).click();
+  await getButton(page, 'Set as main').click();
+
+  await expect.poll(async () => (await listPhotoPaths(backend, '10 Efremova St'))[0]).toBe(photoPaths.at(-1));
+});
+
+test('a photo with orientation 6 and GPS tags leaves the phone upright and without them', async ({ page }) => {
+  await openEditor(page, '9 Mytnaya St');
+
+  const uploadedBody = await uploadPhoto(page, await createRotatedPhotoWithGps());
+
+  const { width, height, exif } = await sharp(uploadedBody).metadata();
+  expect({ width, height, exif }).toEqual({ width: 200, height: 400, exif: undefined });
+});
+
+test('a failed upload stays in the grid until Retry sends it', async ({ page, backend }) => {
+  await openEditor(page, '9 Mytnaya St');
+  const restoreNetwork = await dropRequests(page, /^\/media\/properties\//);
+  await addPhotos(page, getDemoImagePath('photos/kitchen-01.jpg'));
+  await expect(page.getByText('Upload failed')).toBeVisible();
+
+  await restoreNetwork();
+  await getButton(page, 'Retry').click();
+
+  await expect(getButton(page, 'Photo 1, Main')).toBeVisible();
+  expect(await listPhotoPaths(backend, '9 Mytnaya St')).toHaveLength(1);
+});
+
+test('dragging a photo changes the order', async ({ page, backend }) => {
+  const [first, second, third, ...others] = await listPhotoPaths(backend, '10 Efremova St');
+  await openEditor(page, '10 Efremova St');
+  const source = getButton(page, 'Photo 3');
+  await source.hover();
+  const { width } = await source.boundingBox();
+  const destination = await getButton(page, 'Photo 1, Main').boundingBox();
+
+  await page.mouse.down();
+  await expect.poll(async () => (await source.boundingBox()).width).toBeGreaterThan(width);
+  await page.mouse.move(destination.x + width / 2, destination.y + width / 2, { steps: 20 });
+  await page.mouse.up();
+
+  await expect.poll(() => listPhotoPaths(backend, '10 Efremova St')).toEqual([third, first, second, ...others]);
+});
+
+test('a colleague finds a new listing with its photos in Search', async ({ page, openDevice }) => {
+  await signIn(page, 'new-agent');
+  await navigateTo(page, '/my-properties');
+  await expect(page.getByText('No properties yet')).toBeVisible();
+  await getButton(page, 'Add a property').click();
+  await addPhotos(page, ['photos/living-room-01.jpg', 'photos/kitchen-01.jpg'].map(getDemoImagePath));
+  const fields = { Price: '2 942 775 500 ₽', Rooms: '2', Area: '54,3', Address: '77 Testovaya St' };
+  for (const [name, text] of Object.entries(fields)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+  await getButton(page, 'District: Choose').click();
+  await page.getByRole('radio', { name: 'Arbat' }).click();
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('2 of 20 · hold to reorder')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Edit property' })).toBeVisible();
+  await expect(page.getByText(/^(Waiting|\d+%)$/)).toHaveCount(0);
+
+  const colleaguePage = await openDevice();
+  await signIn(colleaguePage, 'colleague');
+  await navigateTo(colleaguePage, '/results?dealType=sale&priceMin=2942775500&priceMax=2942775500');
+
+  await expect(colleaguePage.getByText('77 Testovaya St')).toBeVisible();
+  await expect(colleaguePage.getByText('2 rooms · 54.3 m²')).toBeVisible();
+  await expect(colleaguePage.getByText('1 / 2')).toBeVisible();
+});
+
+test('a listing made from a sell request is linked to it', async ({ page, backend }) => {
+  const requestQuery = backend.database.selectFrom('clientRequests').selectAll().where('clientName', '=', 'Pyotr Lebedev');
+  const { id, address } = await requestQuery.executeTakeFirstOrThrow();
+  await signIn(page);
+  await navigateTo(page, `/properties/new?requestId=${id}`);
+  await expect(page.getByRole('textbox', { name: 'Address', exact: true })).toHaveValue(address);
+
+  await page.getByRole('textbox', { name: 'Area', exact: true }).fill('82.6');
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByText('Listing published')).toBeVisible();
+  const { propertyId } = await requestQuery.executeTakeFirstOrThrow();
+  await expect(page).toHaveURL(`/properties/${propertyId}`);
+});
