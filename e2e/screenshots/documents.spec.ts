@@ -5,7 +5,8 @@ import { holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
 
 test('documents', async ({ page, capture, localize, backend }) => {
-  const getButton = (english, russian) => page.getByRole('button', { name: localize(english, russian), exact: true });
+  const getButton = (english, russian) =>
+    page.getByRole('button', { name: localize(english, russian), exact: true });
   const addButton = getButton('Add a document', 'Добавить документ');
 
   async function openDocuments(column, value) {
@@ -19,7 +20,10 @@ test('documents', async ({ page, capture, localize, backend }) => {
   }
 
   async function captureAtEnd(name) {
-    await page.getByRole('tab', { name: localize('Documents', 'Документы') }).last().evaluate((tab) => tab.scrollIntoView({ block: 'start' }));
+    await page
+      .getByRole('tab', { name: localize('Documents', 'Документы') })
+      .last()
+      .evaluate((tab) => tab.scrollIntoView({ block: 'start' }));
     await capture(name);
   }
 

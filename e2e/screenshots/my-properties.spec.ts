@@ -5,7 +5,9 @@ import { test as base } from '../support/screenshot-fixtures.ts';
 
 const test = base.extend({
   getButton: ({ page, localize }, provide) =>
-    provide((english, russian) => page.getByRole('button', { name: localize(english, russian), exact: true })),
+    provide((english, russian) =>
+      page.getByRole('button', { name: localize(english, russian), exact: true }),
+    ),
 });
 
 const UPLOAD_PATH = /^\/media\/properties\/[^.]+\.jpg$/;
@@ -68,7 +70,8 @@ test('a new listing', async ({ page, capture, localize, getButton }) => {
 });
 
 test('editing', async ({ page, capture, localize, getButton, backend }) => {
-  const getField = (english, russian) => page.getByRole('textbox', { name: localize(english, russian), exact: true });
+  const getField = (english, russian) =>
+    page.getByRole('textbox', { name: localize(english, russian), exact: true });
   await signIn(page);
   await navigateTo(page, '/my-properties');
   const releaseProperty = await holdRequests(page, /^\/properties\/[\w-]{36}$/);
@@ -87,7 +90,10 @@ test('editing', async ({ page, capture, localize, getButton, backend }) => {
 
   const restoreUploads = await dropRequests(page, UPLOAD_PATH);
   await getButton('Add photos', 'Добавить фото').click();
-  await chooseFiles(getButton('Choose from library', 'Выбрать из галереи'), getDemoImagePath('photos/building-02.jpg'));
+  await chooseFiles(
+    getButton('Choose from library', 'Выбрать из галереи'),
+    getDemoImagePath('photos/building-02.jpg'),
+  );
   await expect(getButton('Retry', 'Повторить')).toBeVisible();
   await restoreUploads();
   const releaseUploads = await holdRequests(page, /\/media$/);

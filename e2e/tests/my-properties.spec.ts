@@ -42,7 +42,10 @@ async function listPhotoPaths({ database, dependencies }, address) {
   return photos.map(({ objectKey }) => dependencies.mediaStorage.getPath(objectKey));
 }
 
-test('acceptance check 10: a 6000 px photo is stored at 2048 px and can be set as main', async ({ page, backend }) => {
+test('acceptance check 10: a 6000 px photo is stored at 2048 px and can be set as main', async ({
+  page,
+  backend,
+}) => {
   await openEditor(page, '10 Efremova St');
 
   const uploadedBody = await uploadPhoto(page, await createJpeg(6000, 4000));
@@ -58,7 +61,9 @@ test('acceptance check 10: a 6000 px photo is stored at 2048 px and can be set a
   await expect.poll(async () => (await listPhotoPaths(backend, '10 Efremova St'))[0]).toBe(photoPaths.at(-1));
 });
 
-test('a photo with orientation 6 and GPS tags leaves the phone upright and without them', async ({ page }) => {
+test('a photo with orientation 6 and GPS tags leaves the phone upright and without them', async ({
+  page,
+}) => {
   await openEditor(page, '9 Mytnaya St');
 
   const uploadedBody = await uploadPhoto(page, await createRotatedPhotoWithGps());
@@ -93,7 +98,9 @@ test('dragging a photo changes the order', async ({ page, backend }) => {
   await page.mouse.move(destination.x + width / 2, destination.y + width / 2, { steps: 20 });
   await page.mouse.up();
 
-  await expect.poll(() => listPhotoPaths(backend, '10 Efremova St')).toEqual([third, first, second, ...others]);
+  await expect
+    .poll(() => listPhotoPaths(backend, '10 Efremova St'))
+    .toEqual([third, first, second, ...others]);
 });
 
 test('a colleague finds a new listing with its photos in Search', async ({ page, openDevice }) => {
@@ -123,7 +130,10 @@ test('a colleague finds a new listing with its photos in Search', async ({ page,
 });
 
 test('a listing made from a sell request is linked to it', async ({ page, backend }) => {
-  const requestQuery = backend.database.selectFrom('clientRequests').selectAll().where('clientName', '=', 'Pyotr Lebedev');
+  const requestQuery = backend.database
+    .selectFrom('clientRequests')
+    .selectAll()
+    .where('clientName', '=', 'Pyotr Lebedev');
   const { id, address } = await requestQuery.executeTakeFirstOrThrow();
   await signIn(page);
   await navigateTo(page, `/properties/new?requestId=${id}`);

@@ -145,18 +145,25 @@ test('shows an upload that a restart cut short as failed', async () => {
   const nextQueue = createQueue();
   await nextQueue.load();
 
-  expect(nextQueue.getUploads(targetId)).toMatchObject([{ status: 'failed', errorCode: 'upload_interrupted' }]);
+  expect(nextQueue.getUploads(targetId)).toMatchObject([
+    { status: 'failed', errorCode: 'upload_interrupted' },
+  ]);
 });
 
 test.each([
   { destination: { queueName: 'photo', targetId, status: 'held' }, expectedCount: 1 },
   { destination: null, expectedCount: 0 },
-])('recovers $expectedCount images for the destination $destination', async ({ destination, expectedCount }) => {
-  const { database, filePicker, mediaStore } = dependencies;
-  await savePickDestination(database, destination);
-  filePicker.recoverImages.mockResolvedValue([mediaStore.addFile('1.jpg', 'image/jpeg', Buffer.from('image'))]);
+])(
+  'recovers $expectedCount images for the destination $destination',
+  async ({ destination, expectedCount }) => {
+    const { database, filePicker, mediaStore } = dependencies;
+    await savePickDestination(database, destination);
+    filePicker.recoverImages.mockResolvedValue([
+      mediaStore.addFile('1.jpg', 'image/jpeg', Buffer.from('image')),
+    ]);
 
-  await restoreUploadQueues({ photo: queue }, database, filePicker);
+    await restoreUploadQueues({ photo: queue }, database, filePicker);
 
-  expect(queue.getUploads(targetId)).toHaveLength(expectedCount);
-});
+    expect(queue.getUploads(targetId)).toHaveLength(expectedCount);
+  },
+);

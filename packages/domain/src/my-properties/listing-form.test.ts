@@ -20,9 +20,9 @@ const request = {
   clientPhone: '+79123456789',
 };
 
-async function listIssues(formValues) {
-  const { issues } = await listingFormSchema['~standard'].validate(formValues);
-  return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
+function listIssues(formValues) {
+  const { issues } = listingFormSchema(formValues);
+  return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
 }
 
 test('saves blank optional text as null', () => {
@@ -36,8 +36,8 @@ test('ignores an invalid floor that the type hides', () => {
   expect(listingFormSchema.assert({ ...values, type: 'land', floor: 999 }).floor).toBeNull();
 });
 
-test('reports every empty required field at once', async () => {
-  expect(Object.keys(await listIssues(BLANK_LISTING_VALUES)).sort()).toEqual([
+test('reports every empty required field at once', () => {
+  expect(Object.keys(listIssues(BLANK_LISTING_VALUES)).sort()).toEqual([
     'address',
     'area',
     'districtId',
@@ -45,8 +45,8 @@ test('reports every empty required field at once', async () => {
   ]);
 });
 
-test('reports an invalid phone on its field', async () => {
-  expect(await listIssues({ ...values, sellerPhone: '12345' })).toEqual({ sellerPhone: 'invalid_phone' });
+test('reports an invalid phone on its field', () => {
+  expect(listIssues({ ...values, sellerPhone: '12345' })).toEqual({ sellerPhone: 'invalid_phone' });
 });
 
 test('starts a rental from a let request', () => {

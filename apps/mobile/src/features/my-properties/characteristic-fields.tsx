@@ -12,7 +12,7 @@ import {
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../ui/chip.tsx';
+import { ChipField } from '../../ui/chip-field.tsx';
 import { Field } from '../../ui/field.tsx';
 import { FormNumberField, FormTextField } from '../../ui/form-fields.tsx';
 import { NumberField } from '../../ui/number-field.tsx';
@@ -52,19 +52,13 @@ export function CharacteristicFields({ control }: { control: ListingControl }): 
       <Field label={t('form.dealType')}>
         <SegmentedControl options={dealOptions} value={dealType.value} onChange={dealType.onChange} />
       </Field>
-      <Field label={t('form.type')}>
-        <ChipRow label={t('form.type')}>
-          {PROPERTY_TYPES.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={PROPERTY_TYPE_LABELS[language][value]}
-              isSelected={value === type.value}
-              onPress={() => type.onChange(value)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+      <ChipField
+        label={t('form.type')}
+        options={PROPERTY_TYPES}
+        getOptionLabel={(value) => PROPERTY_TYPE_LABELS[language][value]}
+        value={type.value}
+        onChange={type.onChange}
+      />
       <FormNumberField
         control={control}
         name="price"

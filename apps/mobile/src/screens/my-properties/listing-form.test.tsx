@@ -44,5 +44,7 @@ test('links to the settings when the camera permission is denied', async () => {
   await pressButton('Take a photo');
 
   await waitFor(() => expect(adapters.linking.openSettings).toHaveBeenCalled());
-  expect(adapters.dialogs.confirm).toHaveBeenCalledWith(expect.objectContaining({ title: 'Camera access is off' }));
+  expect(adapters.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'Camera access is off' }),
+  );
 });

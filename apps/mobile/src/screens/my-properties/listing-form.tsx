@@ -16,13 +16,12 @@ import { storeChangedProperty } from '../../features/my-properties/queries.ts';
 import { type ListingControl, useListingForm } from '../../features/my-properties/use-listing-form.ts';
 import { useUploadQueues } from '../../files/upload-queues.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/field.tsx';
 import { FormNumberField, FormTextField, useFormField } from '../../ui/form-fields.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
 
 interface ListingFormProps {
   draft: ListingDraft;
@@ -42,7 +41,6 @@ export const ListingForm = observer(function ListingForm({
   onSaved,
 }: ListingFormProps): ReactNode {
   const { t } = useTranslation(['myProperties', 'common']);
-  const { translateError } = useErrorText();
   const queryClient = useQueryClient();
   const { photo, plan } = useUploadQueues();
   const { form, hasChanges, deleteDraft } = useListingForm(initialValues, draft);
@@ -71,10 +69,9 @@ export const ListingForm = observer(function ListingForm({
       footer={
         <>
           {Object.keys(form.formState.errors).length > 0 && <InlineError text={t('form.invalid')} />}
-          {save.error && <InlineError text={translateError(save.error)} />}
-          <Button
+          <SubmitButton
+            mutation={save}
             label={t(isNew ? 'form.publish' : 'common:save')}
-            isBusy={save.isPending || save.isSuccess}
             onPress={form.handleSubmit((listing) => save.mutate(listing))}
           />
         </>
