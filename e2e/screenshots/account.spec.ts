@@ -53,3 +53,28 @@ test('More and Settings', async ({ page, capture, localize }) => {
   await navigateTo(page, '/no-such-screen');
   await capture('11-unknown-link');
 });
+
+test('ended sessions', async ({ page, capture, localize, backend }) => {
+  await signIn(page);
+  await backend.database.updateTable('sessions').set({ isRevoked: true }).execute();
+  await expect(page.getByText(localize('Your session has ended', 'Сеанс завершён'))).toBeVisible();
+  await capture('12-session-ended');
+
+  await page.getByRole('textbox').last().fill('demo-password');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('tab', { name: localize('More', 'Ещё') })).toBeVisible();
+  await backend.database.updateTable('staff').set({ isActive: false }).execute();
+  await expect(page.getByText(localize('was deactivated', 'запись отключена'))).toBeVisible();
+  await capture('13-deactivated');
+});
+
+test('a failed launch', async ({ page, capture, loggedErrors }) => {
+  await page.addInitScript(() => {
+    navigator.storage.getDirectory = () => Promise.reject(new Error('Storage is unavailable'));
+  });
+  await page.goto('/');
+  await expect(page.getByRole('heading')).toBeVisible();
+  await capture('14-crash');
+
+  expect(loggedErrors.splice(0).join()).toContain('Storage is unavailable');
+});
