@@ -4,7 +4,9 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { ScrollContent } from '../../ui/scroll-content.tsx';
 
 interface EmptyRequestListProps {
   /** Null when the user has no request in any group. */
@@ -20,12 +22,14 @@ export function EmptyRequestList({ group, onShowActive }: EmptyRequestListProps)
       ? { label: t('list.emptyAction'), onPress: () => router.push('/requests/new') }
       : { label: t('list.showGroup.active'), onPress: onShowActive };
   return (
-    <EmptyState
-      icon={ClipboardList}
-      title={t(`list.empty.${state}.title`)}
-      message={t(`list.empty.${state}.message`)}
-      action={action}
-    />
+    <ScrollContent contentStyle={styles.content}>
+      <EmptyState
+        icon={ClipboardList}
+        title={t(`list.empty.${state}.title`)}
+        message={t(`list.empty.${state}.message`)}
+        action={action}
+      />
+    </ScrollContent>
   );
 }
 
@@ -42,12 +46,16 @@ export function NoRequestsFound({ matchingGroup, onShowGroup, onClear }: NoReque
     ? { label: t(`list.showGroup.${matchingGroup}`), onPress: () => onShowGroup(matchingGroup) }
     : { label: t('list.clearSearch'), onPress: onClear };
   return (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={t('list.noResultsTitle')}
-      message={t(matchingGroup ? 'list.foundElsewhere' : 'list.noResultsMessage')}
-      action={action}
-    />
+    <ScrollContent contentStyle={styles.content}>
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={t('list.noResultsTitle')}
+        message={t(matchingGroup ? 'list.foundElsewhere' : 'list.noResultsMessage')}
+        action={action}
+      />
+    </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: 0 } });

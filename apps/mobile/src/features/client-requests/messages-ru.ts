@@ -26,7 +26,7 @@ export const ru = {
     noResultsMessage: 'Введите часть имени или телефона либо уберите фильтры.',
     foundElsewhere: 'Совпадения есть в другом списке.',
     notDownloaded: 'Ваши заявки ещё не загрузились на этот телефон. Новые можно создавать и сейчас.',
-    clearSearch: 'Сбросить поиск и фильтры',
+    clearSearch: 'Сбросить поиск',
   },
   agency: {
     title: 'Заявки клиентов',
@@ -92,6 +92,7 @@ export const ru = {
     create: 'Создать заявку',
     agentsOnly: 'Заявки клиентов создают только агенты.',
     closedTitle: 'Заявка закрыта',
+    closedMessage: 'Отказы и завершённые сделки изменить нельзя.',
     ownClient: 'У вас уже есть открытая заявка с этим номером: {{client}}',
     colleagueClient: 'С этим клиентом уже работают: {{names}}',
   },
@@ -102,7 +103,6 @@ export const ru = {
     districts: 'Районы',
     district: 'Район',
     address: 'Адрес',
-    email: 'Почта',
     notes: 'Заметки',
     owner: 'Агент',
   },
@@ -175,7 +175,7 @@ export const ru = {
   },
   history: {
     created: 'Создана',
-    createdBy: 'Создана: {{name}}',
+    createdBy: 'Создал(а) {{name}}',
     transferred: 'Передана: {{from}} → {{to}}',
     transferredToYou: 'Передана: {{from}} → вам',
     resumed: 'Возвращена в работу',

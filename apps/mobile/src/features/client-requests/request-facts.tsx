@@ -40,7 +40,6 @@ export function RequestFacts({ request, districtNames }: RequestFactsProps): Rea
       value: districtNames.join(', '),
     },
     { label: t('fields.address'), value: request.address },
-    { label: t('fields.email'), value: request.clientEmail ?? '' },
   ];
 
   return (

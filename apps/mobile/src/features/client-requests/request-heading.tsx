@@ -27,18 +27,28 @@ export function RequestHeading({ request, mark }: { request: RequestHeader; mark
   const language = useLanguage();
   return (
     <View style={styles.heading}>
-      <View style={styles.client}>
-        <Text role="heading" variant="title" selectable>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="title" selectable style={styles.name}>
           {request.clientName}
         </Text>
+        <View style={styles.badges}>
+          <Badge label={REQUEST_TYPE_LABELS[language][request.type]} />
+          <Badge
+            label={REQUEST_STATUS_LABELS[language][request.status]}
+            tone={STATUS_TONES[request.status]}
+          />
+          {mark}
+        </View>
+      </View>
+      <View>
         <Text color="textSecondary" selectable>
           {formatPhone(request.clientPhone)}
         </Text>
-      </View>
-      <View style={styles.badges}>
-        <Badge label={REQUEST_TYPE_LABELS[language][request.type]} />
-        <Badge label={REQUEST_STATUS_LABELS[language][request.status]} tone={STATUS_TONES[request.status]} />
-        {mark}
+        {request.clientEmail !== null && (
+          <Text color="textSecondary" selectable>
+            {request.clientEmail}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -61,7 +71,8 @@ export function RequestStatusBanner({ request }: { request: RequestHeader }): Re
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  client: { flexGrow: 1, flexShrink: 1 },
+  heading: { gap: SPACING.xs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
   badges: { flexDirection: 'row', gap: 6 },
 });

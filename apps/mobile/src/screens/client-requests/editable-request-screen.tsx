@@ -41,7 +41,7 @@ export function EditableRequestScreen({ title, children }: EditableRequestScreen
           icon={Lock}
           tone="neutral"
           title={t('form.closedTitle')}
-          message={t('errors.request_closed')}
+          message={t('form.closedMessage')}
           action={action}
         />
       );

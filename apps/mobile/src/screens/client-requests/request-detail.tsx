@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -54,6 +54,11 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
   const canComment = !isRequestClosed(request) && !isSessionReadOnly;
   const canEdit = canComment && isCached;
   const syncState = getSyncState(mutations.filter(({ change }) => change.kind !== 'comment'));
+
+  // The heading and its banner are the confirmation of a status change.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0 });
+  }, [request.status, request.postponedUntil]);
 
   async function submitComment(text: string, commentId: string): Promise<void> {
     await addComment(text, commentId);
