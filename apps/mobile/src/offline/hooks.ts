@@ -101,17 +101,6 @@ export function useIsOffline(): boolean {
   return useObservedValue(() => isReadOnly || loop.isOffline);
 }
 
-/** Returns the props for pull-to-refresh on a cached list. */
-export function useSyncRefresh(): { isRefreshing: boolean; refresh: () => void } {
-  const { loop } = useOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = useCallback(() => {
-    setIsRefreshing(true);
-    void loop.refresh().then(() => setIsRefreshing(false));
-  }, [loop]);
-  return { isRefreshing, refresh };
-}
-
 /** Calls `onChange` when the server announces `topic`, and after each reconnection. */
 export function useLiveTopic(topic: string, onChange: () => void): void {
   const { live } = useOffline();

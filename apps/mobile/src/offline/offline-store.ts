@@ -76,6 +76,7 @@ export class OfflineStore {
 
   /** Reads the queue and allows syncing. `resume` then connects. */
   async start(): Promise<void> {
+    this.#localState.isStopped = false;
     if (!this.isReadOnly) {
       this.loop.start();
     }
@@ -86,6 +87,7 @@ export class OfflineStore {
   stop(): void {
     this.live.close();
     this.loop.stop();
+    this.#localState.isStopped = true;
   }
 
   /** Call when the app is in the foreground and when the network returns. */

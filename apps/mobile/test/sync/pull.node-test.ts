@@ -93,6 +93,19 @@ test('an interrupted pull keeps its batches and fetches only the rest', async ()
   expect(await listIds(phone, requestsCollection)).toHaveLength(3);
 });
 
+test('a stopped store does not write a batch that was in flight', async () => {
+  const { phone, requestId } = await createAgentWithRequest(backend);
+  await setNotes(requestId, 'Arrives too late');
+  phone.network.interceptor = interceptPath('/batch', ({ forward }) => {
+    phone.offline.stop();
+    return forward();
+  });
+
+  await phone.sync();
+
+  expect((await readRequest(phone, requestId))?.notes).toBe('');
+});
+
 test('the phone is offline from a failed request until the next successful pull', async () => {
   const { phone } = await createAgentWithRequest(backend);
 

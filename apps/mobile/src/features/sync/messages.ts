@@ -7,12 +7,12 @@ const en = {
   delivered: 'Change saved',
   copyText: 'Copy text',
   copied: 'Text copied',
-  blocked: 'This waits for a new record above that wasn’t saved.',
+  blocked: 'This will be sent once the new request or showing above is saved.',
   pendingCount_one: '{{count}} change waiting',
   pendingCount_other: '{{count}} changes waiting',
   failedCount_one: '{{count}} change wasn’t saved',
   failedCount_other: '{{count}} changes weren’t saved',
-  banner: { offline: 'Offline', error: 'Can’t sync right now', readOnly: 'Read-only until you sign in' },
+  banner: { offline: 'Offline', error: 'Can’t sync right now', readOnly: 'Read-only mode' },
   notice: {
     offline: 'You’re offline. Changes are kept on this phone and sent when you have a signal.',
     error: 'Can’t sync right now. Changes are kept on this phone, and the app keeps trying.',
@@ -53,7 +53,7 @@ const en = {
   conflict: {
     mark: 'Conflict',
     toastTitle: '“{{title}}” was also edited on another device',
-    toastMessage: 'The later edit was kept. The other is in More › Sync.',
+    toastMessage: 'The later edit was kept. See More › Sync.',
     outcome: {
       incoming: 'Your edit on this phone was later, so it was kept.',
       stored: 'The edit on the other device was later, so it was kept.',
@@ -73,14 +73,14 @@ const ru = {
   delivered: 'Изменение сохранено',
   copyText: 'Копировать текст',
   copied: 'Текст скопирован',
-  blocked: 'Ждёт новую запись выше, которую не удалось сохранить.',
+  blocked: 'Отправится, когда сохранится новая заявка или показ выше.',
   pendingCount_one: '{{count}} изменение в очереди',
   pendingCount_few: '{{count}} изменения в очереди',
   pendingCount_many: '{{count}} изменений в очереди',
   failedCount_one: '{{count}} изменение не сохранено',
   failedCount_few: '{{count}} изменения не сохранены',
   failedCount_many: '{{count}} изменений не сохранены',
-  banner: { offline: 'Нет сети', error: 'Сбой синхронизации', readOnly: 'Только просмотр до входа' },
+  banner: { offline: 'Нет сети', error: 'Сбой синхронизации', readOnly: 'Только просмотр' },
   notice: {
     offline: 'Нет сети. Изменения хранятся на телефоне и отправятся, когда появится связь.',
     error: 'Сбой синхронизации. Изменения хранятся на телефоне, приложение повторит отправку.',
@@ -118,7 +118,7 @@ const ru = {
   conflict: {
     mark: 'Конфликт',
     toastTitle: 'Запись «{{title}}» изменили и на другом устройстве',
-    toastMessage: 'Сохранена более поздняя правка. Другая — в разделе «Ещё › Синхронизация».',
+    toastMessage: 'Сохранена более поздняя правка. См. «Ещё › Синхронизация».',
     outcome: {
       incoming: 'Правка на этом телефоне была позже, поэтому сохранена она.',
       stored: 'Правка на другом устройстве была позже, поэтому сохранена она.',
