@@ -78,6 +78,7 @@ test('filter and results', async ({ page, capture, press, captureFailures, local
   const requestId = await findId(backend, 'clientRequests', 'clientName', 'Maria Kuznetsova');
   await navigateTo(page, `/requests/${requestId}`);
   await press('button', '^Matches', '^Подб');
+  await page.getByRole('checkbox').first().click();
   await capture('08-results-for-request');
   await captureFailures(
     '09-results',
@@ -171,7 +172,7 @@ test('development', async ({ page, capture, press, captureFailures, backend }) =
   await page.waitForTimeout(300);
   await page.mouse.wheel(500, 0);
   await capture('42-development-large');
-  await press('button', 'Available$', 'Свободна$');
+  await press('button', 'Available$', 'Свободно$');
   await capture('43-unit-without-listing');
   await press('button', '^Close', '^Закрыть');
 

@@ -36,7 +36,7 @@ const ru = {
   allRooms: 'Все',
   shortStudio: 'Ст',
   shortRooms: '{{rooms}} к',
-  status: { available: 'Свободна', reserved: 'Бронь', sold: 'Продана' },
+  status: { available: 'Свободно', reserved: 'Бронь', sold: 'Продано' },
   unit: 'Этаж {{floor}}, квартира {{unitNo}}',
   noListing: 'У этой квартиры нет объявления, поэтому нет цены и фотографий.',
   emptyTitle: 'Объектов пока нет',

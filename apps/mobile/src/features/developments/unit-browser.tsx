@@ -65,7 +65,7 @@ export function UnitBrowser({
           ))}
         </ChipRow>
       )}
-      <View style={styles.legend}>
+      <ChipRow>
         {UNIT_STATUSES.map((status) => (
           <Badge
             key={status}
@@ -74,7 +74,7 @@ export function UnitBrowser({
             label={`${t(`status.${status}`)} ${shownUnits.filter((unit) => unit.status === status).length}`}
           />
         ))}
-      </View>
+      </ChipRow>
       <UnitGrid grid={grid} isUnitShown={isUnitShown} onUnitPress={openUnit} onRefresh={onRefresh} />
       {unlistedUnit && <UnlistedUnitSheet unit={unlistedUnit} onClose={() => setUnlistedUnit(null)} />}
     </View>
@@ -83,5 +83,4 @@ export function UnitBrowser({
 
 const styles = StyleSheet.create({
   browser: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

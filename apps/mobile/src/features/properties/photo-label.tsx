@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.badge,
     backgroundColor: PHOTO_COLORS.scrim,
   },
-  lightLabel: { backgroundColor: PHOTO_COLORS.light },
+  lightLabel: { backgroundColor: PHOTO_COLORS.light, boxShadow: `0 0 2px ${PHOTO_COLORS.scrim}` },
   lightText: { color: PHOTO_COLORS.light },
   darkText: { color: PHOTO_COLORS.dark },
 });

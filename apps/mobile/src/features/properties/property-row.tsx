@@ -29,9 +29,7 @@ export function PropertyRow({ property, onPress, action }: PropertyRowProps): Re
           <Text variant="headline">{formatPrice(property, language)}</Text>
           {property.status !== 'active' && <PropertyStatusBadge property={property} />}
         </View>
-        <Text variant="caption" numberOfLines={1}>
-          {formatPropertySummary(property, language)}
-        </Text>
+        <Text variant="caption">{formatPropertySummary(property, language)}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {property.address} · {property.districtName}
         </Text>

@@ -25,23 +25,21 @@ export function HistoryCard({ entry, districtNames, onPress }: HistoryCardProps)
   const { filter, resultCount, createdAt } = entry;
   return (
     <Card onPress={onPress}>
-      <View style={styles.titleLine}>
-        <Text variant="headline" style={styles.title}>
-          {formatFilterTitle(filter, language)}
-        </Text>
-        <Badge label={t('results.count', { count: resultCount, matchCount: formatInteger(resultCount) })} />
-      </View>
+      <Text variant="headline">{formatFilterTitle(filter, language)}</Text>
       <Text>
         {formatFilterConditions(filter, districtNames, language).join(' · ') || t('history.noConditions')}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {formatDayAndTime(createdAt, now, language)}
-      </Text>
+      <View style={styles.footer}>
+        <Text variant="caption" color="textSecondary" style={styles.time}>
+          {formatDayAndTime(createdAt, now, language)}
+        </Text>
+        <Badge label={t('results.count', { count: resultCount, matchCount: formatInteger(resultCount) })} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  title: { flex: 1 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  time: { flex: 1 },
 });

@@ -103,7 +103,7 @@ function Results({
           )
         }
       </QueryContent>
-      <RequestSelectionBar requestId={requestId} />
+      {count ? <RequestSelectionBar requestId={requestId} /> : null}
     </Screen>
   );
 }

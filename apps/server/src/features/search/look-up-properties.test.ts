@@ -54,6 +54,22 @@ test('finds a development and its listings by its name', async () => {
   });
 });
 
+test('puts house 2 before house 24', async () => {
+  await createProperty(api, { address: '2 Stromynka St', status: 'sold' });
+  await createProperty(api, { address: '24 Stromynka St' });
+
+  const { items } = await lookUp('stromynka 2');
+
+  expect(items.map(({ address }) => address)).toEqual(['2 Stromynka St', '24 Stromynka St']);
+});
+
+test('tells apart streets that differ only in their ending', async () => {
+  const { id } = await createProperty(api, { address: 'Leningradsky Ave' });
+  await createProperty(api, { address: 'Leningradskoye Hwy' });
+
+  expect((await lookUp('leningradsky')).items).toMatchObject([{ id }]);
+});
+
 test('lists active, then reserved, then sold listings, and no archived ones', async () => {
   for (const status of ['reserved', 'active', 'archived', 'sold']) {
     await createProperty(api, { status });
