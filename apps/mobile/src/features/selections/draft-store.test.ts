@@ -103,6 +103,16 @@ test('reuses the selection id of an unfinished send after a restart', async () =
   expect((await restart()).reserveSelectionId('maria', target)).toBe(selectionId);
 });
 
+test("keeps the client's selection id after a send to myself", async () => {
+  const { store } = await openStore();
+  addProperties(store, 'maria', ['a']);
+  const selectionId = store.reserveSelectionId('maria', target);
+
+  store.reserveSelectionId('maria', { language: 'en', requestId: null });
+
+  expect(store.reserveSelectionId('maria', target)).toBe(selectionId);
+});
+
 test('takes a new selection id once the message changes', async () => {
   const { store } = await openStore();
   addProperties(store, 'maria', ['a']);

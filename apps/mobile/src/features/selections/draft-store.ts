@@ -48,14 +48,14 @@ export class DraftStore {
     if (draft.properties.length >= MAX_SELECTION_SIZE) {
       return false;
     }
-    this.#setDraft(id, { ...draft, properties: [...draft.properties, property], attempt: null });
+    this.#setDraft(id, { ...draft, properties: [...draft.properties, property], selectionIds: {} });
     return true;
   }
 
   removeProperty(id: DraftId, propertyId: string): void {
     const draft = this.getDraft(id);
     const properties = draft.properties.filter((property) => property.id !== propertyId);
-    this.#setDraft(id, { ...draft, properties, attempt: null });
+    this.#setDraft(id, { ...draft, properties, selectionIds: {} });
   }
 
   /** Updates the price, status and photo of the draft's listings that are among `currentProperties`. */
@@ -68,7 +68,7 @@ export class DraftStore {
   }
 
   setMessage(id: DraftId, message: string): void {
-    this.#setDraft(id, { ...this.getDraft(id), message, attempt: null });
+    this.#setDraft(id, { ...this.getDraft(id), message, selectionIds: {} });
   }
 
   moveDraft(sourceId: DraftId, targetId: DraftId): void {
@@ -82,19 +82,17 @@ export class DraftStore {
     this.#setDraft(id, EMPTY_DRAFT);
   }
 
-  /** Returns the same selection id until the draft's content or `target` changes, across restarts too. */
+  /** Returns the same selection id for `target` until the draft's content changes, across restarts too. */
   reserveSelectionId(id: DraftId, target: { language: Language; requestId: string | null }): string {
     const draft = this.getDraft(id);
-    if (draft.attempt?.language === target.language && draft.attempt.requestId === target.requestId) {
-      return draft.attempt.selectionId;
-    }
-    const selectionId = this.#dependencies.createId();
-    this.#setDraft(id, { ...draft, attempt: { selectionId, ...target } });
+    const key = `${target.requestId}:${target.language}`;
+    const selectionId = draft.selectionIds[key] ?? this.#dependencies.createId();
+    this.#setDraft(id, { ...draft, selectionIds: { ...draft.selectionIds, [key]: selectionId } });
     return selectionId;
   }
 
-  releaseSelectionId(id: DraftId): void {
-    this.#setDraft(id, { ...this.getDraft(id), attempt: null });
+  releaseSelectionIds(id: DraftId): void {
+    this.#setDraft(id, { ...this.getDraft(id), selectionIds: {} });
   }
 
   #setDraft(id: DraftId, draft: Draft): void {

@@ -1,16 +1,15 @@
-import { languageSchema } from '@realtor/domain/formats/language';
 import { selectedPropertySchema } from '@realtor/domain/selections/selection';
 import { type } from 'arktype';
 
 export const draftSchema = type({
   properties: selectedPropertySchema.array(),
   message: 'string',
-  /** The selection made from this content by an unfinished send. Reusing it prevents a second e-mail. */
-  attempt: type({ selectionId: 'string', language: languageSchema, requestId: 'string | null' }).or('null'),
+  /** The selections made from this content, by request and language. Reusing one prevents a second e-mail. */
+  selectionIds: 'Record<string, string>',
 });
 export type Draft = typeof draftSchema.infer;
 
-export const EMPTY_DRAFT: Draft = { properties: [], message: '', attempt: null };
+export const EMPTY_DRAFT: Draft = { properties: [], message: '', selectionIds: {} };
 
 export function isDraftEmpty({ properties, message }: Draft): boolean {
   return properties.length === 0 && message === '';
@@ -25,6 +24,6 @@ export function mergeDrafts(target: Draft, source: Draft): Draft {
   return {
     properties: [...target.properties, ...source.properties.filter(({ id }) => !hasProperty(target, id))],
     message: [...new Set([target.message, source.message])].filter(Boolean).join('\n\n'),
-    attempt: null,
+    selectionIds: {},
   };
 }

@@ -41,8 +41,9 @@ export function SelectedPropertyRow({
             )}
             {badge}
           </View>
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
-            {`${formatPropertyTitle(property, language)} · ${property.address}`}
+          <Text variant="caption">{formatPropertyTitle(property, language)}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {property.address}
           </Text>
         </View>
       </Touchable>
@@ -52,10 +53,10 @@ export function SelectedPropertyRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  photo: { width: 56, height: 56, borderRadius: RADII.field },
-  texts: { flex: 1, gap: 2 },
+  photo: { width: 60, height: 60, borderRadius: RADII.field },
+  texts: { flex: 1 },
   priceLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

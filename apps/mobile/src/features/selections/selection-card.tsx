@@ -122,7 +122,7 @@ function ItemRow({ item: { property, reaction, note }, requestId, canBookShowing
 }
 
 const useStyles = createStyles((colors) => ({
-  inset: { marginHorizontal: SPACING.md, marginBottom: 10 },
+  inset: { marginHorizontal: SPACING.lg, marginBottom: 10 },
   note: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

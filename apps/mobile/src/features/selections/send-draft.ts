@@ -47,7 +47,7 @@ export async function sendDraft(
 
   // A client's draft that went only to the agent has yet to reach the client.
   const isDraftFinished = requestId === draftId;
-  const isDraftUnchanged = store.getDraft(draftId).attempt?.selectionId === selection.id;
+  const isDraftUnchanged = Object.values(store.getDraft(draftId).selectionIds).includes(selection.id);
   if (isDraftFinished && isDraftUnchanged) {
     store.clearDraft(draftId);
   }
@@ -75,6 +75,6 @@ async function createSelection(
     throw error;
   }
   // The agent has revoked the link of an earlier attempt.
-  store.releaseSelectionId(draftId);
+  store.releaseSelectionIds(draftId);
   return createSelection(dependencies, draftId, requestId);
 }
