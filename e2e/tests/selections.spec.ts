@@ -67,6 +67,22 @@ test('a draft that was moved to a client survives a restart', async ({ page }) =
   await expect(page.getByRole('button', { name: /^Client: Maria Kuznetsova/ })).toBeVisible();
 });
 
+test("a draft joins a client's existing draft after a question", async ({ page, backend }) => {
+  await openRequest(page, backend, 'Elena Volkova');
+  await pressButton(page, 'Matches');
+  await selectListings(page, 1);
+  await navigateTo(page, '/');
+  await pressButton(page, /^Find/);
+  await selectListings(page, 2);
+  await pressSelectionBar(page);
+
+  await pressButton(page, /^Client/);
+  await page.getByRole('radio', { name: /Elena Volkova/ }).click();
+  await pressButton(page, 'Combine');
+
+  await expect(getDraftRows(page)).toHaveCount(3);
+});
+
 test('an SMTP refusal shows its cause and keeps the draft', async ({ page, backend }) => {
   await openRequest(page, backend, 'Maria Kuznetsova');
   await pressButton(page, 'Matches');

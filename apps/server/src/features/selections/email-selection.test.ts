@@ -10,7 +10,7 @@ import { createMedia, createProperty } from '../../../test/factories/properties.
 import { createSelection } from '../../../test/factories/selections.ts';
 import { createStaff } from '../../../test/factories/staff.ts';
 import { setUpTestApi } from '../../../test/test-api.ts';
-import { MAIL_LEASE_MS } from './email-selection.ts';
+import { MAIL_LEASE_MS, MAIL_LIMIT_PER_AGENT } from './email-selection.ts';
 
 const api = setUpTestApi();
 
@@ -134,6 +134,15 @@ test('sends the e-mail once the lease of a crashed process has expired', async (
   api.advanceClock(MAIL_LEASE_MS + 1000);
 
   expect((await send()).status).toBe(200);
+});
+
+test("refuses an e-mail past the agent's rate limit", async () => {
+  const { agent, send } = await prepareMail();
+  for (let count = 0; count < MAIL_LIMIT_PER_AGENT.maxCount; count += 1) {
+    await api.dependencies.rateLimiter.consume(MAIL_LIMIT_PER_AGENT, agent.id);
+  }
+
+  expect((await send()).error?.code).toBe('rate_limited');
 });
 
 test('refuses a request without an e-mail address', async () => {
