@@ -1,6 +1,6 @@
 import { createPdf } from '@realtor/server/test/factories/uploads';
 import { chooseFiles } from '../support/choose-files.ts';
-import { expect, navigateTo, signIn } from '../support/fixtures.ts';
+import { expect, signIn } from '../support/fixtures.ts';
 import { holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
 
@@ -16,7 +16,7 @@ test('documents', async ({ page, capture, localize, backend }) => {
       .select('clientRequests.id')
       .where((builder) => builder.and({ [column]: value, email: 'agent@example.com' }))
       .executeTakeFirstOrThrow();
-    await navigateTo(page, `/requests/${request.id}?tab=documents`);
+    await page.goto(`/requests/${request.id}?tab=documents`);
   }
 
   async function captureAtEnd(name) {
@@ -34,10 +34,8 @@ test('documents', async ({ page, capture, localize, backend }) => {
   await signIn(page);
   await openDocuments('status', 'done');
   await captureAtEnd('01-read-only-empty');
-  await getButton('Back', 'Назад').click();
   await openDocuments('clientName', 'Elena Volkova');
   await captureAtEnd('02-empty');
-  await getButton('Back', 'Назад').click();
   await openDocuments('clientName', 'Maria Kuznetsova');
   await captureAtEnd('03-list');
 

@@ -5,8 +5,8 @@ const en = {
   empty: {
     title: 'No documents yet',
     message: 'Keep the client’s contracts, scans and photos here.',
-    readOnlyMessage: 'Nothing was attached to this request.',
   },
+  readOnlyEmpty: { title: 'No documents', message: 'Nothing was attached to this request.' },
   deleteNamed: 'Delete {{name}}',
   deleteQuestion: { title: 'Delete this document?', message: '“{{name}}” will be deleted for everyone.' },
   deleted: 'Document deleted',
@@ -18,8 +18,8 @@ const ru = {
   empty: {
     title: 'Документов пока нет',
     message: 'Храните здесь договоры, сканы и фото клиента.',
-    readOnlyMessage: 'К этой заявке ничего не прикрепляли.',
   },
+  readOnlyEmpty: { title: 'Документов нет', message: 'К этой заявке ничего не прикрепляли.' },
   deleteNamed: 'Удалить {{name}}',
   deleteQuestion: { title: 'Удалить документ?', message: '«{{name}}» будет удалён для всех.' },
   deleted: 'Документ удалён',

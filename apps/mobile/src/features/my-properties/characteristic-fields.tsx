@@ -22,6 +22,19 @@ import { useLanguage } from '../../ui/use-language.ts';
 import { FieldRow } from './field-row.tsx';
 import type { ListingControl } from './use-listing-form.ts';
 
+export function PriceField({ control }: { control: ListingControl }): ReactNode {
+  const { t } = useTranslation('myProperties');
+  const dealType = useWatch({ control, name: 'dealType' });
+  return (
+    <FormNumberField
+      control={control}
+      name="price"
+      label={t(dealType === 'rent' ? 'form.rent' : 'form.price')}
+      suffix="₽"
+    />
+  );
+}
+
 export function StatusField({ control }: { control: ListingControl }): ReactNode {
   const { t } = useTranslation('myProperties');
   const language = useLanguage();
@@ -58,12 +71,6 @@ export function CharacteristicFields({ control }: { control: ListingControl }): 
         getOptionLabel={(value) => PROPERTY_TYPE_LABELS[language][value]}
         value={type.value}
         onChange={type.onChange}
-      />
-      <FormNumberField
-        control={control}
-        name="price"
-        label={t(dealType.value === 'rent' ? 'form.rent' : 'form.price')}
-        suffix="₽"
       />
       <FieldRow>
         {hasField.rooms && (

@@ -46,7 +46,7 @@ export function MediaTile({ kind, item, name, isMain, onPress }: MediaTileProps)
           image={item}
           thumbhash={item.thumbhash}
           contentFit={kind === 'plan' ? 'contain' : 'cover'}
-          style={[StyleSheet.absoluteFill, kind === 'plan' && styles.plan]}
+          style={[styles.photo, kind === 'plan' && styles.plan]}
         />
         {isMain && (
           <View style={styles.mainBadge}>
@@ -111,6 +111,7 @@ export function AddTile({ label, onPress }: { label: string; onPress: () => void
 
 const useStyles = createStyles((colors) => ({
   tile: { aspectRatio: 1, overflow: 'hidden', borderRadius: RADII.field },
+  photo: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   plan: { backgroundColor: PHOTO_COLORS.light },
   addTile: {
     alignItems: 'center',

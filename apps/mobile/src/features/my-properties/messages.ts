@@ -50,7 +50,7 @@ const en = {
     metroStation: 'Metro station',
     metroWalkMinutes: 'On foot',
     minutes: 'min',
-    sellerPhone: 'Owner’s phone',
+    sellerPhone: 'Seller’s phone',
     accessNotes: 'Access notes',
     accessNotesPlaceholder: 'Entry code, who has the keys',
   },

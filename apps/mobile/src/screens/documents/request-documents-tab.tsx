@@ -33,6 +33,7 @@ export const RequestDocumentsTab = observer(function RequestDocumentsTab({
   const uploads = queue.getUploads(requestId, documents);
   const itemCount = documents.length + uploads.length;
   const canAdd = !isReadOnly && itemCount < MAX_DOCUMENT_COUNT;
+  const emptyKey = isReadOnly ? 'readOnlyEmpty' : 'empty';
   const addAction = { label: t('add'), onPress: () => setIsPicking(true) };
 
   return (
@@ -40,8 +41,8 @@ export const RequestDocumentsTab = observer(function RequestDocumentsTab({
       {itemCount === 0 && (
         <EmptyState
           icon={FileText}
-          title={t('empty.title')}
-          message={t(isReadOnly ? 'empty.readOnlyMessage' : 'empty.message')}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.message`)}
           action={canAdd ? addAction : undefined}
         />
       )}

@@ -7,7 +7,11 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistrictField } from '../../features/districts/district-fields.tsx';
-import { CharacteristicFields, StatusField } from '../../features/my-properties/characteristic-fields.tsx';
+import {
+  CharacteristicFields,
+  PriceField,
+  StatusField,
+} from '../../features/my-properties/characteristic-fields.tsx';
 import { FieldRow } from '../../features/my-properties/field-row.tsx';
 import { FormHeading } from '../../features/my-properties/form-heading.tsx';
 import type { ListingDraft } from '../../features/my-properties/listing-draft.ts';
@@ -83,6 +87,7 @@ export const ListingForm = observer(function ListingForm({
       <PhotoSection propertyId={propertyId} gallery={gallery} />
       <PlanSection propertyId={propertyId} gallery={gallery} />
       <FormHeading title={t('form.characteristics')} />
+      <PriceField control={control} />
       {!isNew && <StatusField control={control} />}
       <CharacteristicFields control={control} />
       <FormHeading title={t('form.location')} />
