@@ -33,7 +33,7 @@ test('the list, a showing and its result', async ({ page, backend, capture, loca
   const nextShowing = await findShowing(backend, 'Elena Volkova');
   await page.clock.install({ time: Date.parse(nextShowing.startsAt) - 62 * MINUTE_MS });
   await signIn(page);
-  await navigateTo(page, '/showings');
+  await page.getByRole('tab', { name: localize('Showings', 'Показы') }).click();
   await expect(page.getByText(/Elena Volkova/)).toBeVisible();
   await capture('01-scheduled');
   await page.getByRole('tab', { name: localize('Completed', 'Завершённые') }).click();
@@ -78,7 +78,7 @@ test('the list, a showing and its result', async ({ page, backend, capture, loca
 test('the form', async ({ page, backend, capture, localize }) => {
   const showing = await findShowing(backend, 'Maria Kuznetsova');
   await signIn(page);
-  await navigateTo(page, '/showings/new');
+  await page.goto('/showings/new');
   await pickShowingStart(page, new Date(Date.now() - 60 * MINUTE_MS));
   await pressButton(page, localize('Book showing', 'Назначить показ'));
   await capture('14-form-invalid');
@@ -116,7 +116,7 @@ test('loading, failed and empty lists', async ({ page, capture, localize }) => {
   );
   const releaseRequests = await holdRequests(page, /^\/sync\//);
   await signIn(page, 'new-agent');
-  await navigateTo(page, '/showings');
+  await page.getByRole('tab', { name: localize('Showings', 'Показы') }).click();
   await capture('21-loading-inexact-alarms');
   const restoreNetwork = await dropRequests(page, /^\/sync\//);
   await page.reload();
@@ -129,14 +129,14 @@ test('loading, failed and empty lists', async ({ page, capture, localize }) => {
   await page.reload();
   await expect(page.getByText(localize('No showings scheduled', 'Показов в плане нет'))).toBeVisible();
   await capture('23-empty-notifications-denied');
-  await navigateTo(page, '/updates');
+  await page.goto('/updates');
   await expect(page.getByText(localize('No updates yet', 'Событий пока нет'))).toBeVisible();
   await capture('24-updates-empty');
 });
 
 test('Updates', async ({ page, capture, openDevice }) => {
   await signIn(page);
-  await navigateTo(page, '/updates');
+  await page.goto('/updates');
   await expect(page.getByText(/Northern Bank/)).toBeVisible();
   await capture('25-updates');
   await page.context().setOffline(true);
@@ -148,7 +148,7 @@ test('Updates', async ({ page, capture, openDevice }) => {
 
   const brokerPage = await openDevice();
   await signIn(brokerPage, 'broker');
-  await navigateTo(brokerPage, '/updates');
+  await brokerPage.goto('/updates');
   await expect(brokerPage.getByText(/Northern Bank/)).toBeVisible();
   await capture('27-updates-broker', brokerPage);
 });
