@@ -62,6 +62,9 @@ test('applications of an agent and of a broker', async ({ page, capture, localiz
   await page.getByRole('tab', { name: localize('Rejected', 'Отказы') }).click();
   await page.getByRole('button', { name: 'Daria Belova' }).click();
   await capture('13-application-rejected');
+  await page.getByRole('button', { name: /^Daria Belova №/ }).click();
+  await page.getByText(localize('Calculate a mortgage', 'Рассчитать ипотеку')).scrollIntoViewIfNeeded();
+  await capture('13b-application-on-request');
 
   const brokerPage = await openDevice();
   await signIn(brokerPage, 'broker');

@@ -30,7 +30,7 @@ export function FinishForm({ request: { id, kind } }: { request: InternalRequest
   useEffect(() => {
     setValue('file', upload.sentFile);
     clearErrors();
-  }, [upload.sentFile, setValue, clearErrors]);
+  }, [upload.file, upload.sentFile, setValue, clearErrors]);
 
   function showResult(): void {
     showSuccessToast(t('finish.done'));

@@ -40,7 +40,7 @@ function RequestsOfStatus({ status }: { status: InternalRequestStatus }): ReactN
   const now = useNow();
   const query = useInternalRequests(status);
   return (
-    <QueryContent query={query} skeleton={<CardListSkeleton />}>
+    <QueryContent query={query} offlineMessage={t('offline')} skeleton={<CardListSkeleton />}>
       {({ items }) =>
         items.length > 0 ? (
           <PagedList

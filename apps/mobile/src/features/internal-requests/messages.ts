@@ -1,5 +1,6 @@
 const en = {
   title: 'Internal requests',
+  offline: 'Internal requests need a connection. They load as soon as you have a signal.',
   kinds: { plan_redraw: 'Plan redraw', legal_check: 'Legal check', other: 'Other' },
   roles: { drafter: 'Drafter', broker: 'Broker', lawyer: 'Lawyer', manager: 'Manager' },
   waitingFor: {
@@ -32,7 +33,6 @@ const en = {
     plan: 'Plan {{number}}',
     text: { plan_redraw: 'What to change', legal_check: 'What to check', other: 'Your request' },
     submit: 'Send to the office',
-    sent: 'Sent to the office',
   },
   detail: {
     title: 'Internal request',
@@ -93,6 +93,7 @@ const en = {
 
 const ru = {
   title: 'Внутренние заявки',
+  offline: 'Для внутренних заявок нужна связь. Они загрузятся, когда появится сеть.',
   kinds: { plan_redraw: 'Планировка', legal_check: 'Юрпроверка', other: 'Другое' },
   roles: { drafter: 'Чертёжник', broker: 'Брокер', lawyer: 'Юрист', manager: 'Руководитель' },
   waitingFor: {
@@ -126,7 +127,6 @@ const ru = {
     plan: 'Планировка {{number}}',
     text: { plan_redraw: 'Что изменить', legal_check: 'Что проверить', other: 'Ваша просьба' },
     submit: 'Отправить в офис',
-    sent: 'Отправлено в офис',
   },
   detail: {
     title: 'Внутренняя заявка',

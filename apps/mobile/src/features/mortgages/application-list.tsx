@@ -37,7 +37,7 @@ export function ApplicationList(): ReactNode {
         value={status}
         onChange={setStatus}
       />
-      <QueryContent query={query} skeleton={<CardListSkeleton />}>
+      <QueryContent query={query} offlineMessage={t('offline')} skeleton={<CardListSkeleton />}>
         {({ items }) =>
           items.length === 0 ? (
             emptyState

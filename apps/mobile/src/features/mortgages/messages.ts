@@ -1,5 +1,6 @@
 const en = {
   perMonth: 'a month',
+  offline: 'Applications need a connection. The calculator still works.',
   estimateNotice: 'This is an estimate. The bank sets the final rate, and insurance and fees are extra.',
   fields: {
     price: 'Price',
@@ -71,7 +72,6 @@ const en = {
   form: {
     title: 'Mortgage application',
     submit: 'Send to a broker',
-    sent: 'Sent to the brokers',
     chooseClient: 'Choose the client',
     documentsHint: 'The broker will see this client’s request and its documents.',
   },
@@ -126,6 +126,7 @@ const en = {
 
 const ru = {
   perMonth: 'в месяц',
+  offline: 'Для заявок на ипотеку нужна связь. Калькулятор работает и без неё.',
   estimateNotice: 'Расчёт предварительный. Итоговую ставку назначает банк, страховка и комиссии не учтены.',
   fields: {
     price: 'Стоимость',
@@ -201,7 +202,6 @@ const ru = {
   form: {
     title: 'Заявка на ипотеку',
     submit: 'Отправить брокеру',
-    sent: 'Отправлено брокерам',
     chooseClient: 'Выберите клиента',
     documentsHint: 'Брокер увидит заявку клиента и её документы.',
   },

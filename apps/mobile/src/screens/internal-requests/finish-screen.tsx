@@ -14,7 +14,7 @@ export function FinishScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('finish.title')} />
-      <QueryContent query={query} skeleton={<CardListSkeleton cardCount={2} />}>
+      <QueryContent query={query} offlineMessage={t('offline')} skeleton={<CardListSkeleton cardCount={2} />}>
         {(request) => <FinishForm request={request} />}
       </QueryContent>
     </Screen>

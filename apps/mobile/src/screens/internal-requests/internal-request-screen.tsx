@@ -34,7 +34,7 @@ export function InternalRequestScreen(): ReactNode {
       >
         {data && <WithdrawButton request={data} />}
       </Header>
-      <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} />}>
+      <QueryContent query={query} offlineMessage={t('offline')} skeleton={<CardListSkeleton cardCount={3} />}>
         {(request) => (
           <ScrollContent
             ref={scrollView}

@@ -17,11 +17,11 @@ import { useInternalWrite } from '../../features/internal-requests/use-internal-
 import { useFileUpload } from '../../files/use-file-upload.ts';
 import { ChipField } from '../../ui/chip-field.tsx';
 import { FormTextField, useFormField } from '../../ui/form-fields.tsx';
+import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { Header } from '../../ui/header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
-import { showSuccessToast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { PropertyField } from './property-field.tsx';
 import { SourceField } from './source-field.tsx';
@@ -85,7 +85,7 @@ export function NewInternalRequestScreen(): ReactNode {
   }
 
   function openRequest(): void {
-    showSuccessToast(t('form.sent'));
+    playSuccessHaptic();
     leaveScreen(() => router.replace(`/internal-requests/${id}`));
   }
 

@@ -49,7 +49,7 @@ export function ApplicationScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('detail.title')} subtitle={query.data?.clientName} />
-      <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} />}>
+      <QueryContent query={query} offlineMessage={t('offline')} skeleton={<CardListSkeleton cardCount={3} />}>
         {(application) => (
           <ScrollContent
             footer={canDecide && decisionButtons}

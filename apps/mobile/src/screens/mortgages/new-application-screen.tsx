@@ -18,11 +18,11 @@ import { MismatchBanner } from '../../features/mortgages/mismatch-banner.tsx';
 import { QuoteCard } from '../../features/mortgages/quote-card.tsx';
 import { TermsFields } from '../../features/mortgages/terms-fields.tsx';
 import { usePrograms } from '../../features/mortgages/use-programs.ts';
+import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { Header } from '../../ui/header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
-import { showSuccessToast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { MissingProgramScreen } from './missing-program-screen.tsx';
 
@@ -60,7 +60,7 @@ function ApplicationForm({ program, defaultValues }: ApplicationFormProps): Reac
   const mismatches = terms ? findMismatches(program, terms) : [];
 
   function openApplication(): void {
-    showSuccessToast(t('form.sent'));
+    playSuccessHaptic();
     leaveScreen(() => router.replace(`/mortgage/applications/${id}`));
   }
 
