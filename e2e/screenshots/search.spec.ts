@@ -76,6 +76,15 @@ test('filter and results', async ({ page, capture, press, captureFailures, local
   await capture('07-results-empty');
 
   const requestId = await findId(backend, 'clientRequests', 'clientName', 'Maria Kuznetsova');
+  const likedIds = backend.database
+    .selectFrom('selectionItems')
+    .select('propertyId')
+    .where('reaction', '=', 'liked');
+  await backend.database
+    .updateTable('properties')
+    .set({ createdAt: new Date().toISOString() })
+    .where('id', 'in', likedIds)
+    .execute();
   await navigateTo(page, `/requests/${requestId}`);
   await press('button', '^Matches', '^Подб');
   await page.getByRole('checkbox').first().click();
@@ -117,6 +126,7 @@ test('property detail', async ({ page, capture, press, captureFailures, backend 
   await signIn(page);
   await navigateTo(page, '/results?dealType=sale&type=flat&rooms=2&newBuildOnly=true&priceMax=18000000');
   await press('button', 'Usacheva St ·');
+  await expect(page.getByRole('button', { name: /₽ (a month|в месяц)/ })).toBeVisible();
   await capture('20-detail');
   await press('button', 'Add to selection', 'В подборку');
   await press('tab', 'Plans', 'Планировки');
@@ -131,6 +141,7 @@ test('property detail', async ({ page, capture, press, captureFailures, backend 
   await expect(page).not.toHaveURL(/gallery/);
 
   await openAddress('10 Efremova St');
+  await expect(page.getByRole('button', { name: /Maria Kuznetsova/ })).toBeAttached();
   await page
     .getByRole('heading', { name: /Only you|только вам/ })
     .evaluate((title) => title.scrollIntoView({ block: 'center' }));
