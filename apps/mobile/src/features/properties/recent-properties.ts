@@ -2,7 +2,7 @@ import { type PropertyCard, propertyCardSchema } from '@realtor/domain/propertie
 import { type PropertyDetail, propertyDetailSchema } from '@realtor/domain/properties/property-detail';
 import type { SqliteDatabase } from '../../adapters/sqlite.ts';
 
-export const MAX_RECENT_PROPERTY_COUNT = 200;
+const MAX_RECENT_PROPERTY_COUNT = 200;
 
 const strippedCardSchema = propertyCardSchema.onUndeclaredKey('delete');
 
