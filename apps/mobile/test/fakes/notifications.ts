@@ -3,6 +3,8 @@ import type { NotificationsAdapter, NotificationPermissions } from '../../src/ad
 
 class FakeNotifications implements NotificationsAdapter {
   permissions: NotificationPermissions = { status: 'granted', canScheduleExactly: true };
+  /** The URL of the reminder whose tap launches the app. */
+  launchUrl: string | null = null;
   readonly reminders = new Map<string, Reminder>();
   readonly #tapListeners = new Set<(url: string) => void>();
 
@@ -32,6 +34,10 @@ class FakeNotifications implements NotificationsAdapter {
 
   watchTaps = (listener: (url: string) => void): (() => void) => {
     this.#tapListeners.add(listener);
+    if (this.launchUrl !== null) {
+      listener(this.launchUrl);
+      this.launchUrl = null;
+    }
     return () => this.#tapListeners.delete(listener);
   };
 

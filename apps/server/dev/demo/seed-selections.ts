@@ -1,7 +1,6 @@
-import { DEAL_TYPE_BY_REQUEST_TYPE } from '@realtor/domain/client-requests/client-request';
 import type { Reaction } from '@realtor/domain/selections/selection';
-import { sql } from 'kysely';
 import type { DemoContext } from './demo-context.ts';
+import { selectSuitableListings } from './suitable-listings.ts';
 import { getTimeHoursAgo } from './lookups.ts';
 
 interface DemoSelection {
@@ -66,7 +65,8 @@ async function seedSelection(context: DemoContext, demo: DemoSelection): Promise
   const { database, staffIds } = context;
   const { clientName, channel, hoursAgo, message, responses, isRevoked } = demo;
   const addHoursSinceSending = (hours: number): string => getTimeHoursAgo(context, hoursAgo - hours);
-  const { requestId, propertyIds } = await findListings(context, clientName, responses.length);
+  const { requestId, listingsQuery } = await selectSuitableListings(context, clientName);
+  const listings = await listingsQuery.limit(responses.length).execute();
   const { id: selectionId } = await database
     .insertInto('selections')
     .values({
@@ -80,7 +80,7 @@ async function seedSelection(context: DemoContext, demo: DemoSelection): Promise
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  const items = propertyIds.map((propertyId, position) => ({
+  const items = listings.map(({ id: propertyId }, position) => ({
     selectionId,
     propertyId,
     position,
@@ -88,27 +88,4 @@ async function seedSelection(context: DemoContext, demo: DemoSelection): Promise
     reactedAt: responses[position]?.reaction ? addHoursSinceSending(19 + position / 10) : null,
   }));
   await database.insertInto('selectionItems').values(items).execute();
-}
-
-/** Returns a client's request and the `count` listings with photos that fit it best. */
-async function findListings({ database, staffIds }: DemoContext, clientName: string, count: number) {
-  const request = await database
-    .selectFrom('clientRequests')
-    .selectAll()
-    .where((builder) => builder.and({ ownerId: staffIds.agent, clientName, status: 'active' }))
-    .executeTakeFirstOrThrow();
-  const dealType = DEAL_TYPE_BY_REQUEST_TYPE[request.type];
-  const properties = await database
-    .selectFrom('properties')
-    .select('id')
-    .where((builder) => builder.and({ status: 'active', dealType, type: request.propertyType }))
-    .where('id', 'in', database.selectFrom('media').select('propertyId'))
-    .orderBy(sql`price <= ${request.budget}`, 'desc')
-    .orderBy(sql`rooms = ANY(${request.rooms})`, 'desc')
-    .orderBy(sql`district_id = ANY(${request.districtIds})`, 'desc')
-    .orderBy(sql`development_id IS NULL`, 'desc')
-    .orderBy('number')
-    .limit(count)
-    .execute();
-  return { requestId: request.id, propertyIds: properties.map(({ id }) => id) };
 }

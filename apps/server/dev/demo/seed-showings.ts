@@ -1,9 +1,9 @@
-import { DEAL_TYPE_BY_REQUEST_TYPE } from '@realtor/domain/client-requests/client-request';
 import { suggestStartTime } from '@realtor/domain/showings/schedule';
 import type { ShowingOutcome } from '@realtor/domain/showings/showing';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { DemoContext } from './demo-context.ts';
+import { selectSuitableListings } from './suitable-listings.ts';
 
 interface DemoShowing {
   clientName: string;
@@ -71,30 +71,19 @@ export async function seedShowings(context: DemoContext): Promise<void> {
   }
 }
 
-async function seedShowing({ database, staffIds }: DemoContext, demo: DemoShowing): Promise<void> {
+async function seedShowing(context: DemoContext, demo: DemoShowing): Promise<void> {
+  const { database, staffIds } = context;
   const { clientName, address, notes, result, isCancelled } = demo;
-  const request = await database
-    .selectFrom('clientRequests')
-    .selectAll()
-    .where((builder) => builder.and({ ownerId: staffIds.agent, clientName, status: 'active' }))
-    .executeTakeFirstOrThrow();
-  const dealType = DEAL_TYPE_BY_REQUEST_TYPE[request.type];
-  const property = await database
-    .selectFrom('properties')
-    .select(['id', 'address'])
-    .where((builder) => builder.and({ status: 'active', dealType, type: request.propertyType, address }))
-    .where('id', 'in', database.selectFrom('media').select('propertyId'))
-    .orderBy(sql`EXISTS (SELECT FROM showings WHERE property_id = properties.id)`)
-    .orderBy(sql`price <= ${request.budget} AND rooms = ANY(${request.rooms})`, 'desc')
-    .orderBy(sql`district_id = ANY(${request.districtIds})`, 'desc')
-    .orderBy(sql`development_id IS NULL`, 'desc')
-    .orderBy('number')
+  const { requestId, listingsQuery } = await selectSuitableListings(context, clientName);
+  const isUnshown = sql<boolean>`NOT EXISTS (SELECT FROM showings WHERE property_id = properties.id)`;
+  const property = await listingsQuery
+    .where((builder) => (address ? builder('address', '=', address) : isUnshown))
     .executeTakeFirst();
   await database
     .insertInto('showings')
     .values({
       ownerId: staffIds.agent,
-      requestId: request.id,
+      requestId,
       propertyId: property?.id,
       address: property?.address ?? address ?? '',
       startsAt: demo.startsAt.toJSDate().toISOString(),

@@ -107,6 +107,11 @@ export function getReminderTime({
   return reminderMin === null ? null : new Date(Date.parse(startsAt) - reminderMin * MINUTE_MS);
 }
 
+export function hasReminderPassed(showing: Pick<Showing, 'startsAt' | 'reminderMin'>, now: Date): boolean {
+  const reminderTime = getReminderTime(showing);
+  return reminderTime !== null && reminderTime <= now;
+}
+
 const WORKING_HOURS = { first: 9, last: 20 };
 
 /** Proposes a start for a new showing: a full working hour whose default reminder is still ahead. */

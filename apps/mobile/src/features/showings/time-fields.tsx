@@ -1,6 +1,6 @@
 import { formatTime } from '@realtor/domain/formats/dates';
 import type { ShowingFields } from '@realtor/domain/showings/endpoints';
-import { findNearbyShowing, getReminderTime, hasStarted } from '@realtor/domain/showings/schedule';
+import { findNearbyShowing, hasReminderPassed, hasStarted } from '@realtor/domain/showings/schedule';
 import { formatDuration } from '@realtor/domain/showings/showing-labels';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,7 +17,7 @@ import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { useShowings } from './use-showings.ts';
 
-const REMINDER_OPTIONS_MIN = [15, 30, 60, 120, 24 * 60, null];
+const REMINDER_OPTIONS_MIN = [30, 60, 120, 24 * 60, null];
 
 interface TimeFieldsProps {
   control: Control<ShowingFields>;
@@ -35,8 +35,7 @@ export function TimeFields({ control, showingId }: TimeFieldsProps): ReactNode {
   const reminder = useFormField(control, 'reminderMin');
   const timing = { startsAt: start.value, reminderMin: reminder.value };
   const nearbyShowing = findNearbyShowing(showings, { id: showingId, startsAt: start.value });
-  const reminderTime = getReminderTime(timing);
-  const hasReminderPassed = reminderTime !== null && reminderTime <= now && !hasStarted(timing, now);
+  const isTooLateToRemind = hasReminderPassed(timing, now) && !hasStarted(timing, now);
 
   function changeStart(date: Date): void {
     start.onChange(DateTime.fromJSDate(date).startOf('minute').toJSDate().toISOString());
@@ -80,7 +79,7 @@ export function TimeFields({ control, showingId }: TimeFieldsProps): ReactNode {
           ))}
         </ChipRow>
       </Field>
-      {hasReminderPassed && <Banner icon={BellOff} text={t('form.reminderPassed')} />}
+      {isTooLateToRemind && <Banner icon={BellOff} text={t('form.reminderPassed')} />}
     </>
   );
 }

@@ -27,9 +27,21 @@ async function openShowingFromReminder() {
   return { device, reminder };
 }
 
+test('a tap that launches the app opens the showing', async () => {
+  const device = await createTestDevice('agent');
+  const [showing] = await device.backend.runSql(
+    `SELECT id FROM showings WHERE address = '${SHOWING_ADDRESS}'`,
+  );
+  device.adapters.notifications.launchUrl = `/showings/${showing.id}`;
+
+  await launchApp(device, '/');
+
+  expect(await screen.findByText(/Her husband is coming too/)).toBeVisible();
+});
+
 test('an offline edit moves the reminder', async () => {
   const { device, reminder } = await openShowingFromReminder();
-  device.adapters.network.setOnline(false);
+  await act(() => device.adapters.network.setOnline(false));
 
   await pressButton('Edit');
   await fireEvent.press(await screen.findByRole('radio', { name: '2 h' }));

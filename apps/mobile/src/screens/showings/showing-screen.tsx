@@ -1,6 +1,6 @@
 import { formatDayAndTime } from '@realtor/domain/formats/dates';
 import { formatMetro } from '@realtor/domain/properties/property-formats';
-import { hasStarted } from '@realtor/domain/showings/schedule';
+import { hasReminderPassed } from '@realtor/domain/showings/schedule';
 import type { Showing } from '@realtor/domain/showings/showing';
 import { formatReminder } from '@realtor/domain/showings/showing-labels';
 import { router } from 'expo-router';
@@ -63,7 +63,7 @@ function ShowingDetail({ showing }: { showing: Showing }): ReactNode {
       {client && <ClientSection client={client} requestId={showing.requestId} />}
       {doorContact && <DoorSection contact={doorContact} />}
       <NoteSection title={t('form.notes')} text={showing.notes} />
-      {showing.status === 'scheduled' && !hasStarted(showing, now) && (
+      {showing.status === 'scheduled' && !hasReminderPassed(showing, now) && (
         <RowGroup>
           <ValueRow label={t('form.reminder')} value={formatReminder(showing.reminderMin, language)} />
         </RowGroup>
