@@ -149,3 +149,16 @@ test('a follow-up that was set offline appears under Today on its day', async ({
     page.getByRole('button', { name: /^Ask about the school.*Today, 10:00.*Maria/ }),
   ).toBeVisible();
 });
+
+test('a resumed request can be marked as done', async ({ page }) => {
+  await openRequestsTab(page, 'agent');
+  await openGroup(page, 'Postponed');
+  await getCard(page, 'Nikolai Fomin').click();
+  await pickMenuAction(page, 'Resume');
+  await expect(page.getByText('Resumed · Today')).toBeVisible();
+
+  await pickMenuAction(page, 'Mark as done');
+  await page.locator('dialog').getByRole('button', { name: 'Mark as done' }).click();
+
+  await expect(page.getByText('The deal is closed. This request is read-only.')).toBeVisible();
+});

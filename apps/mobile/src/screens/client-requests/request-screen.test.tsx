@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../test/render-app.tsx';
 import { createTestDevice } from '../../../test/test-device.ts';
 
@@ -48,7 +48,7 @@ test('a comment over the limit says by how much and cannot be sent', async () =>
 test("a manager's comment keeps its text when there is no connection", async () => {
   const { adapters } = await openRequest({ account: 'manager' });
   await fillField('Add a comment', 'Any news?');
-  adapters.network.setOnline(false);
+  await act(async () => adapters.network.setOnline(false));
 
   await pressButton('Send comment');
 
