@@ -4,11 +4,11 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Dependencies } from './dependencies.ts';
 import { FEATURE_JOBS, FEATURE_ROUTES } from './features/feature-list.ts';
 import { registerErrorHandlers, sendErrorReply } from './http/error-handlers.ts';
+import { MAX_BODY_BYTES } from './http/input-limits.ts';
 import { createOpenApiDocument } from './http/openapi.ts';
 import { Router } from './http/router.ts';
 import { startJobs } from './jobs/job-queue.ts';
 
-const MAX_JSON_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 /** Builds the API. Jobs start when it is ready, and closing it releases `dependencies`. */
@@ -16,7 +16,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   const logger: FastifyBaseLogger = dependencies.logger;
   const server = Fastify({
     loggerInstance: logger,
-    bodyLimit: MAX_JSON_BODY_BYTES,
+    bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: dependencies.configuration.trustedProxies,
     frameworkErrors: sendErrorReply,

@@ -22,5 +22,7 @@ function serializeError(error: unknown): object {
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
+  const serializers = { req: serializeRequest, err: serializeError };
+  // @fastify/websocket logs the URL as `path` when a route without a socket is asked for an upgrade.
+  return pino({ level, serializers, redact: ['path'] }, destination);
 }

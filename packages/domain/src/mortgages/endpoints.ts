@@ -13,9 +13,8 @@ export const MAX_DECISION_NOTE_LENGTH = 2000;
 export const applicationDetailSchema = mortgageApplicationSchema.merge({
   requestId: 'string',
   requestNumber: 'number',
-  clientName: 'string',
-  /** False for a broker once no open work refers to the request. */
-  isRequestReadable: 'boolean',
+  /** Null for a broker once no open work refers to the request. */
+  clientName: 'string | null',
   /** The current owner of the request. */
   agent: staffSummarySchema,
   decidedBy: staffSummarySchema.or('null'),

@@ -24,6 +24,14 @@ export interface MutationReply<Item> {
   conflicts: FieldConflict[];
 }
 
+/** Conflicts quote the record's values, so a replay gives none to a caller who has lost the record. */
+export function createMutationReply<Item>(
+  record: Item | null,
+  conflicts: FieldConflict[],
+): MutationReply<Item> {
+  return { record, conflicts: record === null ? [] : conflicts };
+}
+
 /** The output of every endpoint that the phone queues. */
 export function createMutationReplySchema<Item>(recordSchema: type.Any<Item>): Type<MutationReply<Item>> {
   return type

@@ -1,7 +1,7 @@
 import { createRequiredTextSchema } from '../validation/field-schemas.ts';
 import { FILE_EXTENSIONS, MAX_FILE_NAME_LENGTH, type UploadContentType } from './upload.ts';
 
-const UNSAFE_CHARACTER_PATTERN = /[/\\\p{Cc}\p{Cs}]/gu;
+const UNSAFE_CHARACTER_PATTERN = /[/\\\p{Cc}]/gu;
 const EXTENSION_PATTERN = /\.(pdf|jpe?g|png|heic|heif|webp)$/i;
 
 const CONTENT_TYPES_BY_EXTENSION: Record<string, UploadContentType> = {

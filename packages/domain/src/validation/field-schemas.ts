@@ -7,10 +7,15 @@ import { normalizePhone } from '../formats/phone.ts';
 export const MAX_AMOUNT = 999_999_999_999;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_RAW_PHONE_LENGTH = 40;
+/** Half of an emoji, left where an input cut the text at its length limit. `jsonb` cannot store one. */
+const LONE_SURROGATE_PATTERN = /\p{Cs}/gu;
 
 export const emptySchema = type({ '+': 'reject' });
 
-export const idSchema = type('string.uuid');
+/** Accepts either case; the result is lower case, as PostgreSQL spells it. */
+export const idSchema = type('string.uuid')
+  .pipe((id) => id.toLowerCase())
+  .as<string>();
 
 export const idInputSchema = type({ id: idSchema, '+': 'reject' });
 
@@ -24,7 +29,7 @@ export const amountSchema = type('number.integer').narrow(
 /** Trimmed text of at most `maxLength` characters, possibly empty. PostgreSQL cannot store NUL. */
 export function createTextSchema(maxLength: number) {
   return type('string').pipe((rawText, context) => {
-    const text = rawText.trim();
+    const text = rawText.trim().replace(LONE_SURROGATE_PATTERN, '\ufffd');
     if (text.length > maxLength) {
       return context.error({ message: 'too_long', expected: `at most ${maxLength} characters` });
     }

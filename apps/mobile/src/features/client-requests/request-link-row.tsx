@@ -7,18 +7,16 @@ import { ListRow } from '../../ui/list-row.tsx';
 
 interface RequestLinkRowProps {
   request: { id: string; number: number; clientName: string };
-  /** False names the request without opening it. */
-  isReadable?: boolean;
 }
 
 /** The client request that another record refers to, as a row of a `RowGroup`. */
-export function RequestLinkRow({ request, isReadable = true }: RequestLinkRowProps): ReactNode {
+export function RequestLinkRow({ request }: RequestLinkRowProps): ReactNode {
   return (
     <ListRow
       leading={<IconTile icon={ClipboardList} size={40} />}
       title={request.clientName}
       subtitle={formatRequestNumber(request.number)}
-      onPress={isReadable ? () => router.push(`/requests/${request.id}`) : undefined}
+      onPress={() => router.push(`/requests/${request.id}`)}
     />
   );
 }

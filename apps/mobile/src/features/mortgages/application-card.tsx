@@ -28,7 +28,7 @@ export function ApplicationCard({
     <Card onPress={() => router.push(`/mortgage/applications/${id}`)}>
       <View style={styles.heading}>
         <Text variant="headline" numberOfLines={1} style={styles.name}>
-          {clientName}
+          {clientName ?? formatRequestNumber(requestNumber)}
         </Text>
         <ApplicationStatusBadge status={status} />
       </View>

@@ -48,7 +48,7 @@ export function ApplicationScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title={t('detail.title')} subtitle={query.data?.clientName} />
+      <Header title={t('detail.title')} subtitle={query.data?.clientName ?? undefined} />
       <QueryContent query={query} offlineMessage={t('offline')} skeleton={<CardListSkeleton cardCount={3} />}>
         {(application) => (
           <ScrollContent
@@ -77,13 +77,12 @@ export function ApplicationScreen(): ReactNode {
 function PeopleRows({ application }: { application: ApplicationDetail }): ReactNode {
   const { t } = useTranslation('mortgages');
   const { user } = useUserScope();
-  const { agent, clientName, requestId, requestNumber, isRequestReadable } = application;
+  const { agent, clientName, requestId, requestNumber } = application;
   return (
     <RowGroup>
-      <RequestLinkRow
-        request={{ id: requestId, number: requestNumber, clientName }}
-        isReadable={isRequestReadable}
-      />
+      {clientName !== null && (
+        <RequestLinkRow request={{ id: requestId, number: requestNumber, clientName }} />
+      )}
       {agent.id !== user.id && (
         <ListRow
           leading={<Avatar fullName={agent.fullName} avatarUrl={agent.avatarUrl} size={40} />}

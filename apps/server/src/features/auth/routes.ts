@@ -19,7 +19,7 @@ import { endSession, refreshSession, startSession } from './sessions.ts';
 export const PASSWORD_LIMIT_PER_EMAIL: RateLimit = { name: 'password', maxCount: 10, windowSeconds: 900 };
 export const RESET_LIMIT_PER_EMAIL: RateLimit = { name: 'reset', maxCount: 5, windowSeconds: 3600 };
 /** High, because a whole office can share one address. */
-const AUTH_LIMIT_PER_IP: RateLimit = { name: 'auth-ip', maxCount: 300, windowSeconds: 900 };
+export const AUTH_LIMIT_PER_IP: RateLimit = { name: 'auth-ip', maxCount: 300, windowSeconds: 900 };
 
 export function registerAuthRoutes(router: Router, dependencies: Dependencies): void {
   const { database, jobQueue, rateLimiter } = dependencies;

@@ -1,7 +1,7 @@
 import type { ClientRequest } from '@realtor/domain/client-requests/client-request';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import type { FieldConflict } from '@realtor/domain/sync/merge-edit';
-import type { MutationReply } from '@realtor/domain/sync/queued-mutation';
+import { createMutationReply, type MutationReply } from '@realtor/domain/sync/queued-mutation';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
@@ -74,7 +74,7 @@ export async function readRequestReply(
   conflicts: FieldConflict[] = [],
 ): Promise<MutationReply<ClientRequest>> {
   const [record = null] = await readRequests(dependencies, [requestId], isOwnedBy(user));
-  return { record, conflicts };
+  return createMutationReply(record, conflicts);
 }
 
 export function isOwnedBy(user: StaffMember): Expression<SqlBool> {

@@ -1,9 +1,11 @@
 import { ApiError } from '@realtor/domain/api/api-error';
 import { MAX_IMAGE_MEGAPIXELS, MAX_IMAGE_SIDE_PX } from '@realtor/domain/media/image';
-import sharp, { type OutputInfo, type Sharp } from 'sharp';
+import sharp, { type Metadata, type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
 export const MAX_IMAGE_PIXEL_COUNT = MAX_IMAGE_MEGAPIXELS * 1_000_000;
+/** Decoding works in whole rows, so a very long side is costly even with few pixels. */
+const MAX_SOURCE_SIDE_PX = 30_000;
 const CARD_WIDTH_PX = 960;
 const THUMBHASH_SIDE_PX = 64;
 const ACCEPTED_FORMATS = new Set(['jpeg', 'png', 'webp']);
@@ -48,18 +50,30 @@ async function reencodeImage(
 ): Promise<{ data: Buffer; info: OutputInfo }> {
   // sharp's own limit is off because the check below, on the header alone, reports the size.
   const image = sharp(source, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
-  const { format, width, height } = await image.metadata().catch(throwInvalidImageError);
-  if (!ACCEPTED_FORMATS.has(format)) {
-    throwInvalidImageError(new Error(`format ${format} is not JPEG, PNG or WebP`));
+  const metadata = await image.metadata().catch(throwInvalidImageError);
+  if (!ACCEPTED_FORMATS.has(metadata.format)) {
+    throwInvalidImageError(new Error(`format ${metadata.format} is not JPEG, PNG or WebP`));
   }
-  if (width * height > MAX_IMAGE_PIXEL_COUNT) {
+  checkDimensions(metadata);
+  return configureOutput(image).toBuffer({ resolveWithObject: true }).catch(throwInvalidImageError);
+}
+
+/** An image with 16 bits a channel takes twice the memory, so it may have half the pixels. */
+function checkDimensions({ width, height, depth }: Metadata): void {
+  const maxPixelCount = depth === 'ushort' ? MAX_IMAGE_PIXEL_COUNT / 2 : MAX_IMAGE_PIXEL_COUNT;
+  if (width * height > maxPixelCount) {
+    const limit = `${maxPixelCount / 1_000_000} megapixels`;
     throw new ApiError(
       422,
       'too_many_pixels',
-      `The image is ${width} × ${height} px; the pixel limit is ${MAX_IMAGE_MEGAPIXELS} megapixels`,
+      `The image is ${width} × ${height} px; the pixel limit is ${limit}`,
     );
   }
-  return configureOutput(image).toBuffer({ resolveWithObject: true }).catch(throwInvalidImageError);
+  if (Math.max(width, height) > MAX_SOURCE_SIDE_PX) {
+    throwInvalidImageError(
+      new Error(`${width} × ${height} px exceeds the side limit of ${MAX_SOURCE_SIDE_PX} px`),
+    );
+  }
 }
 
 /** sharp reports every decoding failure as a plain Error. */

@@ -25,8 +25,7 @@ function selectApplicationDetails(database: Database, user: StaffMember) {
     .select((builder) => [
       'mortgageApplications.requestId',
       'clientRequests.number as requestNumber',
-      'clientRequests.clientName',
-      sql<boolean>`${canReadRequest(user)}`.as('isRequestReadable'),
+      sql<string | null>`CASE WHEN ${canReadRequest(user)} THEN client_name END`.as('clientName'),
       selectStaffSummary(builder.ref('clientRequests.ownerId')).as('agent'),
       selectStaffSummary(builder.ref('mortgageApplications.decidedById')).as('decidedBy'),
     ]);

@@ -6,7 +6,7 @@ import type { Database } from '../../database/database.ts';
 import { lockEditableRequest } from '../client-requests/request-access.ts';
 import { lockOwnSelection } from './selection-locks.ts';
 
-/** Does nothing when a selection with `id` exists. */
+/** Does nothing when `user` has a selection with `id`, and throws 404 when someone else has. */
 export async function createSelection(
   transaction: Database,
   user: StaffMember,
@@ -24,11 +24,13 @@ export async function createSelection(
     .executeTakeFirst();
   if (inserted) {
     await insertItems(transaction, inserted.id, propertyIds);
+  } else {
+    await lockOwnSelection(transaction, user, fields.id);
   }
 }
 
 async function insertItems(transaction: Database, selectionId: string, propertyIds: string[]): Promise<void> {
-  const distinctIds = [...new Set(propertyIds.map((id) => id.toLowerCase()))];
+  const distinctIds = [...new Set(propertyIds)];
   const properties = await transaction
     .selectFrom('properties')
     .select('id')

@@ -8,7 +8,7 @@ import {
 } from '@realtor/domain/showings/endpoints';
 import type { Showing } from '@realtor/domain/showings/showing';
 import type { FieldConflict } from '@realtor/domain/sync/merge-edit';
-import { getEditTime, type MutationReply } from '@realtor/domain/sync/queued-mutation';
+import { createMutationReply, getEditTime, type MutationReply } from '@realtor/domain/sync/queued-mutation';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { getReadableRequest } from '../client-requests/request-access.ts';
@@ -23,7 +23,7 @@ export function registerShowingRoutes(router: Router, { database, urlSigner, get
     conflicts: FieldConflict[] = [],
   ): Promise<MutationReply<Showing>> {
     const [record = null] = await readOwnShowings(database, urlSigner, ownerId, [id]);
-    return { record, conflicts };
+    return createMutationReply(record, conflicts);
   }
 
   addCollectionRoutes(router, database, showingsContract, {

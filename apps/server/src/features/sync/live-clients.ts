@@ -1,3 +1,4 @@
+import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import { CLOSE_CODES, type ServerMessage } from '@realtor/domain/sync/live-messages';
 import type { WebSocket } from 'ws';
 
@@ -7,7 +8,7 @@ export interface LiveClient {
   socket: WebSocket;
   sessionId: string | null;
   /** Null until the client has authenticated. */
-  userId: string | null;
+  user: StaffMember | null;
   topics: string[];
   hasAnsweredPing: boolean;
 }
@@ -26,7 +27,7 @@ export class LiveClients {
   readonly #clientsByUserId = new Map<string, Set<LiveClient>>();
 
   add(socket: WebSocket): LiveClient {
-    const client: LiveClient = { socket, sessionId: null, userId: null, topics: [], hasAnsweredPing: true };
+    const client: LiveClient = { socket, sessionId: null, user: null, topics: [], hasAnsweredPing: true };
     this.#clients.add(client);
     socket.on('pong', () => {
       client.hasAnsweredPing = true;
@@ -35,10 +36,10 @@ export class LiveClients {
     return client;
   }
 
-  assignUser(client: LiveClient, userId: string): void {
+  assignUser(client: LiveClient, user: StaffMember): void {
     if (this.#clients.has(client)) {
-      client.userId = userId;
-      this.#clientsByUserId.set(userId, (this.#clientsByUserId.get(userId) ?? new Set()).add(client));
+      client.user = user;
+      this.#clientsByUserId.set(user.id, (this.#clientsByUserId.get(user.id) ?? new Set()).add(client));
     }
   }
 
@@ -81,11 +82,11 @@ export class LiveClients {
 
   #remove(client: LiveClient): void {
     this.#clients.delete(client);
-    if (client.userId !== null) {
-      const userClients = this.#clientsByUserId.get(client.userId);
+    if (client.user !== null) {
+      const userClients = this.#clientsByUserId.get(client.user.id);
       userClients?.delete(client);
       if (userClients?.size === 0) {
-        this.#clientsByUserId.delete(client.userId);
+        this.#clientsByUserId.delete(client.user.id);
       }
     }
   }

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { verifyAccessToken } from '../auth/access-tokens.ts';
 import { authenticateToken } from '../auth/authenticate.ts';
 import { type LiveClient, type LiveClients, sendMessage } from './live-clients.ts';
+import { canSubscribe } from './topic-access.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 15_000;
 
@@ -17,21 +18,22 @@ export function serveSocket(socket: WebSocket, clients: LiveClients, dependencie
   let hasSentToken = false;
 
   const authenticationTimer = setTimeout(() => {
-    if (client.userId === null) {
+    if (client.user === null) {
       socket.close(CLOSE_CODES.unauthenticated, 'No authenticate message arrived');
     }
   }, AUTHENTICATION_TIMEOUT_MS);
   socket.on('close', () => clearTimeout(authenticationTimer));
 
   socket.on('message', (data: Buffer) => {
+    const { user } = client;
     const message = parseClientMessage(data.toString());
     if (message instanceof type.errors) {
       socket.close(CLOSE_CODES.invalidMessage, 'The message is not valid');
     } else if (message.type === 'authenticate' && !hasSentToken) {
       hasSentToken = true;
       void authenticateClient(client, message.accessToken, clients, dependencies);
-    } else if (message.type === 'subscribe' && client.userId !== null) {
-      client.topics = message.topics;
+    } else if (message.type === 'subscribe' && user !== null) {
+      client.topics = message.topics.filter((topic) => canSubscribe(user, topic));
     } else {
       socket.close(CLOSE_CODES.invalidMessage, 'Send authenticate once, and wait for ready');
     }
@@ -48,7 +50,7 @@ async function authenticateClient(
     // Set before the session is read, so that a revocation during the read closes the socket.
     client.sessionId = await verifyAccessToken(dependencies, accessToken);
     const user = await authenticateToken(dependencies, accessToken);
-    clients.assignUser(client, user.id);
+    clients.assignUser(client, user);
     sendMessage(client, { type: 'ready' });
   } catch (error) {
     if (error instanceof ApiError) {

@@ -5,6 +5,7 @@ import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { ApiError } from '@realtor/domain/api/api-error';
 import { MAX_UPLOAD_BYTES } from '@realtor/domain/uploads/upload';
+import type { LimitFunction } from 'p-limit';
 import type { Dependencies } from '../../dependencies.ts';
 import { getUncheckedKey } from './object-keys.ts';
 import { storeCheckedFile } from './store-checked-file.ts';
@@ -14,6 +15,7 @@ export async function receiveUpload(
   { database, mediaStorage }: Dependencies,
   objectKey: string,
   request: IncomingMessage,
+  limitChecks: LimitFunction,
 ): Promise<void> {
   checkContentLength(request);
   const upload = await database
@@ -30,7 +32,7 @@ export async function receiveUpload(
   const uncheckedPath = mediaStorage.getPath(uncheckedKey);
   try {
     await writeBody(request, uncheckedPath);
-    const storedFile = await storeCheckedFile(mediaStorage, uncheckedPath, upload);
+    const storedFile = await limitChecks(() => storeCheckedFile(mediaStorage, uncheckedPath, upload));
     await database.updateTable('uploads').set(storedFile).where('id', '=', upload.id).execute();
   } finally {
     await mediaStorage.deleteObject(uncheckedKey);
