@@ -111,3 +111,16 @@ test("a colleague's comment arrives live as an update that opens its request", a
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Updates')).toBeVisible();
 });
+
+test('a recorded result offers a follow-up on its request', async ({ page }) => {
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Showings' }).click();
+  await getButton(page, 'Record result').click();
+  await page.getByRole('radio', { name: 'Liked', exact: true }).click();
+  await getButton(page, 'Save result').click();
+
+  await getButton(page, 'Set a follow-up').click();
+
+  await expect(page).toHaveURL(/\/requests\/.+\/follow-up$/);
+  await expect(page.getByText('In 3 days')).toBeVisible();
+});

@@ -78,16 +78,18 @@ function ShowingHeading({ showing, now }: { showing: Showing; now: Date }): Reac
   const metro = showing.property && formatMetro(showing.property, language);
   return (
     <View style={styles.heading}>
-      <View style={styles.timeLine}>
-        <Text role="heading" variant="title" style={styles.time}>
+      <View style={styles.line}>
+        <Text role="heading" variant="title" style={styles.lineText}>
           {formatDayAndTime(showing.startsAt, now, language)}
         </Text>
         <ShowingStatusBadge showing={showing} now={now} />
+      </View>
+      <View style={styles.line}>
+        <Text variant="row" selectable style={styles.lineText}>
+          {showing.address}
+        </Text>
         <SyncMark state={syncState} />
       </View>
-      <Text variant="row" selectable>
-        {showing.address}
-      </Text>
       {metro !== null && <Text color="textSecondary">{metro}</Text>}
     </View>
   );
@@ -95,12 +97,12 @@ function ShowingHeading({ showing, now }: { showing: Showing; now: Date }): Reac
 
 const styles = StyleSheet.create({
   heading: { gap: 2 },
-  timeLine: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  time: { flexGrow: 1 },
+  lineText: { flexGrow: 1, flexShrink: 1 },
 });

@@ -56,7 +56,11 @@ export function ShowingsScreen(): ReactNode {
         <SegmentedControl options={options} value={tab} onChange={setTab} />
       </Toolbar>
       {status === 'loading' && <CardListSkeleton />}
-      {status === 'unavailable' && <CacheUnavailableState offlineMessage={t('neverDownloaded')} />}
+      {status === 'unavailable' && (
+        <ScrollContent>
+          <CacheUnavailableState offlineMessage={t('neverDownloaded')} />
+        </ScrollContent>
+      )}
       {status === 'ready' && sectionsByTab[tab].length === 0 && <NoShowingsState tab={tab} />}
       {status === 'ready' && sectionsByTab[tab].length > 0 && (
         <ShowingList key={tab} sections={sectionsByTab[tab]} now={now} />
