@@ -23,7 +23,7 @@ await runCommand(async () => {
   const server = await buildDevServer(
     createDependencies(configuration, createLogger('warn'), () => new Date()),
   );
-  await server.listen({ host: '0.0.0.0', port: configuration.port });
+  await server.listen({ host: configuration.host, port: configuration.port });
   const stopBundlers = await startBundlers(configuration);
   closeOnSignal(() => Promise.all([stopBundlers(), server.close(), smtpCatcher.stop()]));
 

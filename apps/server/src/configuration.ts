@@ -3,6 +3,8 @@ import { type } from 'arktype';
 
 export interface Configuration {
   databaseUrl: string;
+  /** The address to listen on. */
+  host: string;
   port: number;
   /** The origin in links and signed URLs, without a trailing slash. */
   publicUrl: string;
@@ -30,6 +32,7 @@ function isPublicOrigin(text: string): boolean {
 
 const environmentSchema = type({
   DATABASE_URL: type(/^postgres(ql)?:\/\//).describe('a postgres:// URL'),
+  HOST: type('string > 0').describe('an address to listen on').default('0.0.0.0'),
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
   PUBLIC_URL: type('string')
     .narrow(isPublicOrigin)
@@ -53,6 +56,7 @@ export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration
   }
   return {
     databaseUrl: settings.DATABASE_URL,
+    host: settings.HOST,
     port: settings.PORT,
     publicUrl: new URL(settings.PUBLIC_URL).origin,
     jwtSecret: settings.JWT_SECRET,

@@ -13,6 +13,6 @@ await runCommand(async () => {
     throw new Error(`Run "npm run db:migrate" first. Pending migrations: ${pendingMigrations.join(', ')}`);
   }
   const server = await buildServer(dependencies);
-  await server.listen({ host: '0.0.0.0', port: configuration.port });
+  await server.listen({ host: configuration.host, port: configuration.port });
   closeOnSignal(() => server.close());
 });

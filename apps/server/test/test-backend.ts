@@ -49,6 +49,7 @@ export class TestBackend {
     const configuration = {
       databaseUrl,
       smtpUrl,
+      host: '127.0.0.1',
       port,
       publicUrl: `http://127.0.0.1:${port}`,
       jwtSecret: randomUUID(),

@@ -88,7 +88,9 @@ export class Router {
       url: route.endpoint.path,
       handler: async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        return outputSchema.assert(await handle(request, reply));
+        const output = await handle(request, reply);
+        // A body would give a 304 reply a wrong Content-Length.
+        return reply.statusCode === 304 ? reply.send() : outputSchema.assert(output);
       },
     });
   }
