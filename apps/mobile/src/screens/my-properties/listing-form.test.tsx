@@ -6,6 +6,16 @@ async function pressButton(name) {
   await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+async function chooseSheetAction(name) {
+  // `press` is ignored here: the sheet's host has pointerEvents="none", and only the phone moves its content out.
+  await fireEvent(await screen.findByRole('button', { name }), 'click', { nativeEvent: {} });
+  // On iOS the sheet stays until the system reports the end of its closing animation.
+  const remainingButton = screen.queryByRole('button', { name });
+  if (remainingButton) {
+    await fireEvent(remainingButton, 'dismiss');
+  }
+}
+
 test('hides rooms and floors for land', async () => {
   await renderApp('/properties/new');
 
@@ -41,10 +51,21 @@ test('links to the settings when the camera permission is denied', async () => {
   adapters.filePicker.takePhoto.mockRejectedValue(new CameraPermissionError());
 
   await pressButton('Add photos');
-  await pressButton('Take a photo');
+  await chooseSheetAction('Take a photo');
 
   await waitFor(() => expect(adapters.linking.openSettings).toHaveBeenCalled());
   expect(adapters.dialogs.confirm).toHaveBeenCalledWith(
     expect.objectContaining({ title: 'Camera access is off' }),
   );
+});
+
+test('starts blank after the typed values were discarded', async () => {
+  await renderApp('/my-properties');
+  await pressButton('Add a property');
+  await fireEvent.changeText(await screen.findByLabelText('Address'), '5 Arbat St');
+
+  await pressButton('Back');
+  await pressButton('Add a property');
+
+  expect(await screen.findByLabelText('Address')).toHaveDisplayValue('');
 });
