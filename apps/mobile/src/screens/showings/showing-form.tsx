@@ -97,7 +97,11 @@ export function ShowingForm({
     onError: (error) => showErrorToast(translateError(error)),
   });
 
-  const submit = handleSubmit((fields) => save.mutate(fields));
+  const submit = handleSubmit(
+    (fields) => save.mutate(fields),
+    // An invalid text field scrolls into view by taking the focus; the time field cannot.
+    ({ startsAt, address }) => startsAt && !address && showErrorToast(t('errors.showing_in_past')),
+  );
   const submitLabel = showingId === null ? t('form.submit') : t('common:save');
   return (
     <ScrollContent

@@ -36,7 +36,9 @@ function ResultSteps({ showing }: { showing: Showing }): ReactNode {
   const [isSaved, setIsSaved] = useState(false);
 
   function finishResult(): void {
-    if (request && !isRequestClosed(request)) {
+    // The showing's client stands for a request that the phone has not downloaded yet.
+    const hasOpenRequest = request ? !isRequestClosed(request) : showing.client !== null;
+    if (hasOpenRequest) {
       playSuccessHaptic();
       setIsSaved(true);
     } else {
