@@ -50,7 +50,6 @@ export function CommentComposer({ onSubmit }: CommentComposerProps): ReactNode {
         <View style={styles.box}>
           <BareInput
             multiline
-            rows={1}
             aria-label={t('placeholder')}
             placeholder={t('placeholder')}
             value={draft}

@@ -1,4 +1,4 @@
-import { listHistoryPeriods, MAX_SCORE, PERIOD_FORMAT } from '@realtor/domain/ratings/rating';
+import { getPeriod, listHistoryPeriods, MAX_SCORE } from '@realtor/domain/ratings/rating';
 import { DateTime } from 'luxon';
 import type { DemoContext } from './demo-context.ts';
 
@@ -24,7 +24,7 @@ const LATEST_SCORES_BY_NAME = new Map([
 const SCORE_OFFSETS = [-9, -3, 4, -6, 2, 0];
 
 export async function seedRatings({ database, staffIds, now }: DemoContext): Promise<void> {
-  const periods = listHistoryPeriods(DateTime.fromJSDate(now).toFormat(PERIOD_FORMAT));
+  const periods = listHistoryPeriods(getPeriod(DateTime.fromJSDate(now)));
   const staff = await database.selectFrom('staff').select(['id', 'fullName']).execute();
 
   const scoresByStaffId = new Map([[staffIds.agent, AGENT_SCORES]]);

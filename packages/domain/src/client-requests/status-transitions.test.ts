@@ -31,7 +31,7 @@ test('an accepted postponement never ends before it was made', async () => {
     fc.integer({ min: -2, max: 2 }),
     fc.constantFrom('Europe/Moscow', 'Asia/Kamchatka', 'America/Santiago', 'Pacific/Honolulu'),
     (editedAtMs, dayOffset, zone) => {
-      const date = DateTime.fromMillis(editedAtMs, { zone }).plus({ days: dayOffset }).toFormat('yyyy-MM-dd');
+      const date = DateTime.fromMillis(editedAtMs, { zone }).plus({ days: dayOffset }).toISODate();
       const postponement = { date, timeZone: zone };
       const now = new Date(editedAtMs);
 

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
-import { formatDay, formatDayAndTime } from './dates.ts';
+import { DateTime } from 'luxon';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { formatDay, formatDayAndTime, formatIsoDate, formatMonth, formatWeekday } from './dates.ts';
 
 const now = new Date(2027, 0, 11, 0, 10);
 
@@ -13,4 +14,18 @@ test('declines the Russian month after a day number', () => {
 
 test('adds the year to a date in another year', () => {
   expect(formatDay('2026-12-20', now, 'en')).toBe('20 December 2026');
+});
+
+test.each([
+  [formatWeekday, 'среда'],
+  [formatMonth, 'январь'],
+])('%o works when formatToParts labels no part, as in Hermes on iOS', (formatName, expected) => {
+  const formatToParts = vi.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValue([]);
+  onTestFinished(() => formatToParts.mockRestore());
+
+  expect(formatName('2027-01-20', 'ru')).toBe(expected);
+});
+
+test('writes an ISO date in Latin digits on a phone whose locale has others', () => {
+  expect(formatIsoDate(DateTime.fromISO('2027-01-08', { locale: 'ar-EG' }))).toBe('2027-01-08');
 });

@@ -16,9 +16,35 @@ export function getDayOffset(isoDate: string, now: Date): number {
   return Math.round(DateTime.fromISO(isoDate).startOf('day').diff(today, 'days').days);
 }
 
+function padNumber(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
+/** `2027-01-08` */
+export function formatIsoDate({ year, month, day }: DateTime): string {
+  return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
+}
+
 /** `14:30` */
 export function formatTime(isoDate: string): string {
-  return DateTime.fromISO(isoDate).toFormat('HH:mm');
+  const { hour, minute } = DateTime.fromISO(isoDate);
+  return `${padNumber(hour, 2)}:${padNumber(minute, 2)}`;
+}
+
+/** `Friday` or `пятница` */
+export function formatWeekday(isoDate: string, language: Language): string {
+  return DateTime.fromISO(isoDate, { locale: LOCALES[language] }).toLocaleString({ weekday: 'long' });
+}
+
+/** `January` or `январь`, in the nominative case. */
+export function formatMonth(isoDate: string, language: Language): string {
+  return DateTime.fromISO(isoDate, { locale: LOCALES[language] }).toLocaleString({ month: 'long' });
+}
+
+/** `8 January`, whatever the year. */
+export function formatDayOfMonth(isoDate: string, language: Language): string {
+  const date = DateTime.fromISO(isoDate, { locale: LOCALES[language] });
+  return date.toLocaleString({ day: 'numeric', month: 'long' });
 }
 
 /** `8 January`, with the year when it differs from that of `now`. */

@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 import { DateTime } from 'luxon';
+import { formatIsoDate } from '../formats/dates.ts';
 import { staffSummarySchema } from '../staff/staff-summary.ts';
 
 export const MAX_SCORE = 100;
 export const HISTORY_MONTH_COUNT = 6;
-export const PERIOD_FORMAT = 'yyyy-MM';
 
 /** The generated column `ratings.light` has the same thresholds. */
 export const MIN_SCORES = { yellow: 40, green: 70 };
@@ -40,10 +40,14 @@ export function findNextLight(score: number): { light: 'yellow' | 'green'; point
   return { light, pointCount: MIN_SCORES[light] - score };
 }
 
+export function getPeriod(date: DateTime): string {
+  return formatIsoDate(date).slice(0, 'YYYY-MM'.length);
+}
+
 /** Returns the periods that the history shows, the earliest first and `lastPeriod` last. */
 export function listHistoryPeriods(lastPeriod: string): string[] {
   const lastMonth = DateTime.fromISO(lastPeriod);
   return Array.from({ length: HISTORY_MONTH_COUNT }, (_, index) =>
-    lastMonth.minus({ months: HISTORY_MONTH_COUNT - 1 - index }).toFormat(PERIOD_FORMAT),
+    getPeriod(lastMonth.minus({ months: HISTORY_MONTH_COUNT - 1 - index })),
   );
 }

@@ -1,5 +1,4 @@
-import { DateTime } from 'luxon';
-import { formatTime } from '../formats/dates.ts';
+import { formatDayOfMonth, formatTime, formatWeekday } from '../formats/dates.ts';
 import type { Language } from '../formats/language.ts';
 import { formatPhone } from '../formats/phone.ts';
 import { formatMetro, formatPrice, formatPropertySummary } from '../properties/property-formats.ts';
@@ -29,7 +28,7 @@ export function formatConfirmation(
   language: Language,
 ): string {
   const texts = TEXTS[language];
-  const day = DateTime.fromISO(startsAt, { locale: language }).toFormat('cccc, d MMMM');
+  const day = `${formatWeekday(startsAt, language)}, ${formatDayOfMonth(startsAt, language)}`;
   const lines = [
     texts.formatHeadline(day, formatTime(startsAt)),
     `${texts.addressLabel}: ${address}`,

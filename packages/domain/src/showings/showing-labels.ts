@@ -1,6 +1,5 @@
-import { DateTime } from 'luxon';
 import { formatClientLabel } from '../client-requests/request-formats.ts';
-import { formatDate, formatDay, getDayOffset } from '../formats/dates.ts';
+import { formatDate, formatDay, formatWeekday, getDayOffset } from '../formats/dates.ts';
 import type { Language } from '../formats/language.ts';
 import type { ShowingClient, ShowingOutcome } from './showing.ts';
 
@@ -50,7 +49,7 @@ export function formatReminder(reminderMin: number | null, language: Language): 
 
 /** `Today, 11 January` or `Thursday, 14 January` */
 export function formatDayHeading(isoDate: string, now: Date, language: Language): string {
-  const weekday = DateTime.fromISO(isoDate, { locale: language }).toFormat('cccc');
+  const weekday = formatWeekday(isoDate, language);
   const dayName = Math.abs(getDayOffset(isoDate, now)) <= 1 ? formatDay(isoDate, now, language) : weekday;
   return `${dayName.charAt(0).toUpperCase()}${dayName.slice(1)}, ${formatDate(isoDate, now, language)}`;
 }

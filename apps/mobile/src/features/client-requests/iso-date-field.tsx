@@ -1,8 +1,7 @@
+import { formatIsoDate } from '@realtor/domain/formats/dates';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { DateTimeField } from '../../ui/date-time-field.tsx';
-
-export const ISO_DATE_FORMAT = 'yyyy-MM-dd';
 
 interface IsoDateFieldProps {
   label: string;
@@ -19,7 +18,7 @@ export function IsoDateField({ value, onChange, ...props }: IsoDateFieldProps): 
       {...props}
       mode="date"
       value={value === null ? null : DateTime.fromISO(value).set({ hour: 12 }).toJSDate()}
-      onChange={(date) => onChange(DateTime.fromJSDate(date).toFormat(ISO_DATE_FORMAT))}
+      onChange={(date) => onChange(formatIsoDate(DateTime.fromJSDate(date)))}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { RequestHeader } from '@realtor/domain/client-requests/client-request';
 import { canPostponeTo } from '@realtor/domain/client-requests/status-transitions';
+import { formatIsoDate } from '@realtor/domain/formats/dates';
 import { dateSchema } from '@realtor/domain/validation/date-schemas';
 import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../ui/chip.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { SubmitButton } from '../../ui/submit-button.tsx';
-import { ISO_DATE_FORMAT, IsoDateField } from './iso-date-field.tsx';
+import { IsoDateField } from './iso-date-field.tsx';
 import { SheetScroll } from './sheet-scroll.tsx';
 import { useRequestChange } from './use-request-change.ts';
 
@@ -57,7 +58,7 @@ export function PostponeForm({ request, onDone }: { request: RequestHeader; onDo
       <SheetScroll>
         <ChipRow label={t('postpone.date')}>
           {PRESETS.map(({ name, duration }) => {
-            const presetDate = today.plus(duration).toFormat(ISO_DATE_FORMAT);
+            const presetDate = formatIsoDate(today.plus(duration));
             return (
               <Chip
                 key={name}
@@ -75,7 +76,7 @@ export function PostponeForm({ request, onDone }: { request: RequestHeader; onDo
           value={date}
           onChange={pickDate}
           error={dateError ? t(`errors.${dateError}`) : undefined}
-          hint={date === today.toFormat(ISO_DATE_FORMAT) ? t('postpone.todayHint') : undefined}
+          hint={date === formatIsoDate(today) ? t('postpone.todayHint') : undefined}
         />
       </SheetScroll>
       <SubmitButton

@@ -1,8 +1,8 @@
+import { formatDayOfMonth, formatTime } from '@realtor/domain/formats/dates';
 import type { Language } from '@realtor/domain/formats/language';
 import type { ShowingFields } from '@realtor/domain/showings/endpoints';
 import { formatReminder, SHOWING_OUTCOME_LABELS } from '@realtor/domain/showings/showing-labels';
 import type { FieldConflict } from '@realtor/domain/sync/merge-edit';
-import { DateTime } from 'luxon';
 import type { ChangeDescription } from '../../offline/collection-definition.ts';
 import type { ShowingChange } from './showing-changes.ts';
 
@@ -43,9 +43,7 @@ function formatFieldValue(field: string, value: unknown, language: Language): st
   if (typeof value !== 'string' || field === 'requestId' || field === 'propertyId') {
     return '';
   }
-  return field === 'startsAt'
-    ? DateTime.fromISO(value, { locale: language }).toFormat('d MMMM, HH:mm')
-    : value;
+  return field === 'startsAt' ? `${formatDayOfMonth(value, language)}, ${formatTime(value)}` : value;
 }
 
 function formatFields(fields: Partial<ShowingFields>, language: Language): string[] {

@@ -1,6 +1,6 @@
 import type { Output, ParsedInput } from '@realtor/domain/api/endpoint';
 import type { listRatingsEndpoint } from '@realtor/domain/ratings/endpoints';
-import { HISTORY_MONTH_COUNT, PERIOD_FORMAT, type Rating } from '@realtor/domain/ratings/rating';
+import { getPeriod, HISTORY_MONTH_COUNT, type Rating } from '@realtor/domain/ratings/rating';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Database } from '../../database/database.ts';
@@ -16,7 +16,7 @@ const ORDER_BY_SORT_ORDER = {
 
 /** Leaves out future months, so that a mistyped year does not hide everyone's rating. */
 function selectRatingsUntil(database: Database, now: Date) {
-  const currentPeriod = DateTime.fromJSDate(now, { zone: EARLIEST_TIME_ZONE }).toFormat(PERIOD_FORMAT);
+  const currentPeriod = getPeriod(DateTime.fromJSDate(now, { zone: EARLIEST_TIME_ZONE }));
   return database.selectFrom('ratings').where('period', '<=', currentPeriod);
 }
 
