@@ -12,7 +12,7 @@ export interface FileUpload {
   onProgress: (fraction: number) => void;
 }
 
-export interface FileDownload {
+interface FileDownload {
   url: string;
   /** The stored copy is found by `id` and `name`. */
   id: string;

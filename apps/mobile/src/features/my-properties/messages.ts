@@ -23,6 +23,7 @@ const en = {
   form: {
     newTitle: 'New property',
     editTitle: 'Edit property',
+    notOwner: 'Not your listing',
     forClient: 'For {{name}}',
     publish: 'Publish',
     published: 'Listing published',
@@ -108,6 +109,7 @@ const ru = {
   form: {
     newTitle: 'Новый объект',
     editTitle: 'Изменить объект',
+    notOwner: 'Это не ваш объект',
     forClient: 'Клиент: {{name}}',
     publish: 'Опубликовать',
     published: 'Объект опубликован',

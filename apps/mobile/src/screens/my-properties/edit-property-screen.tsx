@@ -2,13 +2,14 @@ import { updatePropertyEndpoint } from '@realtor/domain/my-properties/endpoints'
 import { getPropertyValues } from '@realtor/domain/my-properties/listing-form';
 import type { PropertyDetail } from '@realtor/domain/properties/property-detail';
 import { useLocalSearchParams } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useListingDraft } from '../../features/my-properties/listing-draft.ts';
 import { useEditedProperty } from '../../features/my-properties/queries.ts';
 import { ListingFormSkeleton } from '../../features/my-properties/skeletons.tsx';
-import { NotFoundState } from '../../ui/error-state.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
 import { goBack } from '../../ui/go-back.ts';
 import { Header } from '../../ui/header.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
@@ -16,7 +17,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { ListingForm } from './listing-form.tsx';
 
 export function EditPropertyScreen(): ReactNode {
-  const { t } = useTranslation('myProperties');
+  const { t } = useTranslation(['myProperties', 'common']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { user } = useUserScope();
   const propertyQuery = useEditedProperty(id);
@@ -28,7 +29,13 @@ export function EditPropertyScreen(): ReactNode {
           property.owner?.id === user.id ? (
             <EditPropertyForm key={property.id} property={property} />
           ) : (
-            <NotFoundState message={t('errors.not_owner')} />
+            <EmptyState
+              icon={Lock}
+              tone="neutral"
+              title={t('form.notOwner')}
+              message={t('errors.not_owner')}
+              action={{ label: t('common:notFound.action'), onPress: goBack }}
+            />
           )
         }
       </QueryContent>
