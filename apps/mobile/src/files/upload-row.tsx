@@ -9,7 +9,7 @@ import { Button } from '../ui/button.tsx';
 import { IconButton } from '../ui/icon-button.tsx';
 import { IconTile } from '../ui/icon-tile.tsx';
 import { Text } from '../ui/text.tsx';
-import { SPACING } from '../ui/tokens.ts';
+import { ROW_LEADING_SIZE, SPACING } from '../ui/tokens.ts';
 import { useErrorText } from '../ui/use-error-text.ts';
 import { canRetryUpload } from './file-errors.ts';
 import { UploadProgress } from './upload-progress.tsx';
@@ -31,7 +31,11 @@ export function UploadRow({ name, progress, errorCode, onRetry, onRemove }: Uplo
   const hasFailed = errorCode !== null;
   return (
     <View style={styles.row}>
-      <IconTile icon={hasFailed ? CircleAlert : Upload} tone={hasFailed ? 'danger' : 'neutral'} size={40} />
+      <IconTile
+        icon={hasFailed ? CircleAlert : Upload}
+        tone={hasFailed ? 'danger' : 'neutral'}
+        size={ROW_LEADING_SIZE}
+      />
       <View style={styles.details}>
         <Text variant="row" numberOfLines={2}>
           {name}

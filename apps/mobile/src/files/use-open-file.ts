@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAdapters } from '../adapters/adapters.ts';
-import { showErrorToast } from '../ui/toast.tsx';
-import { useErrorText } from '../ui/use-error-text.ts';
+import { useErrorToast } from '../ui/use-error-toast.ts';
 import { runTransfer } from './run-transfer.ts';
 
 interface RemoteFile {
@@ -18,7 +17,7 @@ export function useOpenFile({ id, name, contentType, getUrl }: RemoteFile): {
   isOpening: boolean;
 } {
   const { fileViewer, mediaStore } = useAdapters();
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
 
   async function downloadFile(): Promise<string> {
     const url = await getUrl();
@@ -33,7 +32,7 @@ export function useOpenFile({ id, name, contentType, getUrl }: RemoteFile): {
       const uri = (await mediaStore.findFile(id, name)) ?? (await downloadFile());
       await fileViewer.openFile({ uri, name, contentType });
     },
-    onError: (error) => showErrorToast(translateError(error)),
+    onError: showError,
   });
   return { openFile: () => isPending || mutate(), isOpening: isPending };
 }

@@ -11,15 +11,19 @@ export function Badge({
   label,
   tone = 'neutral',
   icon,
+  leading,
 }: {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  /** A mark that is not an icon. */
+  leading?: ReactNode;
 }): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      {leading}
       {icon && <Icon icon={icon} size={13} color={foreground} />}
       <Text variant="badge" color={foreground} numberOfLines={1}>
         {label}

@@ -6,12 +6,13 @@ interface ChipFieldProps<Value> {
   label: string;
   options: readonly Value[];
   getOptionLabel: (option: Value) => string;
+  /** A value that is not among `options` selects none. */
   value: Value;
   onChange: (value: Value) => void;
 }
 
 /** Picks exactly one of a few options. */
-export function ChipField<Value extends string>({
+export function ChipField<Value extends string | number | null>({
   label,
   options,
   getOptionLabel,
@@ -23,7 +24,7 @@ export function ChipField<Value extends string>({
       <ChipRow label={label}>
         {options.map((option) => (
           <Chip
-            key={option}
+            key={String(option)}
             role="radio"
             isStretched
             label={getOptionLabel(option)}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from './avatar.tsx';
 import { Text } from './text.tsx';
-import { SPACING } from './tokens.ts';
+import { ROW_LEADING_SIZE, SPACING } from './tokens.ts';
 import { useLanguage } from './use-language.ts';
 import { useNow } from './use-now.ts';
 
@@ -26,7 +26,7 @@ export function CommentRow({
   const now = useNow();
   return (
     <View style={styles.row}>
-      <Avatar fullName={author.fullName} avatarUrl={author.avatarUrl} size={40} />
+      <Avatar fullName={author.fullName} avatarUrl={author.avatarUrl} size={ROW_LEADING_SIZE} />
       <View style={styles.body}>
         <View style={styles.heading}>
           <Text variant="bodyStrong">{isOwn ? t('you') : author.fullName}</Text>

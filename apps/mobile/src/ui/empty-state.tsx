@@ -7,7 +7,7 @@ import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { RADII, SPACING, type Tone, TONES } from './tokens.ts';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;

@@ -55,7 +55,7 @@ export function NotFoundState({ message }: { message?: string }): ReactNode {
       tone="neutral"
       title={t('notFound.title')}
       message={message ?? t('notFound.message')}
-      action={{ label: t('notFound.action'), onPress: goBack }}
+      action={{ label: t('goBack'), onPress: goBack }}
     />
   );
 }

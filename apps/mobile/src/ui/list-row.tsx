@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon.tsx';
+import { RowFrame, RowTitles } from './row-frame.tsx';
 import { Text } from './text.tsx';
 import { HEIGHTS, SPACING } from './tokens.ts';
-import { Touchable } from './touchable.tsx';
 
 interface ListRowProps {
   title: string;
@@ -18,32 +18,17 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, detail, action, onPress }: ListRowProps): ReactNode {
-  const content = (
-    <>
+  return (
+    <RowFrame
+      onPress={onPress}
+      action={action && <View style={styles.action}>{action}</View>}
+      contentStyle={styles.content}
+    >
       {leading}
-      <View style={styles.texts}>
-        <Text variant="row">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowTitles variant="row" title={title} subtitle={subtitle} />
       {detail}
       {onPress && !action && <Icon icon={ChevronRight} color="textSecondary" />}
-    </>
-  );
-  return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {action && <View style={styles.action}>{action}</View>}
-    </View>
+    </RowFrame>
   );
 }
 
@@ -62,17 +47,7 @@ export function ValueRow({ label, value }: { label: string; value: string }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  content: {
-    flex: 1,
-    minHeight: HEIGHTS.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
-  },
-  texts: { flex: 1 },
+  content: { minHeight: HEIGHTS.button, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   action: { marginLeft: -SPACING.sm, paddingRight: SPACING.md },
   valueRow: { flexDirection: 'row', gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   valueLabel: { maxWidth: '55%' },

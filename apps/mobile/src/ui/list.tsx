@@ -1,13 +1,16 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RowGroupItem } from './card.tsx';
 import { useBottomInset } from './insets.ts';
 import { SPACING } from './tokens.ts';
 import { useRefreshControl } from './use-refresh-control.tsx';
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'contentContainerStyle'> {
   onRefresh?: () => Promise<unknown>;
-  /** False for rows that touch, such as `RowGroupItem`. */
+  /** Draws all rows as one `RowGroup`. */
+  isGrouped?: boolean;
+  /** False for a list that forms several groups from `RowGroupItem`s. */
   hasGaps?: boolean;
   /** Room for something that floats over the end of the list. */
   extraBottomPadding?: number;
@@ -16,11 +19,23 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'cont
 /** A virtualized list with the screen's margins and pull to refresh. */
 export function List<Item>({
   onRefresh,
-  hasGaps = true,
+  isGrouped = false,
+  hasGaps = !isGrouped,
   extraBottomPadding = 0,
+  renderItem,
   ...props
 }: ListProps<Item>): ReactNode {
   const paddingBottom = useBottomInset() + SPACING.lg + extraBottomPadding;
+  const rowCount = props.data?.length ?? 0;
+
+  function renderGroupedItem(info: ListRenderItemInfo<Item>): ReactElement {
+    return (
+      <RowGroupItem isFirst={info.index === 0} isLast={info.index === rowCount - 1}>
+        {renderItem?.(info)}
+      </RowGroupItem>
+    );
+  }
+
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -30,6 +45,7 @@ export function List<Item>({
       refreshControl={useRefreshControl(onRefresh)}
       ItemSeparatorComponent={hasGaps ? Gap : undefined}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+      renderItem={isGrouped ? renderGroupedItem : renderItem}
       {...props}
     />
   );

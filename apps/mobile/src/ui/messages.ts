@@ -1,5 +1,6 @@
 const en = {
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   choose: 'Choose',
   clear: 'Clear',
@@ -12,6 +13,8 @@ const en = {
   saved: 'Saved',
   share: 'Share',
   call: 'Call',
+  copyText: 'Copy text',
+  copied: 'Text copied',
   you: 'You',
   retry: 'Try again',
   showMore: 'Show more',
@@ -22,7 +25,6 @@ const en = {
   notFound: {
     title: 'Not found',
     message: 'It may have been removed or handed to a colleague.',
-    action: 'Go back',
   },
   noResults: { title: 'Nothing found', message: 'Check the spelling or try fewer words.' },
   discard: {
@@ -63,6 +65,7 @@ const en = {
 
 const ru = {
   back: 'Назад',
+  goBack: 'Вернуться',
   cancel: 'Отмена',
   choose: 'Выбрать',
   clear: 'Очистить',
@@ -75,6 +78,8 @@ const ru = {
   saved: 'Сохранено',
   share: 'Поделиться',
   call: 'Позвонить',
+  copyText: 'Копировать текст',
+  copied: 'Текст скопирован',
   you: 'Вы',
   retry: 'Повторить',
   showMore: 'Показать ещё',
@@ -85,7 +90,6 @@ const ru = {
   notFound: {
     title: 'Не найдено',
     message: 'Возможно, запись удалили или передали коллеге.',
-    action: 'Вернуться',
   },
   noResults: { title: 'Ничего не найдено', message: 'Проверьте написание или сократите запрос.' },
   discard: {

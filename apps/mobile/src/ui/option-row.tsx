@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { playSelectionHaptic } from './haptics.ts';
 import { Icon } from './icon.tsx';
-import { Text } from './text.tsx';
+import { RowTitles } from './row-frame.tsx';
 import { createStyles } from './theme.ts';
 import { HEIGHTS, RADII, SPACING } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
@@ -37,14 +37,7 @@ export function OptionRow({
       style={styles.row}
     >
       {leading}
-      <View style={styles.texts}>
-        <Text variant="input">{label}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowTitles variant="input" title={label} subtitle={subtitle} />
       <View
         style={[styles.mark, role === 'checkbox' && styles.squareMark, isSelected && styles.selectedMark]}
       >
@@ -63,7 +56,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+
   mark: {
     width: 22,
     height: 22,

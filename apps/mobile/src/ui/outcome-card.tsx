@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from './card.tsx';
 import { IconTile } from './icon-tile.tsx';
 import { Text } from './text.tsx';
-import { SPACING, type Tone } from './tokens.ts';
+import { ROW_LEADING_SIZE, SPACING, type Tone } from './tokens.ts';
 import { useLanguage } from './use-language.ts';
 import { useNow } from './use-now.ts';
 
@@ -26,7 +26,7 @@ export function OutcomeCard({ icon, tone, title, time, note, children }: Outcome
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile icon={icon} tone={tone} size={40} />
+        <IconTile icon={icon} tone={tone} size={ROW_LEADING_SIZE} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
           {time !== null && (

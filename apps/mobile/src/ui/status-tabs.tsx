@@ -1,5 +1,5 @@
-import { formatInteger } from '@realtor/domain/formats/numbers';
 import type { ReactNode } from 'react';
+import { formatCountLabel } from './count-label.ts';
 import { Toolbar } from './screen.tsx';
 import { SegmentedControl } from './segmented-control.tsx';
 
@@ -22,7 +22,7 @@ export function StatusTabs<Status extends string>({
 }: StatusTabsProps<Status>): ReactNode {
   const options = statuses.map((status) => ({
     value: status,
-    label: counts?.[status] ? `${getLabel(status)} ${formatInteger(counts[status])}` : getLabel(status),
+    label: formatCountLabel(getLabel(status), counts?.[status]),
   }));
   return (
     <Toolbar>

@@ -85,5 +85,8 @@ export const RADII = { card: 16, button: 14, field: 12, badge: 7, sheet: 28, rou
 
 export const HEIGHTS = { button: 52, field: 48, touchTarget: 44, chip: 36, header: 56, tabBar: 56 };
 
+/** The avatar, icon tile or thumbnail at the start of a two-line row. */
+export const ROW_LEADING_SIZE = 40;
+
 /** Layouts hold up to this multiple of the default text size. */
 export const MAX_FONT_SCALE = 1.5;

@@ -9,14 +9,16 @@ import { Button } from '../../ui/button.tsx';
 import { FormTextField } from '../../ui/form-fields.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { Text } from '../../ui/text.tsx';
-import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
+import { showSuccessToast } from '../../ui/toast.tsx';
 import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { PasswordField } from './credential-fields.tsx';
 import { useSession } from './session-context.ts';
 import { useRequestResetCode } from './use-request-reset-code.ts';
 
 export function ConfirmCodeForm({ email }: { email: string }): ReactNode {
   const { t } = useTranslation('auth');
+  const showError = useErrorToast();
   const { translateError } = useErrorText();
   const session = useSession();
   const requestCode = useRequestResetCode();
@@ -33,7 +35,7 @@ export function ConfirmCodeForm({ email }: { email: string }): ReactNode {
   function resendCode(): void {
     requestCode.mutate(email, {
       onSuccess: () => showSuccessToast(t('reset.resent')),
-      onError: (error) => showErrorToast(translateError(error)),
+      onError: showError,
     });
   }
 

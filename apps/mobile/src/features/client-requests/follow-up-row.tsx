@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { showSuccessToast } from '../../ui/toast.tsx';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { useRequestChange } from './use-request-change.ts';
@@ -32,7 +32,7 @@ export function FollowUpRow({
   onPress,
 }: FollowUpRowProps): ReactNode {
   const { t } = useTranslation('clientRequests');
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const language = useLanguage();
   const now = useNow();
   const finish = useRequestChange(() => showSuccessToast(t('followUp.finished')));
@@ -45,7 +45,7 @@ export function FollowUpRow({
 
   function finishFollowUp(): void {
     finish.mutate(createFollowUpChange(request, null), {
-      onError: (error) => showErrorToast(translateError(error)),
+      onError: showError,
     });
   }
 

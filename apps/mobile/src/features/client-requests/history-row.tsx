@@ -9,10 +9,9 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
-import { Icon } from '../../ui/icon.tsx';
-import { Text } from '../../ui/text.tsx';
+import { IconText } from '../../ui/icon-text.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
 
@@ -52,16 +51,12 @@ export function HistoryRow({ event }: { event: RequestEvent }): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
-      <Icon icon={ICONS[kind]} size={15} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.text}>
-        {`${describeEvent()} · ${formatDay(createdAt, now, language)}`}
-      </Text>
-    </View>
+    <IconText
+      icon={ICONS[kind]}
+      text={`${describeEvent()} · ${formatDay(createdAt, now, language)}`}
+      style={styles.row}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  text: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ row: { justifyContent: 'center' } });

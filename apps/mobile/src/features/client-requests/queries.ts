@@ -9,13 +9,13 @@ import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanst
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 
-const QUERY_KEY = 'client-requests';
+const REQUESTS_KEY = ['client-requests'];
 
 /** Reads a request that the phone does not hold. A null `id` reads nothing. */
 export function useRemoteRequest(id: string | null): UseQueryResult<ClientRequest> {
   const { api } = useUserScope();
   return useQuery({
-    queryKey: [QUERY_KEY, 'record', id],
+    queryKey: [...REQUESTS_KEY, 'record', id],
     queryFn: id === null ? skipToken : () => api.call(getRequestEndpoint, { id }),
   });
 }
@@ -23,7 +23,7 @@ export function useRemoteRequest(id: string | null): UseQueryResult<ClientReques
 export function useRequestSearch(search: RawInput<typeof searchRequestsEndpoint>) {
   const { api } = useUserScope();
   return usePagedQuery({
-    queryKey: [QUERY_KEY, 'search', search],
+    queryKey: [...REQUESTS_KEY, 'search', search],
     fetchPage: (offset) => api.call(searchRequestsEndpoint, { ...search, offset }),
   });
 }
@@ -44,5 +44,5 @@ export function useColleaguesOfClient(phone: string | null): string[] {
 /** Returns the function to call after a write to another agent's request. */
 export function useInvalidateRemoteRequests(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY] });
+  return () => queryClient.invalidateQueries({ queryKey: REQUESTS_KEY });
 }

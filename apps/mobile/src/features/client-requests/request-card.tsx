@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { IconText } from '../../ui/icon-text.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING, TONES } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -22,7 +22,7 @@ interface RequestCardProps {
 export function RequestCard({ request, districtNames, statusLine }: RequestCardProps): ReactNode {
   const language = useLanguage();
   const { id, number, creator, owner } = request;
-  const statusColor = TONES[statusLine.tone].foreground;
+
   // Numbers count per creator, so a transferred request could share its number with one of the owner's.
   const creatorSuffix = creator.id === owner.id ? '' : ` · ${formatInitials(creator.fullName)}`;
 
@@ -42,12 +42,13 @@ export function RequestCard({ request, districtNames, statusLine }: RequestCardP
       <Text color="textSecondary" numberOfLines={2}>
         {formatRequestCriteria(request, districtNames, language)}
       </Text>
-      <View style={[styles.row, styles.statusLine]}>
-        <Icon icon={statusLine.icon} size={16} color={statusColor} />
-        <Text variant="caption" color={statusColor} numberOfLines={2} style={styles.text}>
-          {statusLine.text}
-        </Text>
-      </View>
+      <IconText
+        icon={statusLine.icon}
+        text={statusLine.text}
+        color={TONES[statusLine.tone].foreground}
+        numberOfLines={2}
+        style={styles.statusLine}
+      />
     </Card>
   );
 }

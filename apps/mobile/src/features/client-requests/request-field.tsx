@@ -4,7 +4,8 @@ import { REQUEST_TYPE_LABELS } from '@realtor/domain/client-requests/request-lab
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup, RowGroupItem } from '../../ui/card.tsx';
+import { CacheContent } from '../../ui/cache-content.tsx';
+import { RowGroup } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { List } from '../../ui/list.tsx';
 import { OptionRow } from '../../ui/option-row.tsx';
@@ -12,7 +13,6 @@ import { PickerField } from '../../ui/picker-field.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { CardListSkeleton } from '../../ui/skeleton.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useRequest, useRequests } from './use-requests.ts';
 
@@ -83,28 +83,27 @@ function RequestOptions({ value, onChange, isOptional, types }: RequestChoice): 
       {options.length > 0 && (
         <List
           data={options}
-          hasGaps={false}
+          isGrouped
           keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <RowGroupItem isFirst={index === 0} isLast={index === options.length - 1}>
-              <OptionRow
-                label={formatClientLabel(item)}
-                subtitle={`${REQUEST_TYPE_LABELS[language][item.type]} · ${formatRequestCriteria(item, [], language)}`}
-                isSelected={item.id === value}
-                onPress={() => onChange(item.id)}
-              />
-            </RowGroupItem>
+          renderItem={({ item }) => (
+            <OptionRow
+              label={formatClientLabel(item)}
+              subtitle={`${REQUEST_TYPE_LABELS[language][item.type]} · ${formatRequestCriteria(item, [], language)}`}
+              isSelected={item.id === value}
+              onPress={() => onChange(item.id)}
+            />
           )}
         />
       )}
-      {options.length === 0 && status === 'loading' && <CardListSkeleton />}
-      {options.length === 0 && status !== 'loading' && (
-        <EmptyState
-          icon={UserRound}
-          tone="neutral"
-          title={t('picker.emptyTitle')}
-          message={t('picker.emptyMessage')}
-        />
+      {options.length === 0 && (
+        <CacheContent status={status} offlineMessage={t('list.notDownloaded')}>
+          <EmptyState
+            icon={UserRound}
+            tone="neutral"
+            title={t('picker.emptyTitle')}
+            message={t('picker.emptyMessage')}
+          />
+        </CacheContent>
       )}
     </>
   );

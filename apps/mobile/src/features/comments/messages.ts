@@ -1,6 +1,9 @@
 const en = {
   placeholder: 'Add a comment',
   send: 'Send comment',
+  count_one: '{{count}} comment',
+  count_other: '{{count}} comments',
+  unsent: 'Your comment was not sent',
   tooLong_one: 'The comment is {{count}} character too long',
   tooLong_other: 'The comment is {{count}} characters too long',
 };
@@ -8,6 +11,10 @@ const en = {
 const ru = {
   placeholder: 'Добавить комментарий',
   send: 'Отправить комментарий',
+  count_one: '{{count}} комментарий',
+  count_few: '{{count}} комментария',
+  count_many: '{{count}} комментариев',
+  unsent: 'Ваш комментарий не отправлен',
   tooLong_one: 'Сократите комментарий на {{count}} символ',
   tooLong_few: 'Сократите комментарий на {{count}} символа',
   tooLong_many: 'Сократите комментарий на {{count}} символов',

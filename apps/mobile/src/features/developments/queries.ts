@@ -3,15 +3,16 @@ import {
   listDevelopmentPropertiesEndpoint,
 } from '@realtor/domain/developments/endpoints';
 import { useQuery } from '@tanstack/react-query';
+import { PROPERTIES_KEY } from '../../api/query-keys.ts';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 
-// Keys start with `properties`, because a change to a listing also changes its development.
+// Keys start with `PROPERTIES_KEY`, because a change to a listing also changes its development.
 
 export function useDevelopment(id: string) {
   const { api } = useUserScope();
   return useQuery({
-    queryKey: ['properties', 'development', id],
+    queryKey: [...PROPERTIES_KEY, 'development', id],
     queryFn: () => api.call(getDevelopmentEndpoint, { id }),
   });
 }
@@ -19,7 +20,7 @@ export function useDevelopment(id: string) {
 export function useDevelopmentProperties(id: string) {
   const { api } = useUserScope();
   return usePagedQuery({
-    queryKey: ['properties', 'in-development', id],
+    queryKey: [...PROPERTIES_KEY, 'in-development', id],
     fetchPage: (offset) => api.call(listDevelopmentPropertiesEndpoint, { id, offset }),
   });
 }

@@ -3,7 +3,7 @@ import { normalizeSearchText } from '@realtor/domain/formats/search-text';
 import { MAX_BATCH_SIZE } from '@realtor/domain/sync/collection';
 import type { CollectionDefinition } from '../../offline/collection-definition.ts';
 
-export type District = Pick<DistrictRecord, 'id' | 'name'>;
+type District = Pick<DistrictRecord, 'id' | 'name'>;
 
 export const districtsCollection: CollectionDefinition<DistrictRecord, District> = {
   contract: districtsContract,

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { useDistricts } from './use-districts.ts';
+import { useEntries } from '../../offline/hooks.ts';
+import { districtsCollection } from './districts-collection.ts';
 
 /** Returns a function that names district ids, skipping those that the phone has not downloaded. */
 export function useDistrictNames(): (districtIds: readonly number[]) => string[] {
-  const { districts } = useDistricts();
+  const { entries } = useEntries(districtsCollection);
   return useMemo(() => {
-    const namesById = new Map(districts.map(({ id, name }) => [id, name]));
+    const namesById = new Map(entries.map(({ summary }) => [summary.id, summary.name]));
     return (districtIds) => districtIds.flatMap((id) => namesById.get(id) ?? []);
-  }, [districts]);
+  }, [entries]);
 }

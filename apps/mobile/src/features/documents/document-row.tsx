@@ -18,9 +18,10 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useColors } from '../../ui/theme.ts';
-import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
+import { showSuccessToast } from '../../ui/toast.tsx';
+import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 
 interface DocumentRowProps {
@@ -47,7 +48,7 @@ export function DocumentRow({ requestId, requestDocument, now, isReadOnly }: Doc
 
   return (
     <ListRow
-      leading={<IconTile icon={mime === 'application/pdf' ? FileText : ImageIcon} size={40} />}
+      leading={<IconTile icon={mime === 'application/pdf' ? FileText : ImageIcon} size={ROW_LEADING_SIZE} />}
       title={name}
       subtitle={(uploader.id === user.id ? details : [...details, uploader.fullName]).join(' · ')}
       detail={
@@ -76,7 +77,7 @@ function useDocumentDeletion(
   { id, name }: RequestDocument,
 ): { requestDeletion: () => Promise<void>; isDeleting: boolean } {
   const { t } = useTranslation(['documents', 'common']);
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const { mediaStore } = useAdapters();
   const { api } = useUserScope();
   const offline = useOffline();
@@ -89,7 +90,7 @@ function useDocumentDeletion(
       await mediaStore.deleteFile(id);
     },
     onSuccess: () => showSuccessToast(t('deleted')),
-    onError: (error) => showErrorToast(translateError(error)),
+    onError: showError,
   });
 
   async function requestDeletion(): Promise<void> {

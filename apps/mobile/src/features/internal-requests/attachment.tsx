@@ -12,6 +12,7 @@ import { RowGroup } from '../../ui/card.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 
 interface AttachmentProps {
   upload: FileUploadState;
@@ -49,7 +50,7 @@ export function Attachment({ upload, label, acceptsDocuments }: AttachmentProps)
     <RowGroup>
       {sentFile ? (
         <ListRow
-          leading={<IconTile icon={Check} tone="success" size={40} />}
+          leading={<IconTile icon={Check} tone="success" size={ROW_LEADING_SIZE} />}
           title={sentFile.name}
           subtitle={t('attachment.uploaded')}
           action={

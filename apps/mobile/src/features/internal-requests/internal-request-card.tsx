@@ -2,13 +2,13 @@ import { formatRequestNumber } from '@realtor/domain/client-requests/request-for
 import { formatDayAndTime } from '@realtor/domain/formats/dates';
 import type { InternalRequestHeader } from '@realtor/domain/internal-requests/internal-request';
 import { router } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
 import { Card } from '../../ui/card.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { CommentCount } from '../../ui/comment-count.tsx';
+import { IconText } from '../../ui/icon-text.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -47,18 +47,8 @@ export function InternalRequestCard({
         {details.filter(Boolean).join(' · ')}
       </Text>
       <View style={[styles.line, styles.progress]}>
-        <Icon icon={progress.icon} size={16} color={progress.tone} />
-        <Text variant="caption" color={progress.tone} style={styles.stretched}>
-          {progress.text}
-        </Text>
-        {commentCount > 0 && (
-          <View role="img" aria-label={t('list.commentCount', { count: commentCount })} style={styles.line}>
-            <Icon icon={MessageCircle} size={16} color="textSecondary" />
-            <Text variant="caption" color="textSecondary">
-              {commentCount}
-            </Text>
-          </View>
-        )}
+        <IconText icon={progress.icon} text={progress.text} color={progress.tone} style={styles.stretched} />
+        <CommentCount count={commentCount} />
       </View>
     </Card>
   );

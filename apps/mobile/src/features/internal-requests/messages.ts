@@ -20,8 +20,6 @@ const en = {
     emptyForAgent: 'Ask the office to redraw a plan, check a deal or help with anything else.',
     emptyForOffice: 'Requests for your role appear here as colleagues send them.',
     create: 'New internal request',
-    commentCount_one: '{{count}} comment',
-    commentCount_other: '{{count}} comments',
   },
   form: {
     kind: 'What you need',
@@ -113,9 +111,6 @@ const ru = {
     emptyForAgent: 'Попросите офис перерисовать планировку, проверить сделку или помочь с другим делом.',
     emptyForOffice: 'Заявки для вашей роли появятся здесь, когда их отправят коллеги.',
     create: 'Новая внутренняя заявка',
-    commentCount_one: '{{count}} комментарий',
-    commentCount_few: '{{count}} комментария',
-    commentCount_many: '{{count}} комментариев',
   },
   form: {
     kind: 'Что нужно',

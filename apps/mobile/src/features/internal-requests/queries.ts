@@ -14,8 +14,8 @@ import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useLiveTopic } from '../../offline/hooks.ts';
 
-/** The first element of every query key of internal requests. */
-export const INTERNAL_REQUESTS_KEY = 'internal-requests';
+/** The start of every query key of internal requests. */
+export const INTERNAL_REQUESTS_KEY = ['internal-requests'];
 
 /** Refetches `query` when a request that the user wrote, or one for the user's role, changes. */
 function useLiveRefetch(query: { refetch: () => unknown }): void {
@@ -28,7 +28,7 @@ export function useInternalRequests(
 ): UseInfiniteQueryResult<Page<InternalRequestHeader>> {
   const { api } = useUserScope();
   const query = usePagedQuery({
-    queryKey: [INTERNAL_REQUESTS_KEY, 'list', status],
+    queryKey: [...INTERNAL_REQUESTS_KEY, 'list', status],
     fetchPage: (offset) => api.call(listInternalRequestsEndpoint, { status, offset }),
   });
   useLiveRefetch(query);
@@ -38,7 +38,7 @@ export function useInternalRequests(
 export function useInternalRequest(id: string): UseQueryResult<InternalRequest> {
   const { api } = useUserScope();
   const query = useQuery({
-    queryKey: [INTERNAL_REQUESTS_KEY, 'detail', id],
+    queryKey: [...INTERNAL_REQUESTS_KEY, 'detail', id],
     queryFn: () => api.call(getInternalRequestEndpoint, { id }),
   });
   useLiveRefetch(query);
@@ -48,7 +48,7 @@ export function useInternalRequest(id: string): UseQueryResult<InternalRequest> 
 export function useInternalRequestCounts(): Record<InternalRequestStatus, number> | undefined {
   const { api } = useUserScope();
   const query = useQuery({
-    queryKey: [INTERNAL_REQUESTS_KEY, 'counts'],
+    queryKey: [...INTERNAL_REQUESTS_KEY, 'counts'],
     queryFn: () => api.call(countInternalRequestsEndpoint, {}),
   });
   useLiveRefetch(query);

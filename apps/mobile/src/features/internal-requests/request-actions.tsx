@@ -11,38 +11,39 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PROPERTIES_KEY } from '../../api/query-keys.ts';
 import { useIdempotentCall } from '../../api/use-idempotent-call.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { Button } from '../../ui/button.tsx';
 import { goBack } from '../../ui/go-back.ts';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
+import { showSuccessToast } from '../../ui/toast.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { INTERNAL_REQUESTS_KEY } from './queries.ts';
 import { useInternalWrite } from './use-internal-write.ts';
 
 /** The buttons for the step that the user can take next, if there is one. */
 export function NextActionButtons({ request }: { request: InternalRequest }): ReactNode {
   const { t } = useTranslation('internalRequests');
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const { user } = useUserScope();
   const queryClient = useQueryClient();
   const take = useInternalWrite(takeInternalRequestEndpoint);
   const release = useInternalWrite(releaseInternalRequestEndpoint);
   const addPlan = useInternalWrite(addRedrawnPlanEndpoint);
   const { id } = request;
-  const feedback = {
+  const callbacks = {
     onSuccess: playSuccessHaptic,
-    onError: (error: Error) => showErrorToast(translateError(error)),
+    onError: showError,
   };
 
   function addPlanToListing(): void {
     addPlan.mutate(
       { id },
-      { ...feedback, onSettled: () => queryClient.invalidateQueries({ queryKey: ['properties'] }) },
+      { ...callbacks, onSettled: () => queryClient.invalidateQueries({ queryKey: PROPERTIES_KEY }) },
     );
   }
 
@@ -52,7 +53,7 @@ export function NextActionButtons({ request }: { request: InternalRequest }): Re
         <Button
           label={t('detail.take')}
           isBusy={take.isPending}
-          onPress={() => take.mutate({ id }, feedback)}
+          onPress={() => take.mutate({ id }, callbacks)}
         />
       );
     case 'finish':
@@ -62,7 +63,7 @@ export function NextActionButtons({ request }: { request: InternalRequest }): Re
             variant="muted"
             label={t('detail.release')}
             isBusy={release.isPending}
-            onPress={() => release.mutate({ id }, feedback)}
+            onPress={() => release.mutate({ id }, callbacks)}
             style={styles.button}
           />
           <Button
@@ -82,7 +83,7 @@ export function NextActionButtons({ request }: { request: InternalRequest }): Re
 /** Shown to the author until someone takes the request. */
 export function WithdrawButton({ request }: { request: InternalRequest }): ReactNode {
   const { t } = useTranslation('internalRequests');
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const { user } = useUserScope();
   const confirm = useConfirm();
   const queryClient = useQueryClient();
@@ -92,8 +93,8 @@ export function WithdrawButton({ request }: { request: InternalRequest }): React
       showSuccessToast(t('detail.withdrawn'));
       goBack();
     },
-    onError: (error) => showErrorToast(translateError(error)),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: [INTERNAL_REQUESTS_KEY] }),
+    onError: showError,
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: INTERNAL_REQUESTS_KEY }),
   });
 
   async function confirmWithdrawal(): Promise<void> {

@@ -13,7 +13,7 @@ export function useInternalWrite<E extends Endpoint>(
     mutationFn: useIdempotentCall(endpoint),
     onSettled: async (_reply, error) => {
       if (!isTransientFailure(error)) {
-        await queryClient.invalidateQueries({ queryKey: [INTERNAL_REQUESTS_KEY] });
+        await queryClient.invalidateQueries({ queryKey: INTERNAL_REQUESTS_KEY });
       }
     },
   });

@@ -2,8 +2,8 @@ import { ApiError } from '@realtor/domain/api/api-error';
 import type { RawInput } from '@realtor/domain/api/endpoint';
 import { clientRequestsContract } from '@realtor/domain/client-requests/endpoints';
 import {
-  type Decision,
   decideApplicationEndpoint,
+  type Decision,
   submitApplicationEndpoint,
 } from '@realtor/domain/mortgages/endpoints';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
@@ -20,7 +20,7 @@ export function useSubmitApplication(): UseMutationResult<unknown, Error, Submis
   return useMutation({
     mutationFn: (input: Submission) =>
       offline.writeOnline(clientRequestsContract, input.requestId, () => submit(input)),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: [APPLICATIONS_KEY] }),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: APPLICATIONS_KEY }),
     // A refusal usually means that the phone's copy of the program or of the request is out of date.
     onError: (error) => error instanceof ApiError && offline.loop.refresh(),
   });
@@ -32,7 +32,7 @@ export function useDecideApplication(id: string): UseMutationResult<unknown, Err
   return useMutation({
     mutationFn: (decision: Decision) => decide({ id, ...decision }),
     onSuccess: (application) =>
-      queryClient.setQueryData([APPLICATIONS_KEY, 'detail', id], application ?? undefined),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: [APPLICATIONS_KEY] }),
+      queryClient.setQueryData([...APPLICATIONS_KEY, 'detail', id], application ?? undefined),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: APPLICATIONS_KEY }),
   });
 }

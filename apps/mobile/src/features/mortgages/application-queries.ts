@@ -12,8 +12,8 @@ import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useLiveTopic } from '../../offline/hooks.ts';
 
-/** The first element of every query key of applications. */
-export const APPLICATIONS_KEY = 'mortgage-applications';
+/** The start of every query key of applications. */
+export const APPLICATIONS_KEY = ['mortgage-applications'];
 
 /** Refetches `query` when an application that the user can list changes. */
 function useLiveApplications(query: { refetch: () => unknown }): void {
@@ -24,7 +24,7 @@ function useLiveApplications(query: { refetch: () => unknown }): void {
 export function useApplications(status: ApplicationStatus): UseInfiniteQueryResult<Page<ApplicationDetail>> {
   const { api } = useUserScope();
   const query = usePagedQuery({
-    queryKey: [APPLICATIONS_KEY, 'list', status],
+    queryKey: [...APPLICATIONS_KEY, 'list', status],
     fetchPage: (offset) => api.call(listApplicationsEndpoint, { status, offset }),
   });
   useLiveApplications(query);
@@ -34,7 +34,7 @@ export function useApplications(status: ApplicationStatus): UseInfiniteQueryResu
 export function useApplication(id: string): UseQueryResult<ApplicationDetail> {
   const { api } = useUserScope();
   const query = useQuery({
-    queryKey: [APPLICATIONS_KEY, 'detail', id],
+    queryKey: [...APPLICATIONS_KEY, 'detail', id],
     queryFn: () => api.call(getApplicationEndpoint, { id }),
   });
   useLiveApplications(query);
@@ -44,7 +44,7 @@ export function useApplication(id: string): UseQueryResult<ApplicationDetail> {
 export function useApplicationCounts(): Record<ApplicationStatus, number> | undefined {
   const { api } = useUserScope();
   const query = useQuery({
-    queryKey: [APPLICATIONS_KEY, 'counts'],
+    queryKey: [...APPLICATIONS_KEY, 'counts'],
     queryFn: () => api.call(countApplicationsEndpoint, {}),
   });
   useLiveApplications(query);

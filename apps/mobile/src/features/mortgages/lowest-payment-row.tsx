@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { usePrograms } from './use-programs.ts';
 
@@ -26,7 +27,7 @@ export function LowestPaymentRow({ price, requestId }: { price: number; requestI
   });
   return (
     <ListRow
-      leading={<IconTile icon={Percent} size={40} />}
+      leading={<IconTile icon={Percent} size={ROW_LEADING_SIZE} />}
       title={
         lowest ? t('lowest.title', { payment: formatRoubles(lowest.monthlyPayment) }) : t('calculator.title')
       }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card.tsx';
+import { Figure } from '../../ui/figure.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -27,12 +28,7 @@ export function QuoteCard({ loan }: { loan: Loan }): ReactNode {
       </Text>
       <View style={styles.figures}>
         {figures.map(({ label, value }) => (
-          <View key={label} accessible style={styles.figure}>
-            <Text variant="headline">{value}</Text>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-          </View>
+          <Figure key={label} label={label} value={value} />
         ))}
       </View>
     </Card>
@@ -42,5 +38,4 @@ export function QuoteCard({ loan }: { loan: Loan }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 0 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.md },
-  figure: { flexGrow: 1 },
 });

@@ -5,8 +5,7 @@ import type { MortgageProgram } from '@realtor/domain/mortgages/program';
 import { calculateEarlyRepayment, calculateMonthlyPayment } from '@realtor/domain/mortgages/repayment';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/adapters.ts';
-import { showErrorToast } from '../../ui/toast.tsx';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 
 /** Returns a function that opens the share sheet with the quote as text. */
@@ -14,7 +13,7 @@ export function useShareQuote(program: MortgageProgram, terms: LoanTerms, extraP
   const { t } = useTranslation('mortgages');
   const language = useLanguage();
   const { shareSheet } = useAdapters();
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
 
   return () => {
     const loan = createLoan(terms, program.rate);
@@ -35,8 +34,6 @@ export function useShareQuote(program: MortgageProgram, terms: LoanTerms, extraP
       saved: formatRoubles(interestSaved),
     });
     const paragraphs = extraPayment > 0 ? [quote, payMore] : [quote];
-    shareSheet
-      .shareText([...paragraphs, t('estimateNotice')].join('\n\n'))
-      .catch((error: unknown) => showErrorToast(translateError(error)));
+    shareSheet.shareText([...paragraphs, t('estimateNotice')].join('\n\n')).catch(showError);
   };
 }

@@ -5,13 +5,13 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FormHeading } from '../../ui/form-heading.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Photo } from '../../ui/photo.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADII, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { FormHeading } from './form-heading.tsx';
 import { MediaGrid } from './media-grid.tsx';
 import { type MediaSubject, useMediaItems } from './use-media-items.ts';
 

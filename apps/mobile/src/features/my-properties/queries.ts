@@ -2,10 +2,9 @@ import { listMyPropertiesEndpoint } from '@realtor/domain/my-properties/endpoint
 import type { PropertyStatus } from '@realtor/domain/properties/property';
 import { getPropertyEndpoint, type PropertyDetail } from '@realtor/domain/properties/property-detail';
 import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { PROPERTIES_KEY } from '../../api/query-keys.ts';
+import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
-
-/** Every query that shows listings starts with this key, in all features. */
-const PROPERTIES_KEY = 'properties';
 
 function getEditedPropertyKey(id: string): string[] {
   return ['edited-property', id];
@@ -32,18 +31,24 @@ export async function storeChangedProperty(
   const queryKey = getEditedPropertyKey(property.id);
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueriesData({ queryKey }, property);
-  void queryClient.invalidateQueries({ queryKey: [PROPERTIES_KEY] });
+  void queryClient.invalidateQueries({ queryKey: PROPERTIES_KEY });
 }
 
-export function getMyPropertiesKey(...parts: unknown[]): unknown[] {
-  return [PROPERTIES_KEY, 'mine', ...parts];
+/** An undefined `status` lists every status. */
+export function useMyProperties(status: PropertyStatus | undefined, query: string) {
+  const { api } = useUserScope();
+  return usePagedQuery({
+    queryKey: [...PROPERTIES_KEY, 'mine', status, query],
+    fetchPage: (offset) => api.call(listMyPropertiesEndpoint, { status, query, offset }),
+    keepsPreviousData: true,
+  });
 }
 
 /** Counts the user's listings by status. Undefined until that is known. */
 export function useStatusCounts(): Record<PropertyStatus, number> | undefined {
   const { api } = useUserScope();
   return useQuery({
-    queryKey: getMyPropertiesKey('counts'),
+    queryKey: [...PROPERTIES_KEY, 'my-counts'],
     queryFn: () => api.call(listMyPropertiesEndpoint, { limit: 1 }),
   }).data?.statusCounts;
 }

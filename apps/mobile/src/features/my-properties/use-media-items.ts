@@ -6,8 +6,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useUserScope } from '../../api/user-scope.ts';
 import type { QueuedUpload } from '../../files/upload-queue.ts';
 import { useUploadQueues } from '../../files/upload-queues.ts';
-import { showErrorToast } from '../../ui/toast.tsx';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { storeChangedProperty } from './queries.ts';
 
 export interface MediaSubject {
@@ -34,13 +33,13 @@ export interface MediaItems {
 /** Lists a listing's images of one kind, then its uploads. The calling component must be an `observer`. */
 export function useMediaItems({ kind, propertyId: id, gallery }: MediaSubject): MediaItems {
   const { api } = useUserScope();
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const queryClient = useQueryClient();
   const queue = useUploadQueues()[kind];
   const writeOptions = {
     scope: { id },
     onSuccess: (property: PropertyDetail) => storeChangedProperty(queryClient, property),
-    onError: (error: Error) => showErrorToast(translateError(error)),
+    onError: showError,
   };
   const move = useMutation({
     ...writeOptions,

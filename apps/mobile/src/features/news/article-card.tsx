@@ -1,12 +1,11 @@
 import { formatDay } from '@realtor/domain/formats/dates';
 import type { ArticleSummary } from '@realtor/domain/news/article';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { CommentCount } from '../../ui/comment-count.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -33,18 +32,7 @@ export function ArticleCard({
         <Text variant="caption" color="textSecondary" style={styles.date}>
           {formatDay(article.publishedAt, now, language)}
         </Text>
-        {article.commentCount > 0 && (
-          <View
-            role="img"
-            aria-label={t('commentCount', { count: article.commentCount })}
-            style={styles.comments}
-          >
-            <Icon icon={MessageCircle} size={16} color="textSecondary" />
-            <Text variant="caption" color="textSecondary">
-              {article.commentCount}
-            </Text>
-          </View>
-        )}
+        <CommentCount count={article.commentCount} />
       </View>
     </Card>
   );
@@ -53,5 +41,4 @@ export function ArticleCard({
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
   date: { flex: 1 },
-  comments: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

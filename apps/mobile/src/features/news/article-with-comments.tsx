@@ -20,7 +20,7 @@ interface ArticleWithCommentsProps {
 }
 
 export function ArticleWithComments({ article, refetchArticle }: ArticleWithCommentsProps): ReactNode {
-  const { t } = useTranslation('news');
+  const { t } = useTranslation(['news', 'comments']);
   const { user } = useUserScope();
   const { comments, addComment } = useLiveComments(article.id);
   const commentCount = comments.data?.totalCount;
@@ -42,7 +42,7 @@ export function ArticleWithComments({ article, refetchArticle }: ArticleWithComm
           <>
             <ArticleBody article={article} />
             <Text role="heading" variant="headline" style={styles.heading}>
-              {commentCount ? t('commentCount', { count: commentCount }) : t('comments')}
+              {commentCount ? t('comments:count', { count: commentCount }) : t('comments')}
             </Text>
           </>
         }

@@ -15,7 +15,7 @@ import { View } from 'react-native';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { RADII, SPACING, type Tone } from '../../ui/tokens.ts';
+import { RADII, ROW_LEADING_SIZE, SPACING, type Tone } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 
@@ -52,7 +52,7 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
   };
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <IconTile {...APPEARANCES[kind]} size={40} />
+      <IconTile {...APPEARANCES[kind]} size={ROW_LEADING_SIZE} />
       <View style={styles.texts}>
         <Text variant={isRead ? 'bodyMedium' : 'bodyStrong'}>{t(`kinds.${kind}.title`, values)}</Text>
         <Text>{t(`kinds.${kind}.detail`, values)}</Text>

@@ -4,10 +4,10 @@ import { formatPrice } from '@realtor/domain/properties/property-formats';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PropertyStatusBadge } from '../../ui/property-status-badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
-import { PropertyStatusBadge } from './property-status-badge.tsx';
 
 /** `badge` follows the status. */
 export function DetailHeading({ property, badge }: { property: PropertyCard; badge: ReactNode }): ReactNode {

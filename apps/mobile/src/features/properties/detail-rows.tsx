@@ -4,39 +4,30 @@ import { formatMetro, formatPricePerArea } from '@realtor/domain/properties/prop
 import { DEAL_TYPE_LABELS, PROPERTY_TYPE_LABELS } from '@realtor/domain/properties/property-labels';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../ui/avatar.tsx';
+import { CallButton } from '../../ui/call-button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow, ValueRow } from '../../ui/list-row.tsx';
 import { Section } from '../../ui/section.tsx';
+import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 import { useExternalApps } from '../../ui/use-external-apps.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
 
-export const ROW_ICON_SIZE = 40;
-
 export function AgentRow({ agent, onPress }: { agent: StaffMember; onPress: () => void }): ReactNode {
   const { t } = useTranslation('properties');
-  const { callPhone } = useExternalApps();
+
   const { fullName, avatarUrl, phone } = agent;
   return (
     <ListRow
-      leading={<Avatar fullName={fullName} avatarUrl={avatarUrl} size={ROW_ICON_SIZE} />}
+      leading={<Avatar fullName={fullName} avatarUrl={avatarUrl} size={ROW_LEADING_SIZE} />}
       title={fullName}
       subtitle={t('agent')}
       onPress={onPress}
-      action={
-        <IconButton
-          variant="secondary"
-          icon={Phone}
-          label={t('callAgent', { fullName })}
-          onPress={() => callPhone(phone)}
-        />
-      }
+      action={<CallButton label={t('callAgent', { fullName })} phone={phone} />}
     />
   );
 }
@@ -47,7 +38,7 @@ export function MapRow({ property }: { property: PropertyDetail }): ReactNode {
   const metro = formatMetro(property, useLanguage());
   return (
     <ListRow
-      leading={<IconTile icon={MapPin} size={ROW_ICON_SIZE} />}
+      leading={<IconTile icon={MapPin} size={ROW_LEADING_SIZE} />}
       title={t('openMap')}
       subtitle={metro ?? property.address}
       onPress={() => openMap(`${property.address}, ${property.districtName}`)}

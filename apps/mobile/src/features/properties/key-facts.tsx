@@ -3,9 +3,9 @@ import type { PropertyCard } from '@realtor/domain/properties/property';
 import { AREA_UNITS, formatRoomOption } from '@realtor/domain/properties/property-formats';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/card.tsx';
-import { Text } from '../../ui/text.tsx';
+import { Figure } from '../../ui/figure.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 
@@ -19,21 +19,21 @@ export function KeyFacts({ property }: { property: PropertyCard }): ReactNode {
   const pricePerArea = price / area;
   return (
     <Card style={styles.facts}>
-      {rooms === 0 && <Fact value={formatRoomOption(0, language)} label={t('facts.layout')} />}
+      {rooms === 0 && <Figure value={formatRoomOption(0, language)} label={t('facts.layout')} />}
       {rooms !== null && rooms > 0 && (
-        <Fact value={String(rooms)} label={t('facts.rooms', { count: rooms })} />
+        <Figure value={String(rooms)} label={t('facts.rooms', { count: rooms })} />
       )}
-      <Fact value={formatDecimal(area, language)} label={AREA_UNITS[language]} />
+      <Figure value={formatDecimal(area, language)} label={AREA_UNITS[language]} />
       {floor !== null && (
-        <Fact
+        <Figure
           value={floorsTotal === null ? String(floor) : t('facts.floorOf', { floor, total: floorsTotal })}
           label={t('facts.floor')}
         />
       )}
       {floor === null && floorsTotal !== null && (
-        <Fact value={String(floorsTotal)} label={t('facts.floors', { count: floorsTotal })} />
+        <Figure value={String(floorsTotal)} label={t('facts.floors', { count: floorsTotal })} />
       )}
-      <Fact
+      <Figure
         value={
           pricePerArea < MIN_ABBREVIATED_PRICE
             ? formatInteger(pricePerArea)
@@ -45,18 +45,6 @@ export function KeyFacts({ property }: { property: PropertyCard }): ReactNode {
   );
 }
 
-function Fact({ value, label }: { value: string; label: string }): ReactNode {
-  return (
-    <View accessible style={styles.fact}>
-      <Text variant="headline">{value}</Text>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.md },
-  fact: { flexGrow: 1 },
 });

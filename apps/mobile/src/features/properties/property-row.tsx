@@ -3,11 +3,11 @@ import { formatPrice, formatPropertySummary } from '@realtor/domain/properties/p
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '../../ui/photo.tsx';
+import { PropertyStatusBadge } from '../../ui/property-status-badge.tsx';
+import { RowFrame } from '../../ui/row-frame.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/tokens.ts';
-import { Touchable } from '../../ui/touchable.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
-import { PropertyStatusBadge } from './property-status-badge.tsx';
 
 const PHOTO_SIZE = 68;
 
@@ -21,8 +21,8 @@ interface PropertyRowProps {
 /** A listing as one row of a `RowGroup`. It names its status unless that is active. */
 export function PropertyRow({ property, onPress, action }: PropertyRowProps): ReactNode {
   const language = useLanguage();
-  const content = (
-    <>
+  return (
+    <RowFrame onPress={onPress} action={action} contentStyle={styles.content}>
       <Photo image={property.photos[0]} thumbhash={property.thumbhash} style={styles.photo} />
       <View style={styles.texts}>
         <View style={styles.priceLine}>
@@ -34,25 +34,12 @@ export function PropertyRow({ property, onPress, action }: PropertyRowProps): Re
           {property.address} · {property.districtName}
         </Text>
       </View>
-    </>
-  );
-  return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {action}
-    </View>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  content: { padding: SPACING.md },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: RADII.field },
   texts: { flex: 1, gap: 2 },
   priceLine: {

@@ -2,6 +2,7 @@ import { getPropertyEndpoint, type PropertyDetail } from '@realtor/domain/proper
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getErrorCode } from '../../api/failures.ts';
+import { PROPERTIES_KEY } from '../../api/query-keys.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { deleteRecentProperty, readRecentProperty, saveRecentProperty } from './recent-properties.ts';
 import { RECENT_PROPERTIES_KEY } from './use-recent-properties.ts';
@@ -19,7 +20,7 @@ export function useProperty(id: string): PropertyQuery {
   const { api, database } = useUserScope();
   const queryClient = useQueryClient();
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['properties', 'detail', id],
+    queryKey: [...PROPERTIES_KEY, 'detail', id],
     queryFn: () => api.call(getPropertyEndpoint, { id }),
   });
   const { data: savedCopy } = useQuery({

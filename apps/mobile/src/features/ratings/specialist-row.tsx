@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { SPACING } from '../../ui/tokens.ts';
+import { ROW_LEADING_SIZE, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { LightDot } from './lights.tsx';
 
@@ -25,7 +25,7 @@ export function SpecialistRow({ specialist, isOwn, onPress }: SpecialistRowProps
       <Text variant="caption" color="textSecondary" style={styles.rank}>
         {rank}
       </Text>
-      <Avatar fullName={fullName} avatarUrl={avatarUrl} size={40} />
+      <Avatar fullName={fullName} avatarUrl={avatarUrl} size={ROW_LEADING_SIZE} />
       <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
         {name}
       </Text>

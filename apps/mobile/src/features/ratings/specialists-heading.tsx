@@ -3,10 +3,8 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RowGroup } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { OptionRow } from '../../ui/option-row.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
+import { OptionSheet } from '../../ui/option-sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 
@@ -26,11 +24,6 @@ export function SpecialistsHeading({
 }: SpecialistsHeadingProps): ReactNode {
   const { t } = useTranslation('ratings');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function selectOrder(order: RatingSortOrder): void {
-    onSort(order);
-    setIsSheetOpen(false);
-  }
 
   return (
     <View style={styles.heading}>
@@ -52,18 +45,15 @@ export function SpecialistsHeading({
           onPress={() => setIsSheetOpen(true)}
         />
       )}
-      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('sort.title')}>
-        <RowGroup>
-          {RATING_SORT_ORDERS.map((order) => (
-            <OptionRow
-              key={order}
-              label={t(`sort.options.${order}`)}
-              isSelected={order === sortOrder}
-              onPress={() => selectOrder(order)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <OptionSheet
+        title={t('sort.title')}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        options={RATING_SORT_ORDERS}
+        getOptionLabel={(order) => t(`sort.options.${order}`)}
+        value={sortOrder}
+        onChange={onSort}
+      />
     </View>
   );
 }

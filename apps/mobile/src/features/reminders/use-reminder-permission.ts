@@ -1,6 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAdapters } from '../../adapters/adapters.ts';
 import type { NotificationPermissions } from '../../adapters/notifications.ts';
+
+const PERMISSIONS_KEY = ['notification-permissions'];
 
 interface ReminderPermission {
   /** Undefined until the first check has finished. */
@@ -15,11 +17,11 @@ interface ReminderPermission {
 
 export function useReminderPermission(): ReminderPermission {
   const { notifications, linking } = useAdapters();
-  const query = useQuery({ queryKey: ['notification-permissions'], queryFn: notifications.getPermissions });
+  const query = useQuery({ queryKey: PERMISSIONS_KEY, queryFn: notifications.getPermissions });
+  const queryClient = useQueryClient();
   const { mutate: runRequest } = useMutation({
     mutationFn: (request: () => Promise<void>) => request(),
-    onSettled: (_data, _error, _request, _result, { client }) =>
-      client.invalidateQueries({ queryKey: ['notification-permissions'] }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSIONS_KEY }),
   });
   const requestsByStatus = {
     askable: notifications.requestPermission,

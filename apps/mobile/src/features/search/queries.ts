@@ -9,6 +9,7 @@ import {
 } from '@realtor/domain/search/endpoints';
 import type { PropertyFilter, SortOrder } from '@realtor/domain/search/filter';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { PROPERTIES_KEY } from '../../api/query-keys.ts';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 
@@ -17,7 +18,7 @@ const HISTORY_KEY = ['search-history'];
 export function useSearchResults(filter: PropertyFilter, sortOrder: SortOrder) {
   const { api } = useUserScope();
   return usePagedQuery({
-    queryKey: ['properties', 'search', filter, sortOrder],
+    queryKey: [...PROPERTIES_KEY, 'search', filter, sortOrder],
     fetchPage: (offset) => api.call(searchPropertiesEndpoint, { ...filter, sortOrder, offset }),
   });
 }
@@ -26,7 +27,7 @@ export function useSearchResults(filter: PropertyFilter, sortOrder: SortOrder) {
 export function useMatchCount(filter: PropertyFilter | null): number | undefined {
   const { api } = useUserScope();
   const { data } = useQuery({
-    queryKey: ['properties', 'count', filter],
+    queryKey: [...PROPERTIES_KEY, 'count', filter],
     queryFn: filter ? () => api.call(countPropertiesEndpoint, filter) : skipToken,
   });
   return data?.totalCount;
@@ -35,7 +36,7 @@ export function useMatchCount(filter: PropertyFilter | null): number | undefined
 export function useLookup(query: string) {
   const { api } = useUserScope();
   return usePagedQuery({
-    queryKey: ['properties', 'lookup', query],
+    queryKey: [...PROPERTIES_KEY, 'lookup', query],
     fetchPage: (offset) => api.call(lookUpPropertiesEndpoint, { query, offset }),
     keepsPreviousData: true,
   });

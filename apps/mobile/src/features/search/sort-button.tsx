@@ -2,10 +2,8 @@ import { SORT_ORDERS, type SortOrder } from '@realtor/domain/search/filter';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../ui/card.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { OptionRow } from '../../ui/option-row.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
+import { OptionSheet } from '../../ui/option-sheet.tsx';
 
 export function SortButton({
   value,
@@ -17,11 +15,6 @@ export function SortButton({
   const { t } = useTranslation('search');
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectOrder(sortOrder: SortOrder): void {
-    onChange(sortOrder);
-    setIsOpen(false);
-  }
-
   return (
     <>
       <IconButton
@@ -29,18 +22,15 @@ export function SortButton({
         label={`${t('sort.title')}: ${t(`sort.${value}`)}`}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={t('sort.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {SORT_ORDERS.map((sortOrder) => (
-            <OptionRow
-              key={sortOrder}
-              label={t(`sort.${sortOrder}`)}
-              isSelected={sortOrder === value}
-              onPress={() => selectOrder(sortOrder)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <OptionSheet
+        title={t('sort.title')}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        options={SORT_ORDERS}
+        getOptionLabel={(sortOrder) => t(`sort.${sortOrder}`)}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }

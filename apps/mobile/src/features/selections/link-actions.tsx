@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { Button } from '../../ui/button.tsx';
-import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
+import { showSuccessToast } from '../../ui/toast.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useExternalApps } from '../../ui/use-external-apps.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useSelectionMutation } from './queries.ts';
@@ -18,12 +18,11 @@ export function LinkActions({ selection }: { selection: Selection }): ReactNode 
   const { t } = useTranslation(['selections', 'common']);
   const { shareSheet } = useAdapters();
   const { openUrl } = useExternalApps();
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const confirm = useConfirm();
   const language = useLanguage();
   const sharing = useSelectionMutation(markSelectionSharedEndpoint, selection);
   const revocation = useSelectionMutation(revokeSelectionEndpoint, selection);
-  const showError = (error: unknown): void => showErrorToast(translateError(error));
 
   async function shareLink(): Promise<void> {
     const result = await shareSheet.shareText(formatShareText(selection, language));

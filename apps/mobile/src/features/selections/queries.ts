@@ -6,12 +6,12 @@ import { useUserScope } from '../../api/user-scope.ts';
 import { useOffline } from '../../offline/hooks.ts';
 import { writeForRequest } from './write-for-request.ts';
 
-export const SELECTIONS_QUERY_KEY = ['selections'];
+export const SELECTIONS_KEY = ['selections'];
 
-export function useSelectionsQuery() {
+export function useSentSelections() {
   const { api } = useUserScope();
   return usePagedQuery({
-    queryKey: SELECTIONS_QUERY_KEY,
+    queryKey: SELECTIONS_KEY,
     fetchPage: (offset) => api.call(listSelectionsEndpoint, { offset }),
   });
 }
@@ -23,6 +23,6 @@ export function useSelectionMutation(endpoint: typeof revokeSelectionEndpoint, {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => writeForRequest(offline, requestId, () => api.call(endpoint, { id })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SELECTIONS_QUERY_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SELECTIONS_KEY }),
   });
 }

@@ -1,13 +1,12 @@
 import { formatPrice, formatPropertyTitle } from '@realtor/domain/properties/property-formats';
-import { formatPropertyStatus } from '@realtor/domain/properties/property-labels';
 import type { SelectedProperty } from '@realtor/domain/selections/selection';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../ui/badge.tsx';
 import { Photo } from '../../ui/photo.tsx';
+import { PropertyStatusBadge } from '../../ui/property-status-badge.tsx';
+import { RowFrame } from '../../ui/row-frame.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/tokens.ts';
-import { Touchable } from '../../ui/touchable.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 
 interface SelectedPropertyRowProps {
@@ -27,34 +26,30 @@ export function SelectedPropertyRow({
 }: SelectedPropertyRowProps): ReactNode {
   const language = useLanguage();
   return (
-    <View style={styles.row}>
-      <Touchable onPress={() => onPress()} style={styles.content}>
-        <Photo image={property.photo} style={styles.photo} />
-        <View style={styles.texts}>
-          <View style={styles.priceLine}>
-            <Text variant="headline">{formatPrice(property, language)}</Text>
-            {property.status !== 'active' && (
-              <Badge
-                label={formatPropertyStatus(property, language)}
-                tone={property.status === 'reserved' ? 'warning' : 'neutral'}
-              />
-            )}
-            {badge}
-          </View>
-          <Text variant="caption">{formatPropertyTitle(property, language)}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {property.address}
-          </Text>
+    <RowFrame
+      onPress={onPress}
+      action={<View style={styles.action}>{action}</View>}
+      contentStyle={styles.content}
+    >
+      <Photo image={property.photo} style={styles.photo} />
+      <View style={styles.texts}>
+        <View style={styles.priceLine}>
+          <Text variant="headline">{formatPrice(property, language)}</Text>
+          {property.status !== 'active' && <PropertyStatusBadge property={property} />}
+          {badge}
         </View>
-      </Touchable>
-      {action}
-    </View>
+        <Text variant="caption">{formatPropertyTitle(property, language)}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {property.address}
+        </Text>
+      </View>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  content: { paddingLeft: SPACING.lg, paddingVertical: 10 },
+  action: { paddingRight: SPACING.xs },
   photo: { width: 60, height: 60, borderRadius: RADII.field },
   texts: { flex: 1 },
   priceLine: {

@@ -8,7 +8,7 @@ import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
 import { useErrorText } from '../../ui/use-error-text.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import type { DraftId } from './draft-store.ts';
-import { SELECTIONS_QUERY_KEY } from './queries.ts';
+import { SELECTIONS_KEY } from './queries.ts';
 import { sendDraft, type SendMethod } from './send-draft.ts';
 import { useDraftStore } from './use-draft.ts';
 
@@ -44,6 +44,6 @@ export function useSendDraft(draftId: DraftId, onSent: (method: SendMethod) => v
         showErrorToast(t('send.failed', { reason: translateError(error) }));
       }
     },
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: SELECTIONS_QUERY_KEY }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: SELECTIONS_KEY }),
   });
 }

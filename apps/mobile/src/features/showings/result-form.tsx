@@ -6,18 +6,18 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { FormTextField, useFormField } from '../../ui/form-fields.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { OptionRow } from '../../ui/option-row.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { OUTCOME_APPEARANCES } from './showing-status-badge.tsx';
-import { useSaveShowingChange } from './use-save-showing-change.ts';
+import { useShowingChange } from './use-showing-change.ts';
 
 export function ResultForm({ showing, onSaved }: { showing: Showing; onSaved: () => void }): ReactNode {
   const { t } = useTranslation('showings');
@@ -28,7 +28,7 @@ export function ResultForm({ showing, onSaved }: { showing: Showing; onSaved: ()
   });
   const outcome = useFormField(control, 'outcome');
   const leaveScreen = useDiscardGuard(formState.isDirty);
-  const save = useSaveShowingChange();
+  const save = useShowingChange();
   const submit = handleSubmit((result) =>
     save.mutate(
       { kind: 'result', recordId: showing.id, input: { ...result, id: showing.id } },
@@ -39,10 +39,10 @@ export function ResultForm({ showing, onSaved }: { showing: Showing; onSaved: ()
   return (
     <ScrollContent
       footer={
-        <Button
+        <SubmitButton
           label={t('result.submit')}
+          mutation={save}
           isDisabled={!outcome.value}
-          isBusy={save.isPending}
           onPress={submit}
         />
       }

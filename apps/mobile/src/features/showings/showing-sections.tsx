@@ -3,33 +3,17 @@ import type { DoorContact, Showing, ShowingClient } from '@realtor/domain/showin
 import { formatShowingClient } from '@realtor/domain/showings/showing-labels';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../ui/avatar.tsx';
+import { CallButton } from '../../ui/call-button.tsx';
 import { Card, RowGroup } from '../../ui/card.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useExternalApps } from '../../ui/use-external-apps.ts';
-
-const LEADING_SIZE = 40;
-
-function CallButton({ name, phone }: { name: string; phone: string }): ReactNode {
-  const { t } = useTranslation('showings');
-  const { callPhone } = useExternalApps();
-  return (
-    <IconButton
-      icon={Phone}
-      variant="secondary"
-      label={t('detail.callName', { name })}
-      onPress={() => callPhone(phone)}
-    />
-  );
-}
+import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 
 export function ClientSection({
   client,
@@ -42,8 +26,8 @@ export function ClientSection({
         <ListRow
           title={formatShowingClient(client)}
           subtitle={formatPhone(client.phone)}
-          leading={<Avatar fullName={client.name} size={LEADING_SIZE} />}
-          action={<CallButton name={client.name} phone={client.phone} />}
+          leading={<Avatar fullName={client.name} size={ROW_LEADING_SIZE} />}
+          action={<CallButton label={t('detail.callName', { name: client.name })} phone={client.phone} />}
           onPress={() => router.push(`/requests/${requestId}`)}
         />
       </RowGroup>
@@ -63,23 +47,25 @@ export function DoorSection({ contact }: { contact: DoorContact }): ReactNode {
           <ListRow
             title={contact.name}
             subtitle={`${t('detail.listingAgent')} · ${formatPhone(contact.phone)}`}
-            leading={<Avatar fullName={contact.name} size={LEADING_SIZE} />}
-            action={<CallButton name={contact.name} phone={contact.phone} />}
+            leading={<Avatar fullName={contact.name} size={ROW_LEADING_SIZE} />}
+            action={<CallButton label={t('detail.callName', { name: contact.name })} phone={contact.phone} />}
           />
         )}
         {contact.kind === 'seller' && contact.phone !== null && (
           <ListRow
             title={t('detail.seller')}
             subtitle={formatPhone(contact.phone)}
-            leading={<IconTile icon={UserRound} tone="neutral" size={LEADING_SIZE} />}
-            action={<CallButton name={t('detail.seller')} phone={contact.phone} />}
+            leading={<IconTile icon={UserRound} tone="neutral" size={ROW_LEADING_SIZE} />}
+            action={
+              <CallButton label={t('detail.callName', { name: t('detail.seller') })} phone={contact.phone} />
+            }
           />
         )}
         {contact.kind === 'seller' && contact.accessNotes !== '' && (
           <ListRow
             title={contact.accessNotes}
             subtitle={t('detail.accessNotes')}
-            leading={<IconTile icon={KeyRound} tone="neutral" size={LEADING_SIZE} />}
+            leading={<IconTile icon={KeyRound} tone="neutral" size={ROW_LEADING_SIZE} />}
           />
         )}
       </RowGroup>

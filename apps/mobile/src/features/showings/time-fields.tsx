@@ -9,9 +9,8 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner.tsx';
-import { Chip, ChipRow } from '../../ui/chip.tsx';
+import { ChipField } from '../../ui/chip-field.tsx';
 import { DateTimeField } from '../../ui/date-time-field.tsx';
-import { Field } from '../../ui/field.tsx';
 import { useFormField } from '../../ui/form-fields.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
@@ -65,20 +64,15 @@ export function TimeFields({ control, showingId }: TimeFieldsProps): ReactNode {
           })}
         />
       )}
-      <Field label={t('form.reminderLead')}>
-        <ChipRow label={t('form.reminderLead')}>
-          {REMINDER_OPTIONS_MIN.map((option) => (
-            <Chip
-              key={String(option)}
-              isStretched
-              role="radio"
-              label={option === null ? t('form.noReminder') : formatDuration(option, language)}
-              isSelected={option === reminder.value}
-              onPress={() => reminder.onChange(option)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+      <ChipField
+        label={t('form.reminderLead')}
+        options={REMINDER_OPTIONS_MIN}
+        getOptionLabel={(option) =>
+          option === null ? t('form.noReminder') : formatDuration(option, language)
+        }
+        value={reminder.value}
+        onChange={reminder.onChange}
+      />
       {isTooLateToRemind && <Banner icon={BellOff} text={t('form.reminderPassed')} />}
     </>
   );

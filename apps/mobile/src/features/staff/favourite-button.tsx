@@ -6,16 +6,15 @@ import { StyleSheet } from 'react-native';
 import { useOffline } from '../../offline/hooks.ts';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
 import { useColors } from '../../ui/theme.ts';
-import { showErrorToast } from '../../ui/toast.tsx';
 import { HEIGHTS, TRAFFIC_LIGHT_COLORS } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { favouritesCollection } from './favourites-collection.ts';
 import { useFavouriteIds } from './use-favourite-ids.ts';
 
 export function FavouriteButton({ member: { id, fullName } }: { member: StaffMember }): ReactNode {
   const { t } = useTranslation('staff');
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const colors = useColors();
   const offline = useOffline();
   const isFavourite = useFavouriteIds().has(id);
@@ -29,7 +28,7 @@ export function FavouriteButton({ member: { id, fullName } }: { member: StaffMem
         fullName,
         input: { id, isFavourite: !isFavourite },
       })
-      .catch((error: unknown) => showErrorToast(translateError(error)));
+      .catch(showError);
   }
 
   return (

@@ -1,16 +1,12 @@
 import { formatDayAndTime } from '@realtor/domain/formats/dates';
-import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { CopyableText } from '../../ui/copyable-text.tsx';
 import { Text } from '../../ui/text.tsx';
-import { createStyles } from '../../ui/theme.ts';
-import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
-import { RADII, SPACING } from '../../ui/tokens.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { SPACING } from '../../ui/tokens.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
 
@@ -41,18 +37,8 @@ export function ChangeCard({
   explanation,
   actions,
 }: ChangeCardProps): ReactNode {
-  const { t } = useTranslation('sync');
-  const { translateError } = useErrorText();
-  const styles = useStyles();
+  const showError = useErrorToast();
   const time = formatDayAndTime(createdAt, useNow(), useLanguage());
-
-  const runAction = (run: ChangeAction['run']): void => {
-    run().catch((error: unknown) => showErrorToast(translateError(error)));
-  };
-  const copyText = async (): Promise<void> => {
-    await setStringAsync(text);
-    showSuccessToast(t('copied'));
-  };
 
   return (
     <Card style={styles.card}>
@@ -68,21 +54,7 @@ export function ChangeCard({
         </Text>
       </View>
       {explanation}
-      {text !== '' && (
-        <View style={styles.content}>
-          <Text selectable style={styles.text}>
-            {text}
-          </Text>
-          <Button
-            label={t('copyText')}
-            icon={Copy}
-            variant="plain"
-            isCompact
-            style={styles.copy}
-            onPress={() => runAction(copyText)}
-          />
-        </View>
-      )}
+      {text !== '' && <CopyableText text={text} />}
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(({ run, ...button }) => (
@@ -91,7 +63,7 @@ export function ChangeCard({
               {...button}
               isCompact
               style={styles.action}
-              onPress={() => runAction(run)}
+              onPress={() => run().catch(showError)}
             />
           ))}
         </View>
@@ -100,13 +72,10 @@ export function ChangeCard({
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   title: { flex: 1 },
-  content: { borderRadius: RADII.field, backgroundColor: colors.background },
-  text: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
-  copy: { alignSelf: 'flex-start' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, flexBasis: 120 },
-}));
+});

@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequest } from '../../features/client-requests/use-requests.ts';
+import { CacheContent } from '../../ui/cache-content.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NotFoundState } from '../../ui/error-state.tsx';
 import { goBack } from '../../ui/go-back.ts';
@@ -32,10 +33,18 @@ export function EditableRequestScreen({ title, children }: EditableRequestScreen
 
   function renderContent(): ReactNode {
     if (request === null) {
-      return status === 'loading' ? <CardListSkeleton cardCount={3} /> : <NotFoundState />;
+      return (
+        <CacheContent
+          status={status}
+          skeleton={<CardListSkeleton cardCount={3} />}
+          offlineMessage={t('list.notDownloaded')}
+        >
+          <NotFoundState />
+        </CacheContent>
+      );
     }
     if (isRequestClosed(request)) {
-      const action = { label: t('common:notFound.action'), onPress: goBack };
+      const action = { label: t('common:goBack'), onPress: goBack };
       return (
         <EmptyState
           icon={Lock}

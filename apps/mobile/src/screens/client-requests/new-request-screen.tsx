@@ -14,7 +14,7 @@ export function NewRequestScreen(): ReactNode {
   const { t } = useTranslation('clientRequests');
   const { user } = useUserScope();
   const { createId } = useAdapters();
-  const [id] = useState(() => createId());
+  const [id] = useState(createId);
   return (
     <Screen>
       <Header title={t('form.newTitle')} />

@@ -12,10 +12,9 @@ import { useRequests } from '../../features/client-requests/use-requests.ts';
 import { useShowingAgenda } from '../../features/showings/use-showings.ts';
 import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
 import { useOffline } from '../../offline/hooks.ts';
-import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
+import { CacheContent } from '../../ui/cache-content.tsx';
 import { List } from '../../ui/list.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
-import { CardListSkeleton } from '../../ui/skeleton.tsx';
 import { StatusTabs } from '../../ui/status-tabs.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { OwnRequestCard } from './own-request-card.tsx';
@@ -46,12 +45,6 @@ export function OwnRequestList(): ReactNode {
   }
 
   function renderEmptyState(): ReactNode {
-    if (status === 'loading') {
-      return <CardListSkeleton />;
-    }
-    if (status === 'unavailable') {
-      return <CacheUnavailableState offlineMessage={t('list.notDownloaded')} />;
-    }
     if (isNarrowed) {
       const matchingGroup = STATUS_GROUPS.find((other) => groups[other].length > 0);
       return <NoRequestsFound matchingGroup={matchingGroup} onShowGroup={setGroup} onClear={clearSearch} />;
@@ -83,7 +76,9 @@ export function OwnRequestList(): ReactNode {
         onChange={setGroup}
       />
       {groups[group].length === 0 ? (
-        renderEmptyState()
+        <CacheContent status={status} offlineMessage={t('list.notDownloaded')}>
+          {renderEmptyState()}
+        </CacheContent>
       ) : (
         <List
           key={group}

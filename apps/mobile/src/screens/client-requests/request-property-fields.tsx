@@ -1,17 +1,15 @@
 import { isSearchRequest } from '@realtor/domain/client-requests/client-request';
 import type { RequestFormFields, RequestFormValues } from '@realtor/domain/client-requests/request-form';
-import { PROPERTY_TYPE_LABELS } from '@realtor/domain/properties/property-labels';
 import { FIELDS_BY_PROPERTY_TYPE, PROPERTY_TYPES } from '@realtor/domain/properties/property';
+import { PROPERTY_TYPE_LABELS } from '@realtor/domain/properties/property-labels';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { DistrictField, DistrictsField } from '../../features/districts/district-fields.tsx';
 import { ChipField } from '../../ui/chip-field.tsx';
 import { FormNumberField, FormTextField, useFormField } from '../../ui/form-fields.tsx';
+import { FormHeading } from '../../ui/form-heading.tsx';
 import { RoomsField } from '../../ui/rooms-field.tsx';
-import { Text } from '../../ui/text.tsx';
-import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 
 type RequestFormControl = Control<RequestFormValues, unknown, RequestFormFields>;
@@ -28,9 +26,7 @@ export function RequestPropertyFields({ control }: { control: RequestFormControl
 
   return (
     <>
-      <Text role="heading" variant="headline" style={styles.heading}>
-        {t(isSearch ? 'form.lookingFor' : 'form.theirProperty')}
-      </Text>
+      <FormHeading title={t(isSearch ? 'form.lookingFor' : 'form.theirProperty')} />
       <ChipField
         label={t('form.propertyType')}
         options={PROPERTY_TYPES}
@@ -59,7 +55,7 @@ export function RequestPropertyFields({ control }: { control: RequestFormControl
           <DistrictField
             label={t('fields.district')}
             value={districts.value[0] ?? null}
-            onChange={(id) => districts.onChange(id === null ? [] : [id])}
+            onChange={(id) => districts.onChange([id])}
           />
           <FormTextField control={control} name="address" label={t('fields.address')} />
         </>
@@ -67,5 +63,3 @@ export function RequestPropertyFields({ control }: { control: RequestFormControl
     </>
   );
 }
-
-const styles = StyleSheet.create({ heading: { marginTop: SPACING.sm } });

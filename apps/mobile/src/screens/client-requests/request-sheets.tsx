@@ -16,9 +16,8 @@ import { useRequestChange } from '../../features/client-requests/use-request-cha
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { Sheet } from '../../ui/sheet.tsx';
-import { showErrorToast } from '../../ui/toast.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { TransferForm } from './transfer-form.tsx';
 
 type FormSheetName = 'postpone' | 'refuse' | 'transfer';
@@ -71,12 +70,12 @@ function useMenuActions(
   showSheet: (name: FormSheetName) => void,
 ): SheetAction[] {
   const { t } = useTranslation('clientRequests');
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const confirm = useConfirm();
   const changeStatus = useRequestChange(playSuccessHaptic);
 
   function saveChange(change: RequestChange): void {
-    changeStatus.mutate(change, { onError: (error) => showErrorToast(translateError(error)) });
+    changeStatus.mutate(change, { onError: showError });
   }
 
   function resumeRequest(): void {

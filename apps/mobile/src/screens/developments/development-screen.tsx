@@ -6,7 +6,6 @@ import { DevelopmentCard } from '../../features/developments/development-summary
 import { useDevelopment, useDevelopmentProperties } from '../../features/developments/queries.ts';
 import { UnitBrowser } from '../../features/developments/unit-browser.tsx';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
-import { RowGroupItem } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { goBack } from '../../ui/go-back.ts';
 import { Header } from '../../ui/header.tsx';
@@ -68,17 +67,13 @@ function DevelopmentProperties({ developmentId, onOpenProperty }: DevelopmentPro
             icon={Building}
             title={t('emptyTitle')}
             message={t('emptyMessage')}
-            action={{ label: t('common:notFound.action'), onPress: goBack }}
+            action={{ label: t('common:goBack'), onPress: goBack }}
           />
         ) : (
           <PagedList
             query={query}
-            hasGaps={false}
-            renderItem={({ item, index }) => (
-              <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-                <PropertyRow property={item} onPress={() => onOpenProperty(item.id)} />
-              </RowGroupItem>
-            )}
+            isGrouped
+            renderItem={({ item }) => <PropertyRow property={item} onPress={() => onOpenProperty(item.id)} />}
           />
         )
       }

@@ -35,7 +35,8 @@ export function NewInternalRequestScreen(): ReactNode {
   const { t } = useTranslation('internalRequests');
   const params = useLocalSearchParams<{ kind?: string; propertyId?: string; requestId?: string }>();
   const isAgent = hasAgentRights(useUserScope().user);
-  const [id] = useState(useAdapters().createId);
+  const { createId } = useAdapters();
+  const [id] = useState(createId);
   const upload = useFileUpload('internal_request', id);
   const creation = useInternalWrite(createInternalRequestEndpoint);
 

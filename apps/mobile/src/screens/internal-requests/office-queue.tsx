@@ -6,6 +6,7 @@ import { useActiveInternalRequestCount } from '../../features/internal-requests/
 import { ApplicationList } from '../../features/mortgages/application-list.tsx';
 import { usePendingApplicationCount } from '../../features/mortgages/application-queries.ts';
 import { Chip, ChipRow } from '../../ui/chip.tsx';
+import { formatCountLabel } from '../../ui/count-label.ts';
 import { Toolbar } from '../../ui/screen.tsx';
 
 const BROKER_SECTIONS = ['applications', 'internal'] as const;
@@ -28,7 +29,7 @@ function BrokerQueue(): ReactNode {
             <Chip
               key={section}
               role="radio"
-              label={[t(`list.sections.${section}`), counts[section]].filter(Boolean).join(' ')}
+              label={formatCountLabel(t(`list.sections.${section}`), counts[section])}
               isSelected={section === openSection}
               onPress={() => setOpenSection(section)}
             />

@@ -5,11 +5,12 @@ import { lookUpPropertiesEndpoint } from '@realtor/domain/search/endpoints';
 import Building from 'lucide-react-native/icons/building';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PROPERTIES_KEY } from '../../api/query-keys.ts';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
-import { RowGroupItem } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
@@ -24,22 +25,29 @@ export function PropertyOptions({
   isOwnOnly: boolean;
   onPick: (id: string) => void;
 }): ReactNode {
-  const { t } = useTranslation(['internalRequests', 'common']);
+  const { t } = useTranslation('internalRequests');
   const { api } = useUserScope();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
   const listings = usePagedQuery<Page<PropertyCard>>({
-    queryKey: ['properties', 'internal-request-options', isOwnOnly, query],
+    queryKey: [...PROPERTIES_KEY, 'internal-request-options', isOwnOnly, query],
     fetchPage: (offset) =>
       isOwnOnly || query === ''
         ? api.call(listMyPropertiesEndpoint, { query, offset })
         : api.call(lookUpPropertiesEndpoint, { query, offset }),
     keepsPreviousData: true,
   });
-  const emptyTexts =
-    query === ''
-      ? { title: t('picker.emptyTitle'), message: t(isOwnOnly ? 'picker.ownOnly' : 'picker.anyListing') }
-      : { title: t('common:noResults.title'), message: t('common:noResults.message') };
+  const emptyState =
+    query === '' ? (
+      <EmptyState
+        icon={Building}
+        tone="neutral"
+        title={t('picker.emptyTitle')}
+        message={t(isOwnOnly ? 'picker.ownOnly' : 'picker.anyListing')}
+      />
+    ) : (
+      <NoResultsState />
+    );
 
   return (
     <>
@@ -49,16 +57,12 @@ export function PropertyOptions({
       <QueryContent query={listings} skeleton={<CardListSkeleton />}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState icon={Building} tone="neutral" {...emptyTexts} />
+            emptyState
           ) : (
             <PagedList
               query={listings}
-              hasGaps={false}
-              renderItem={({ item, index }) => (
-                <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-                  <PropertyRow property={item} onPress={() => onPick(item.id)} />
-                </RowGroupItem>
-              )}
+              isGrouped
+              renderItem={({ item }) => <PropertyRow property={item} onPress={() => onPick(item.id)} />}
             />
           )
         }

@@ -18,7 +18,7 @@ import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
-import { SPACING } from '../../ui/tokens.ts';
+import { ROW_LEADING_SIZE, SPACING } from '../../ui/tokens.ts';
 import { ApplicationDocuments } from './application-documents.tsx';
 
 const DECISION_STATUSES = ['rejected', 'approved'] as const;
@@ -85,7 +85,7 @@ function PeopleRows({ application }: { application: ApplicationDetail }): ReactN
       )}
       {agent.id !== user.id && (
         <ListRow
-          leading={<Avatar fullName={agent.fullName} avatarUrl={agent.avatarUrl} size={40} />}
+          leading={<Avatar fullName={agent.fullName} avatarUrl={agent.avatarUrl} size={ROW_LEADING_SIZE} />}
           title={agent.fullName}
           subtitle={t('detail.agent')}
           onPress={() => router.push(`/staff/${agent.id}`)}

@@ -34,7 +34,7 @@ export function EditPropertyScreen(): ReactNode {
               tone="neutral"
               title={t('form.notOwner')}
               message={t('errors.not_owner')}
-              action={{ label: t('common:notFound.action'), onPress: goBack }}
+              action={{ label: t('common:goBack'), onPress: goBack }}
             />
           )
         }

@@ -13,7 +13,6 @@ import {
   StatusField,
 } from '../../features/my-properties/characteristic-fields.tsx';
 import { FieldRow } from '../../features/my-properties/field-row.tsx';
-import { FormHeading } from '../../features/my-properties/form-heading.tsx';
 import type { ListingDraft } from '../../features/my-properties/listing-draft.ts';
 import { PhotoSection, PlanSection } from '../../features/my-properties/media-sections.tsx';
 import { storeChangedProperty } from '../../features/my-properties/queries.ts';
@@ -22,6 +21,7 @@ import { useUploadQueues } from '../../files/upload-queues.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { InlineError } from '../../ui/field.tsx';
 import { FormNumberField, FormTextField, useFormField } from '../../ui/form-fields.tsx';
+import { FormHeading } from '../../ui/form-heading.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';

@@ -1,4 +1,3 @@
-import { listMyPropertiesEndpoint } from '@realtor/domain/my-properties/endpoints';
 import type { PropertyCard, PropertyStatus } from '@realtor/domain/properties/property';
 import { hasAgentRights } from '@realtor/domain/staff/staff-member';
 import { router } from 'expo-router';
@@ -9,10 +8,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { ListingNote } from '../../features/my-properties/listing-note.tsx';
-import { getMyPropertiesKey } from '../../features/my-properties/queries.ts';
+import { useMyProperties } from '../../features/my-properties/queries.ts';
 import { ListingListSkeleton } from '../../features/my-properties/skeletons.tsx';
 import { StatusFilter } from '../../features/my-properties/status-filter.tsx';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
@@ -28,15 +26,11 @@ import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 
 export function MyPropertiesScreen(): ReactNode {
   const { t } = useTranslation('myProperties');
-  const { api, user } = useUserScope();
+  const { user } = useUserScope();
   const [status, setStatus] = useState<PropertyStatus | undefined>();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText);
-  const properties = usePagedQuery({
-    queryKey: getMyPropertiesKey(status, query),
-    fetchPage: (offset) => api.call(listMyPropertiesEndpoint, { status, query, offset }),
-    keepsPreviousData: true,
-  });
+  const properties = useMyProperties(status, query);
   const isFiltered =
     status !== undefined || searchText !== '' || query !== '' || properties.isPlaceholderData;
   const hasNoProperties = !isFiltered && properties.data?.totalCount === 0;

@@ -11,6 +11,7 @@ import { useRequest } from '../../features/client-requests/use-requests.ts';
 import { useListingDraft } from '../../features/my-properties/listing-draft.ts';
 import { ListingFormSkeleton } from '../../features/my-properties/skeletons.tsx';
 import { useOffline } from '../../offline/hooks.ts';
+import { CacheContent } from '../../ui/cache-content.tsx';
 import { NotFoundState } from '../../ui/error-state.tsx';
 import { Header } from '../../ui/header.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
@@ -33,7 +34,11 @@ export function NewPropertyScreen(): ReactNode {
 
   function renderContent(): ReactNode {
     if (requestId && !request) {
-      return status === 'loading' ? <ListingFormSkeleton /> : <NotFoundState />;
+      return (
+        <CacheContent status={status} skeleton={<ListingFormSkeleton />}>
+          <NotFoundState />
+        </CacheContent>
+      );
     }
     return (
       <QueryContent query={draftQuery} skeleton={<ListingFormSkeleton />}>

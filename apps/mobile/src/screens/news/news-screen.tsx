@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleCard } from '../../features/news/article-card.tsx';
 import { useArticles } from '../../features/news/queries.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Header } from '../../ui/header.tsx';
+import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
@@ -29,13 +29,7 @@ export function NewsScreen(): ReactNode {
         action={{ label: t('empty.action'), onPress: () => articles.refetch() }}
       />
     ) : (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={t('common:noResults.title')}
-        message={t('common:noResults.message')}
-        action={{ label: t('common:clearSearch'), onPress: () => setSearchText('') }}
-      />
+      <NoResultsState action={{ label: t('common:clearSearch'), onPress: () => setSearchText('') }} />
     );
 
   return (

@@ -10,21 +10,18 @@ import { getNotificationUrl } from '../../features/notifications/notification-ur
 import { notificationsCollection } from '../../features/notifications/notifications-collection.ts';
 import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
 import { useEntries, useOffline } from '../../offline/hooks.ts';
-import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
-import { RowGroupItem } from '../../ui/card.tsx';
+import { CacheContent } from '../../ui/cache-content.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Header } from '../../ui/header.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { List } from '../../ui/list.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
-import { CardListSkeleton } from '../../ui/skeleton.tsx';
-import { showErrorToast } from '../../ui/toast.tsx';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useNow } from '../../ui/use-now.ts';
 
 export function UpdatesScreen(): ReactNode {
   const { t } = useTranslation('notifications');
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const now = useNow();
   const offline = useOffline();
   const { entries, status } = useEntries(notificationsCollection);
@@ -39,7 +36,7 @@ export function UpdatesScreen(): ReactNode {
           offline.enqueue(notificationsCollection, { kind: 'mark-read', recordId: id, input: { id } }),
         ),
       ),
-    onError: (error) => showErrorToast(translateError(error)),
+    onError: showError,
   });
 
   function openNotification(notification: Notification): void {
@@ -65,25 +62,23 @@ export function UpdatesScreen(): ReactNode {
       {notifications.length > 0 && (
         <List
           data={notifications}
-          hasGaps={false}
+          isGrouped
           keyExtractor={({ id }) => id}
           onRefresh={() => offline.loop.refresh()}
-          renderItem={({ item, index }) => (
-            <RowGroupItem isFirst={index === 0} isLast={index === notifications.length - 1}>
-              <NotificationRow notification={item} now={now} onPress={() => openNotification(item)} />
-            </RowGroupItem>
+          renderItem={({ item }) => (
+            <NotificationRow notification={item} now={now} onPress={() => openNotification(item)} />
           )}
         />
       )}
-      {notifications.length === 0 && status === 'loading' && <CardListSkeleton />}
-      {status === 'unavailable' && <CacheUnavailableState offlineMessage={t('neverDownloaded')} />}
-      {notifications.length === 0 && status === 'ready' && (
-        <EmptyState
-          icon={Bell}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{ label: t('empty.action'), onPress: () => router.dismissTo('/requests') }}
-        />
+      {notifications.length === 0 && (
+        <CacheContent status={status} offlineMessage={t('neverDownloaded')}>
+          <EmptyState
+            icon={Bell}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('empty.action'), onPress: () => router.dismissTo('/requests') }}
+          />
+        </CacheContent>
       )}
     </Screen>
   );

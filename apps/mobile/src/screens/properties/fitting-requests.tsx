@@ -6,12 +6,12 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequests } from '../../features/client-requests/use-requests.ts';
 import { useDistrictNames } from '../../features/districts/use-district-names.ts';
-import { ROW_ICON_SIZE } from '../../features/properties/detail-rows.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Section } from '../../ui/section.tsx';
+import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 
 const INITIAL_ROW_COUNT = 3;
@@ -37,7 +37,7 @@ export function FittingRequests({ property }: { property: PropertyCard }): React
         {fittingRequests.slice(0, rowCount).map((request) => (
           <ListRow
             key={request.id}
-            leading={<Avatar fullName={request.clientName} size={ROW_ICON_SIZE} />}
+            leading={<Avatar fullName={request.clientName} size={ROW_LEADING_SIZE} />}
             title={request.clientName}
             subtitle={formatRequestCriteria(request, getDistrictNames(request.districtIds), language)}
             onPress={() => router.push(`/requests/${request.id}`)}

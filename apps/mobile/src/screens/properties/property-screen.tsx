@@ -17,6 +17,7 @@ import { KeyFacts } from '../../features/properties/key-facts.tsx';
 import { OwnerSection } from '../../features/properties/owner-section.tsx';
 import { useProperty } from '../../features/properties/use-property.ts';
 import { ListingMarkBadge } from '../../features/selections/listing-mark-badge.tsx';
+import { SharePropertyButton } from '../../features/selections/share-property-button.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -28,7 +29,6 @@ import { useRequestSelection } from '../selections/use-request-selection.ts';
 import { FittingRequests } from './fitting-requests.tsx';
 import { PropertyActions } from './property-actions.tsx';
 import { PropertyFallback } from './property-fallback.tsx';
-import { SharePropertyButton } from './share-property-button.tsx';
 
 /** With `requestId`, the selection, the showing and the mortgage that start here belong to that request. */
 export function PropertyScreen(): ReactNode {

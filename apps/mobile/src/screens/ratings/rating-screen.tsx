@@ -8,7 +8,6 @@ import { OwnRatingCard, RatingSkeleton } from '../../features/ratings/own-rating
 import { useOwnRatings, useRankedSpecialists } from '../../features/ratings/queries.ts';
 import { SpecialistRow } from '../../features/ratings/specialist-row.tsx';
 import { SpecialistsHeading } from '../../features/ratings/specialists-heading.tsx';
-import { RowGroupItem } from '../../ui/card.tsx';
 import { Header } from '../../ui/header.tsx';
 import { ListStatus } from '../../ui/list-status.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
@@ -27,7 +26,6 @@ export function RatingScreen(): ReactNode {
   const listPeriod = specialists.data?.period;
   const period = ownRatings.data?.[0]?.period ?? listPeriod;
   const listSubtitle = listPeriod && listPeriod !== period ? formatPeriod(listPeriod, language) : undefined;
-  const lastSpecialist = specialists.data?.items.at(-1);
 
   return (
     <Screen>
@@ -36,7 +34,7 @@ export function RatingScreen(): ReactNode {
         {(ratings) => (
           <PagedList
             query={specialists}
-            hasGaps={false}
+            isGrouped
             // Rows keyed by id would move on sorting, but keep their old order for screen readers.
             keyExtractor={(_specialist, index) => String(index)}
             onRefresh={() => Promise.all([ownRatings.refetch(), specialists.refetch()])}
@@ -52,14 +50,12 @@ export function RatingScreen(): ReactNode {
               </>
             }
             ListEmptyComponent={<ListStatus query={specialists} emptyMessage={t('nobodyRated')} />}
-            renderItem={({ item, index }) => (
-              <RowGroupItem isFirst={index === 0} isLast={item === lastSpecialist}>
-                <SpecialistRow
-                  specialist={item}
-                  isOwn={item.id === user.id}
-                  onPress={() => router.push(`/staff/${item.id}`)}
-                />
-              </RowGroupItem>
+            renderItem={({ item }) => (
+              <SpecialistRow
+                specialist={item}
+                isOwn={item.id === user.id}
+                onPress={() => router.push(`/staff/${item.id}`)}
+              />
             )}
           />
         )}

@@ -7,21 +7,21 @@ import {
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
 import { useLookup } from '../../features/search/queries.ts';
-import { RowGroup, RowGroupItem } from '../../ui/card.tsx';
+import { RowGroup } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Section, SectionTitle } from '../../ui/section.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
-import { SPACING } from '../../ui/tokens.ts';
+import { ROW_LEADING_SIZE, SPACING } from '../../ui/tokens.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 
 export function LookupResults({ query }: { query: string }): ReactNode {
@@ -33,27 +33,20 @@ export function LookupResults({ query }: { query: string }): ReactNode {
 }
 
 function LookupMatches({ query }: { query: string }): ReactNode {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation('search');
   const lookup = useLookup(useDebouncedValue(query));
   return (
     <QueryContent query={lookup} skeleton={<CardListSkeleton />} offlineMessage={t('lookup.offline')}>
-      {({ items, totalCount, developments }) =>
+      {({ totalCount, developments }) =>
         totalCount + developments.length === 0 ? (
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title={t('common:noResults.title')}
-            message={t('common:noResults.message')}
-          />
+          <NoResultsState />
         ) : (
           <PagedList
             query={lookup}
-            hasGaps={false}
+            isGrouped
             ListHeaderComponent={<LookupHeader developments={developments} matchCount={totalCount} />}
-            renderItem={({ item, index }) => (
-              <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-                <PropertyRow property={item} onPress={() => router.push(`/properties/${item.id}`)} />
-              </RowGroupItem>
+            renderItem={({ item }) => (
+              <PropertyRow property={item} onPress={() => router.push(`/properties/${item.id}`)} />
             )}
           />
         )
@@ -79,7 +72,7 @@ function LookupHeader({
             {developments.map(({ id, name, address }) => (
               <ListRow
                 key={id}
-                leading={<IconTile icon={Building} size={40} />}
+                leading={<IconTile icon={Building} size={ROW_LEADING_SIZE} />}
                 title={name}
                 subtitle={address}
                 onPress={() => router.push(`/developments/${id}`)}

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
 import { useRecentProperties } from '../../features/properties/use-recent-properties.ts';
-import { RowGroupItem } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { goBack } from '../../ui/go-back.ts';
 import { List } from '../../ui/list.tsx';
@@ -26,12 +25,10 @@ export function OpenedListings(): ReactNode {
         ) : (
           <List
             data={properties}
-            hasGaps={false}
+            isGrouped
             keyExtractor={({ id }) => id}
-            renderItem={({ item, index }) => (
-              <RowGroupItem isFirst={index === 0} isLast={index === properties.length - 1}>
-                <PropertyRow property={item} onPress={() => router.push(`/properties/${item.id}`)} />
-              </RowGroupItem>
+            renderItem={({ item }) => (
+              <PropertyRow property={item} onPress={() => router.push(`/properties/${item.id}`)} />
             )}
           />
         )

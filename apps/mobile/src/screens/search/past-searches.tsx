@@ -14,10 +14,9 @@ import { goBack } from '../../ui/go-back.ts';
 import { List } from '../../ui/list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
-import { showErrorToast } from '../../ui/toast.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 
 export function PastSearches(): ReactNode {
   const { t } = useTranslation('search');
@@ -62,7 +61,7 @@ export function PastSearches(): ReactNode {
 
 function ClearHistoryButton(): ReactNode {
   const { t } = useTranslation(['search', 'common']);
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const { mutate: clearHistory, isPending } = useClearSearchHistory();
   const confirm = useConfirm();
 
@@ -74,7 +73,7 @@ function ClearHistoryButton(): ReactNode {
         confirmLabel: t('common:clear'),
       })
     ) {
-      clearHistory(undefined, { onError: (error) => showErrorToast(translateError(error)) });
+      clearHistory(undefined, { onError: showError });
     }
   }
 

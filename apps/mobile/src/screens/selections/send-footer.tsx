@@ -7,7 +7,7 @@ import { ClientEmailSheet } from '../../features/selections/client-email-sheet.t
 import type { DraftId } from '../../features/selections/draft-store.ts';
 import { SendButtons } from '../../features/selections/send-buttons.tsx';
 import type { SendMethod } from '../../features/selections/send-draft.ts';
-import { useDraftProblem } from '../../features/selections/use-draft-problem.ts';
+import { useDraftLimitError } from '../../features/selections/use-draft-limit-error.ts';
 import type { DraftSending } from '../../features/selections/use-send-draft.ts';
 import { useOffline } from '../../offline/hooks.ts';
 import { Button } from '../../ui/button.tsx';
@@ -20,7 +20,7 @@ export function SendFooter({ draftId, sending }: { draftId: DraftId; sending: Dr
   const { translateError } = useErrorText();
   const { request } = useRequest(draftId);
   const offline = useOffline();
-  const draftProblem = useDraftProblem(draftId);
+  const limitError = useDraftLimitError(draftId);
   const [isClientMissing, setIsClientMissing] = useState(false);
   const [isEmailSheetOpen, setIsEmailSheetOpen] = useState(false);
 
@@ -41,7 +41,7 @@ export function SendFooter({ draftId, sending }: { draftId: DraftId; sending: Dr
   }
 
   const sendError = sending.error && t('send.failed', { reason: translateError(sending.error) });
-  const errorText = draftProblem ?? (isClientMissing ? t('send.clientMissing') : sendError);
+  const errorText = limitError ?? (isClientMissing ? t('send.clientMissing') : sendError);
   return (
     <>
       {errorText ? <InlineError text={errorText} /> : null}
@@ -55,7 +55,7 @@ export function SendFooter({ draftId, sending }: { draftId: DraftId; sending: Dr
       )}
       <SendButtons
         busyMethod={sending.isPending ? sending.variables : null}
-        isDisabled={draftProblem !== null}
+        isDisabled={limitError !== null}
         onSend={send}
       />
       {request && (

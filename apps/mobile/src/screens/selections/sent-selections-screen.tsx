@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelectionsQuery } from '../../features/selections/queries.ts';
+import { useSentSelections } from '../../features/selections/queries.ts';
 import { SelectionCard } from '../../features/selections/selection-card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Header } from '../../ui/header.tsx';
@@ -13,7 +13,7 @@ import { CardListSkeleton } from '../../ui/skeleton.tsx';
 
 export function SentSelectionsScreen(): ReactNode {
   const { t } = useTranslation('selections');
-  const query = useSelectionsQuery();
+  const query = useSentSelections();
   return (
     <Screen>
       <Header title={t('list.title')} />

@@ -5,13 +5,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PROPERTIES_KEY } from '../../api/query-keys.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { ShowingPropertyRow } from '../../features/showings/showing-property-row.tsx';
 import { useIsOffline } from '../../offline/hooks.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { RowGroupItem } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { List } from '../../ui/list.tsx';
+import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
@@ -28,13 +29,13 @@ interface PropertyOptionsProps {
 
 /** Lists matching listings from the phone at once, and adds the server's when they arrive. */
 export function PropertyOptions({ requestId, onChoose }: PropertyOptionsProps): ReactNode {
-  const { t } = useTranslation(['showings', 'common']);
+  const { t } = useTranslation('showings');
   const { api } = useUserScope();
   const isOffline = useIsOffline();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
   const lookup = useQuery({
-    queryKey: ['properties', 'showing-lookup', query],
+    queryKey: [...PROPERTIES_KEY, 'showing-lookup', query],
     queryFn: () => api.call(lookUpPropertiesEndpoint, { query, limit: LOOKUP_RESULT_COUNT }),
     enabled: query !== '' && !isOffline,
   });
@@ -43,36 +44,44 @@ export function PropertyOptions({ requestId, onChoose }: PropertyOptionsProps): 
   const foundCards = lookup.data?.items.filter(({ id }) => !knownIds.has(id)) ?? [];
   const choices = [...knownChoices, ...foundCards.map(createChoiceFromCard)];
 
+  function renderEmptyState(): ReactNode {
+    if (lookup.isFetching) {
+      return <CardListSkeleton />;
+    }
+    const action = { label: t('picker.useAddress'), onPress: () => onChoose(null) };
+    return query === '' ? (
+      <EmptyState
+        icon={Search}
+        tone="neutral"
+        title={t('picker.emptyTitle')}
+        message={t('picker.emptyMessage')}
+        action={action}
+      />
+    ) : (
+      <NoResultsState action={action} />
+    );
+  }
+
   return (
     <>
       <Toolbar>
         <SearchField placeholder={t('picker.search')} value={text} onChange={setText} />
         {(isOffline || lookup.isError) && <Banner icon={CloudOff} text={t('picker.offline')} />}
       </Toolbar>
-      {choices.length > 0 && (
+      {choices.length === 0 ? (
+        renderEmptyState()
+      ) : (
         <List
           data={choices}
-          hasGaps={false}
+          isGrouped
           keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <RowGroupItem isFirst={index === 0} isLast={index === choices.length - 1}>
-              <ShowingPropertyRow
-                property={item.property}
-                address={item.address}
-                onPress={() => onChoose(item)}
-              />
-            </RowGroupItem>
+          renderItem={({ item }) => (
+            <ShowingPropertyRow
+              property={item.property}
+              address={item.address}
+              onPress={() => onChoose(item)}
+            />
           )}
-        />
-      )}
-      {choices.length === 0 && lookup.isFetching && <CardListSkeleton />}
-      {choices.length === 0 && !lookup.isFetching && (
-        <EmptyState
-          icon={Search}
-          tone="neutral"
-          title={query === '' ? t('picker.emptyTitle') : t('common:noResults.title')}
-          message={query === '' ? t('picker.emptyMessage') : t('common:noResults.message')}
-          action={{ label: t('picker.useAddress'), onPress: () => onChoose(null) }}
         />
       )}
     </>

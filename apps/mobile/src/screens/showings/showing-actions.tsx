@@ -10,12 +10,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useUserScope } from '../../api/user-scope.ts';
-import { useSaveShowingChange } from '../../features/showings/use-save-showing-change.ts';
+import { useShowingChange } from '../../features/showings/use-showing-change.ts';
 import { ActionTile, ActionTileRow } from '../../ui/action-tile.tsx';
 import { Button } from '../../ui/button.tsx';
-import { showErrorToast } from '../../ui/toast.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useExternalApps } from '../../ui/use-external-apps.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 
@@ -25,7 +24,8 @@ export function ShowingActionTiles({ showing: { id, address } }: { showing: Show
   const { isReadOnly } = useUserScope();
   const { openRoute } = useExternalApps();
   const confirm = useConfirm();
-  const save = useSaveShowingChange();
+  const showError = useErrorToast();
+  const save = useShowingChange();
 
   async function cancelShowing(): Promise<void> {
     const question = {
@@ -35,7 +35,7 @@ export function ShowingActionTiles({ showing: { id, address } }: { showing: Show
       cancelLabel: t('detail.keep'),
     };
     if (await confirm(question)) {
-      save.mutate({ kind: 'cancel', recordId: id, input: { id } });
+      save.mutate({ kind: 'cancel', recordId: id, input: { id } }, { onError: showError });
     }
   }
 
@@ -61,13 +61,11 @@ export function PrimaryShowingAction({ showing, now }: { showing: Showing; now: 
   const { t } = useTranslation('showings');
   const { shareSheet } = useAdapters();
   const { user } = useUserScope();
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const language = useLanguage();
 
   function shareConfirmation(): void {
-    shareSheet
-      .shareText(formatConfirmation(showing, user, language))
-      .catch((error: unknown) => showErrorToast(translateError(error)));
+    shareSheet.shareText(formatConfirmation(showing, user, language)).catch(showError);
   }
 
   function bookAgain(): void {

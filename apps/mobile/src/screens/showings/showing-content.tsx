@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showingsCollection } from '../../features/showings/showings-collection.ts';
 import { useRecord } from '../../offline/hooks.ts';
-import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
+import { CacheContent } from '../../ui/cache-content.tsx';
 import { NotFoundState } from '../../ui/error-state.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
 
@@ -27,12 +27,13 @@ export function ShowingContent({ isSnapshot, children }: ShowingContentProps): R
   if (showing) {
     return children(showing);
   }
-  if (status === 'loading') {
-    return <CardListSkeleton cardCount={3} />;
-  }
-  return status === 'ready' ? (
-    <NotFoundState />
-  ) : (
-    <CacheUnavailableState offlineMessage={t('neverDownloaded')} />
+  return (
+    <CacheContent
+      status={status}
+      skeleton={<CardListSkeleton cardCount={3} />}
+      offlineMessage={t('neverDownloaded')}
+    >
+      <NotFoundState />
+    </CacheContent>
   );
 }

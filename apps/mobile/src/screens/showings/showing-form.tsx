@@ -14,12 +14,11 @@ import { readRecentProperty } from '../../features/properties/recent-properties.
 import { useReminderPermission } from '../../features/reminders/use-reminder-permission.ts';
 import type { LinkedParts } from '../../features/showings/showing-changes.ts';
 import { TimeFields } from '../../features/showings/time-fields.tsx';
-import { Button } from '../../ui/button.tsx';
 import { FormTextField, useFormField } from '../../ui/form-fields.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { showErrorToast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
 import { PropertyField } from './property-field.tsx';
 
 interface ShowingFormProps {
@@ -50,7 +49,7 @@ export function ShowingForm({
   onSaved,
 }: ShowingFormProps): ReactNode {
   const { t } = useTranslation(['showings', 'common']);
-  const { translateError } = useErrorText();
+
   const { database } = useUserScope();
   const { requestIfAskable } = useReminderPermission();
   const [schema] = useState(() => createFormSchema(showingId === null ? null : initialFields.startsAt));
@@ -94,7 +93,6 @@ export function ShowingForm({
       }
       leaveScreen(onSaved);
     },
-    onError: (error) => showErrorToast(translateError(error)),
   });
 
   const submit = handleSubmit(
@@ -105,7 +103,9 @@ export function ShowingForm({
   const submitLabel = showingId === null ? t('form.submit') : t('common:save');
   return (
     <ScrollContent
-      footer={<Button label={submitLabel} isBusy={save.isPending || save.isSuccess} onPress={submit} />}
+      footer={
+        <SubmitButton label={submitLabel} mutation={save} isDisabled={save.isSuccess} onPress={submit} />
+      }
     >
       <RequestField
         isOptional

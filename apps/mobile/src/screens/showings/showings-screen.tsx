@@ -9,14 +9,14 @@ import { useUserScope } from '../../api/user-scope.ts';
 import { ShowingList } from '../../features/showings/showing-list.tsx';
 import { useShowings } from '../../features/showings/use-showings.ts';
 import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
-import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
+import { CacheContent } from '../../ui/cache-content.tsx';
+import { formatCountLabel } from '../../ui/count-label.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { TabHeader } from '../../ui/header.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { CardListSkeleton } from '../../ui/skeleton.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { ReminderBanner } from './reminder-banner.tsx';
 
@@ -39,8 +39,10 @@ export function ShowingsScreen(): ReactNode {
 
   const options = TABS.map((value) => {
     const showingCount = sectionsByTab[value].reduce((sum, section) => sum + section.showings.length, 0);
-    const label = t(`tabs.${value}`);
-    return { value, label: status === 'ready' && showingCount > 0 ? `${label} ${showingCount}` : label };
+    return {
+      value,
+      label: formatCountLabel(t(`tabs.${value}`), status === 'ready' ? showingCount : undefined),
+    };
   });
 
   return (
@@ -55,16 +57,13 @@ export function ShowingsScreen(): ReactNode {
         <ReminderBanner />
         <SegmentedControl options={options} value={tab} onChange={setTab} />
       </Toolbar>
-      {status === 'loading' && <CardListSkeleton />}
-      {status === 'unavailable' && (
-        <ScrollContent>
-          <CacheUnavailableState offlineMessage={t('neverDownloaded')} />
-        </ScrollContent>
-      )}
-      {status === 'ready' && sectionsByTab[tab].length === 0 && <NoShowingsState tab={tab} />}
-      {status === 'ready' && sectionsByTab[tab].length > 0 && (
-        <ShowingList key={tab} sections={sectionsByTab[tab]} now={now} />
-      )}
+      <CacheContent status={status} offlineMessage={t('neverDownloaded')}>
+        {sectionsByTab[tab].length === 0 ? (
+          <NoShowingsState tab={tab} />
+        ) : (
+          <ShowingList key={tab} sections={sectionsByTab[tab]} now={now} />
+        )}
+      </CacheContent>
     </Screen>
   );
 }

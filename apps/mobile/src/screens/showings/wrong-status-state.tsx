@@ -13,7 +13,7 @@ export function WrongStatusState({ code }: { code: 'showing_completed' | 'showin
       tone="neutral"
       title={t('wrongStatus')}
       message={t(`errors.${code}`)}
-      action={{ label: t('common:notFound.action'), onPress: goBack }}
+      action={{ label: t('common:goBack'), onPress: goBack }}
     />
   );
 }

@@ -11,6 +11,7 @@ import { staffCollection } from '../../features/staff/staff-collection.ts';
 import { useRecord } from '../../offline/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
+import { CacheContent } from '../../ui/cache-content.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { NotFoundState } from '../../ui/error-state.tsx';
 import { Header } from '../../ui/header.tsx';
@@ -29,9 +30,13 @@ export function ContactScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('contact')}>{member && <FavouriteButton member={member} />}</Header>
-      {member && <ContactDetails member={member} />}
-      {!member && status === 'loading' && <CardListSkeleton cardCount={2} />}
-      {!member && status !== 'loading' && <NotFoundState message={t('contactNotFound')} />}
+      {member ? (
+        <ContactDetails member={member} />
+      ) : (
+        <CacheContent status={status} skeleton={<CardListSkeleton cardCount={2} />}>
+          <NotFoundState message={t('contactNotFound')} />
+        </CacheContent>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +6,12 @@ import { DirectoryList } from '../../features/staff/directory-list.tsx';
 import { useFavouriteIds } from '../../features/staff/use-favourite-ids.ts';
 import { useStaff } from '../../features/staff/use-staff.ts';
 import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
-import { CacheUnavailableState } from '../../ui/cache-unavailable-state.tsx';
+import { CacheContent } from '../../ui/cache-content.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { TabHeader } from '../../ui/header.tsx';
+import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
-import { CardListSkeleton } from '../../ui/skeleton.tsx';
 
 export function DirectoryScreen(): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
@@ -44,7 +43,7 @@ interface DirectoryContentProps {
 }
 
 function DirectoryContent({ query, filter, onShowEveryone }: DirectoryContentProps): ReactNode {
-  const { t } = useTranslation(['staff', 'common']);
+  const { t } = useTranslation('staff');
   const { entries, status } = useStaff(query);
   const favouriteIds = useFavouriteIds();
   const visibleEntries = useMemo(() => {
@@ -60,29 +59,18 @@ function DirectoryContent({ query, filter, onShowEveryone }: DirectoryContentPro
   if (visibleEntries.length > 0) {
     return <DirectoryList entries={visibleEntries} />;
   }
-  if (status === 'loading') {
-    return <CardListSkeleton />;
-  }
-  if (status === 'unavailable') {
-    return <CacheUnavailableState />;
-  }
-  if (filter === 'favourites' && query === '') {
-    return (
-      <EmptyState
-        icon={Star}
-        title={t('noFavourites.title')}
-        message={t('noFavourites.message')}
-        action={action}
-      />
-    );
-  }
   return (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={t('common:noResults.title')}
-      message={t('common:noResults.message')}
-      action={action}
-    />
+    <CacheContent status={status}>
+      {filter === 'favourites' && query === '' ? (
+        <EmptyState
+          icon={Star}
+          title={t('noFavourites.title')}
+          message={t('noFavourites.message')}
+          action={action}
+        />
+      ) : (
+        <NoResultsState action={action} />
+      )}
+    </CacheContent>
   );
 }

@@ -16,8 +16,7 @@ import { Header } from '../../ui/header.tsx';
 import { List } from '../../ui/list.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
 import { SectionTitle } from '../../ui/section.tsx';
-import { showErrorToast } from '../../ui/toast.tsx';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
 
@@ -90,7 +89,7 @@ function ChangeRow({ row }: { row: SyncRow }): ReactNode {
 
 function SyncButton(): ReactNode {
   const { t } = useTranslation('sync');
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const { loop } = useOffline();
   const [isSyncing, setIsSyncing] = useState(false);
 
@@ -99,7 +98,7 @@ function SyncButton(): ReactNode {
     await loop.refresh();
     setIsSyncing(false);
     if (loop.lastError !== null) {
-      showErrorToast(translateError(loop.lastError));
+      showError(loop.lastError);
     }
   };
   return <Button label={t('syncNow')} isBusy={isSyncing} onPress={() => void syncNow()} />;

@@ -4,7 +4,7 @@ import type { DraftId } from './draft-store.ts';
 import { useDraft } from './use-draft.ts';
 
 /** Returns the translated limit that keeps a draft from being sent, or null. */
-export function useDraftProblem(draftId: DraftId): string | null {
+export function useDraftLimitError(draftId: DraftId): string | null {
   const { t } = useTranslation('selections');
   const { properties, message } = useDraft(draftId);
   if (properties.length > MAX_SELECTION_SIZE) {

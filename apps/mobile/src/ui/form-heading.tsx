@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/text.tsx';
-import { SPACING } from '../../ui/tokens.ts';
+import { Text } from './text.tsx';
+import { SPACING } from './tokens.ts';
 
 export function FormHeading({ title, note }: { title: string; note?: string }): ReactNode {
   return (

@@ -6,18 +6,17 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useUserScope } from '../../api/user-scope.ts';
-import { SELECTIONS_QUERY_KEY } from '../../features/selections/queries.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { showErrorToast } from '../../ui/toast.tsx';
-import { useErrorText } from '../../ui/use-error-text.ts';
+import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useLanguage } from '../../ui/use-language.ts';
+import { SELECTIONS_KEY } from './queries.ts';
 
 /** Shares the link of a selection that holds only this listing, and leaves every draft as it is. */
 export function SharePropertyButton({ propertyId }: { propertyId: string }): ReactNode {
   const { t } = useTranslation();
   const { api } = useUserScope();
   const { shareSheet, createId } = useAdapters();
-  const { translateError } = useErrorText();
+  const showError = useErrorToast();
   const language = useLanguage();
   const queryClient = useQueryClient();
   // A retry after a failure or a dismissed sheet reuses the selection.
@@ -37,8 +36,8 @@ export function SharePropertyButton({ propertyId }: { propertyId: string }): Rea
 
   const { mutate, isPending } = useMutation({
     mutationFn: shareProperty,
-    onError: (error) => showErrorToast(translateError(error)),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: SELECTIONS_QUERY_KEY }),
+    onError: showError,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: SELECTIONS_KEY }),
   });
 
   return (

@@ -1,9 +1,9 @@
 import type { PropertyCard, PropertyStatus } from '@realtor/domain/properties/property';
 import { formatPropertyStatus } from '@realtor/domain/properties/property-labels';
 import type { ReactNode } from 'react';
-import { Badge } from '../../ui/badge.tsx';
-import type { Tone } from '../../ui/tokens.ts';
-import { useLanguage } from '../../ui/use-language.ts';
+import { Badge } from './badge.tsx';
+import type { Tone } from './tokens.ts';
+import { useLanguage } from './use-language.ts';
 
 const STATUS_TONES: Record<PropertyStatus, Tone> = {
   active: 'success',
