@@ -10,6 +10,7 @@ import { Router } from './http/router.ts';
 import { startJobs } from './jobs/job-queue.ts';
 
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Builds the API. Jobs start when it is ready, and closing it releases `dependencies`. */
 export async function buildServer(dependencies: Dependencies): Promise<FastifyInstance> {
@@ -22,6 +23,7 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
     frameworkErrors: sendErrorReply,
   });
   server.addHook('onReady', () => startJobs(FEATURE_JOBS, dependencies));
+  closeConnectionsOnceIdle(server);
   server.addHook('onClose', async () => {
     await dependencies.jobQueue.stop();
     await dependencies.database.destroy();
@@ -41,4 +43,13 @@ export async function buildServer(dependencies: Dependencies): Promise<FastifyIn
   }
   server.get('/openapi.json', () => createOpenApiDocument(router.routes));
   return server;
+}
+
+/** Closing ends only the connections that are idle at that moment; keep-alive would hold the others for 72 s. */
+function closeConnectionsOnceIdle(server: FastifyInstance): void {
+  let timer: NodeJS.Timeout | undefined;
+  server.addHook('preClose', async () => {
+    timer = setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  });
+  server.addHook('onClose', async () => clearInterval(timer));
 }

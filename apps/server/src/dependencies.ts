@@ -1,7 +1,7 @@
 import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Configuration } from './configuration.ts';
-import { createDatabase, createPool, type Database } from './database/database.ts';
+import { createDatabase, createPoolWithTimeouts, type Database } from './database/database.ts';
 import { PasswordHasher } from './features/auth/password-hasher.ts';
 import { MediaStorage } from './features/media/media-storage.ts';
 import { UrlSigner } from './features/media/url-signer.ts';
@@ -27,7 +27,7 @@ export function createDependencies(
   logger: Logger,
   getNow: () => Date,
 ): Dependencies {
-  const pool = createPool(configuration.databaseUrl, logger);
+  const pool = createPoolWithTimeouts(configuration.databaseUrl, logger);
   const database = createDatabase(pool);
   return {
     configuration,

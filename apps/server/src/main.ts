@@ -8,6 +8,9 @@ import { closeOnSignal, runCommand } from './process-lifecycle.ts';
 await runCommand(async () => {
   const configuration = readConfiguration(process.env);
   const dependencies = createDependencies(configuration, createLogger('info'), () => new Date());
+  await dependencies.mediaStorage.assertAvailable().catch((cause: unknown) => {
+    throw new Error('MEDIA_DIRECTORY must be an existing directory', { cause });
+  });
   const pendingMigrations = await findPendingMigrations(dependencies.database);
   if (pendingMigrations.length > 0) {
     throw new Error(`Run "npm run db:migrate" first. Pending migrations: ${pendingMigrations.join(', ')}`);

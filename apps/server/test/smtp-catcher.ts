@@ -8,6 +8,8 @@ export class SmtpCatcher {
   readonly mails: { recipients: string[]; content: ParsedMail }[] = [];
   /** An SMTP status code with which recipients are refused, or `stall` to leave them unanswered. */
   fault: number | 'stall' | null = null;
+  /** Runs after a mail is stored and before the sender learns of it. */
+  beforeReply: () => Promise<void> = async () => {};
 
   readonly #events = new EventEmitter();
   readonly #server = new SMTPServer({
@@ -24,9 +26,10 @@ export class SmtpCatcher {
     },
     onData: (stream, session, answer) => {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream).then((content) => {
+      simpleParser(stream).then(async (content) => {
         this.mails.push({ recipients, content });
         this.#events.emit('mail');
+        await this.beforeReply();
         answer();
       }, answer);
     },

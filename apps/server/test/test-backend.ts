@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { type ErrorBody, errorBodySchema } from '@realtor/domain/api/api-error';
 import { type Endpoint, type Output, type RawInput, splitInput } from '@realtor/domain/api/endpoint';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
-import type { FastifyInstance } from 'fastify';
 import { buildDevServer } from '../dev/build-dev-server.ts';
 import { dropDatabase } from '../dev/databases.ts';
 import type { Database } from '../src/database/database.ts';
@@ -20,12 +19,25 @@ interface EndpointResponse<E extends Endpoint> {
   error?: ErrorBody;
 }
 
+/** Serves the API at the configured port, and returns the function that stops it and releases `dependencies`. */
+type ServerLauncher = (dependencies: Dependencies) => Promise<() => Promise<void>>;
+
+const launchInProcess: ServerLauncher = async (dependencies) => {
+  const server = await buildDevServer(dependencies);
+  await server.listen({ host: '127.0.0.1', port: dependencies.configuration.port });
+  return async () => {
+    const closing = server.close();
+    server.server.closeAllConnections();
+    await closing;
+  };
+};
+
 /** The real server on loopback, with its own database, SMTP catcher and adjustable clock. */
 export class TestBackend {
   readonly smtp = new SmtpCatcher();
   readonly #logLines: string[] = [];
   #clockOffsetMs = 0;
-  #running: { server: FastifyInstance; dependencies: Dependencies } | null = null;
+  #running: { stopServer: () => Promise<void>; dependencies: Dependencies } | null = null;
 
   get dependencies(): Dependencies {
     if (!this.#running) {
@@ -42,7 +54,7 @@ export class TestBackend {
     return this.dependencies.configuration.publicUrl;
   }
 
-  async start(template: BackendTemplate): Promise<void> {
+  async start(template: BackendTemplate, launchServer = launchInProcess): Promise<void> {
     const databaseUrl = await cloneDatabase(template.databaseUrl);
     const smtpUrl = await this.smtp.start();
     const port = await findFreePort();
@@ -64,15 +76,11 @@ export class TestBackend {
       logger,
       () => new Date(Date.now() + this.#clockOffsetMs),
     );
-    const server = await buildDevServer(dependencies);
-    await server.listen({ host: '127.0.0.1', port });
-    this.#running = { server, dependencies };
+    this.#running = { stopServer: await launchServer(dependencies), dependencies };
   }
 
   async stop(): Promise<void> {
-    const closing = this.#running?.server.close();
-    this.#running?.server.server.closeAllConnections();
-    await closing;
+    await this.#running?.stopServer();
     await this.smtp.stop();
     await dropDatabase(this.dependencies.configuration.databaseUrl);
   }

@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { withDatabase } from '../../src/database/with-database.ts';
 import { MediaStorage } from '../../src/features/media/media-storage.ts';
@@ -38,6 +39,7 @@ export function seedEmptyDatabase(databaseUrl: string, mediaDirectory: string): 
       if (await database.selectFrom('staff').select('id').limit(1).executeTakeFirst()) {
         return false;
       }
+      await mkdir(mediaDirectory, { recursive: true });
       const staffIds = await seedStaff(database);
       const context = { database, staffIds, mediaStorage: new MediaStorage(mediaDirectory), now: new Date() };
       for (const seedStep of SEED_STEPS) {

@@ -6,8 +6,10 @@ import type { DB } from './generated-types.ts';
 /** A connection pool or a transaction. */
 export type Database = Kysely<DB>;
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
+/** The longest that the server waits for a statement or a transaction. Commands have no limit. */
+export const DATABASE_TIMEOUT_MS = 15_000;
 
 /** Reads numbers as `number`, and dates and timestamps as ISO 8601 strings, which is how the API sends them. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -19,8 +21,9 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, options: pg.PoolConfig = {}): pg.Pool {
   const pool = new pg.Pool({
+    ...options,
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -31,6 +34,24 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const logLostConnection = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
   pool.on('error', logLostConnection);
   pool.on('connect', (client) => client.on('error', logLostConnection));
+  return pool;
+}
+
+/** Returns a pool that replaces the connections that hang. PostgreSQL releases their locks in the same time. */
+export function createPoolWithTimeouts(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = createPool(databaseUrl, logger, {
+    statement_timeout: DATABASE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
+  });
+  // With pg's query_timeout, Kysely would return the connection to the pool with its query still pending.
+  const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) =>
+    timers.set(
+      client,
+      setTimeout(() => void client.end(), DATABASE_TIMEOUT_MS),
+    ),
+  );
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
   return pool;
 }
 

@@ -1,13 +1,6 @@
 import { ApiError, type ErrorBody } from '@realtor/domain/api/api-error';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import pg from 'pg';
-
-/** SQLSTATE classes: connection, transaction rollback (deadlocks), resources, operator intervention. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
-const NETWORK_ERROR_CODES = new Set(['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'EHOSTUNREACH']);
-/** pg reports these connection failures as plain errors without a code. */
-const LOST_CONNECTION_PATTERN =
-  /Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+import { isTransientFailure } from '../database/transient-failures.ts';
 
 export function registerErrorHandlers(server: FastifyInstance): void {
   server.setErrorHandler(sendErrorReply);
@@ -30,7 +23,11 @@ export function toApiError(error: Error): ApiError {
     return error;
   }
   if (isTransientFailure(error)) {
-    return new ApiError(503, 'service_unavailable', 'The database is unavailable; retry the request');
+    return new ApiError(
+      503,
+      'service_unavailable',
+      'The database or the media directory is unavailable; retry the request',
+    );
   }
   // Fastify's own refusals: malformed JSON, an oversized body, an unsupported content type.
   if ('statusCode' in error && typeof error.statusCode === 'number' && error.statusCode < 500) {
@@ -41,14 +38,4 @@ export function toApiError(error: Error): ApiError {
     );
   }
   return new ApiError(500, 'internal_error', 'The server failed to process the request');
-}
-
-function isTransientFailure(error: Error): boolean {
-  if (error instanceof pg.DatabaseError) {
-    return TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? '');
-  }
-  return (
-    ('code' in error && NETWORK_ERROR_CODES.has(String(error.code))) ||
-    LOST_CONNECTION_PATTERN.test(error.message)
-  );
 }

@@ -1,6 +1,6 @@
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
-import type { Database } from '../database/database.ts';
+import { type Database, DATABASE_TIMEOUT_MS } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 
 export interface Job {
@@ -17,9 +17,21 @@ const POOL_SIZE = 2;
 const POLLING_INTERVAL_SECONDS = 1;
 const FIRST_RETRY_DELAY_SECONDS = 2;
 const MAX_RETRY_DELAY_SECONDS = 3600;
+/** A running job that is silent this long has lost its process, and is retried. */
+const HEARTBEAT_SECONDS = 10;
 
 export function createJobQueue(databaseUrl: string, logger: Logger): PgBoss {
-  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: POOL_SIZE, migrate: false });
+  // pg-boss has no options for these, and a query that hangs would stop its worker for good.
+  const url = new URL(databaseUrl);
+  url.searchParams.set('query_timeout', String(DATABASE_TIMEOUT_MS));
+  url.searchParams.set('statement_timeout', String(DATABASE_TIMEOUT_MS));
+  const jobQueue = new PgBoss({
+    connectionString: url.href,
+    max: POOL_SIZE,
+    migrate: false,
+    superviseIntervalSeconds: HEARTBEAT_SECONDS,
+    monitorIntervalSeconds: HEARTBEAT_SECONDS,
+  });
   jobQueue.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
   return jobQueue;
 }
@@ -52,6 +64,7 @@ export async function enqueueJob(
 ): Promise<void> {
   await jobQueue.send(job.name, data, {
     db: fromKysely(database),
+    heartbeatSeconds: HEARTBEAT_SECONDS,
     retryLimit: job.retryLimit,
     retryBackoff: true,
     retryDelay: FIRST_RETRY_DELAY_SECONDS,

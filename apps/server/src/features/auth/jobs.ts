@@ -6,7 +6,8 @@ import { issueResetCode } from './reset-codes.ts';
 /** The account lookup runs here, so the reply to the request takes equally long for every address. */
 export const sendResetCodeJob: Job = {
   name: 'send-reset-code',
-  retryLimit: 5,
+  // About a quarter of an hour, after which the user has stopped waiting.
+  retryLimit: 8,
   run: async (dependencies, data) => {
     const { email, language } = requestPasswordResetEndpoint.input.assert(data);
     const code = await issueResetCode(dependencies, email);

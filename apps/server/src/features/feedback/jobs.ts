@@ -1,4 +1,5 @@
 import { idInputSchema } from '@realtor/domain/validation/field-schemas';
+import { retryUntilStored } from '../../database/transient-failures.ts';
 import type { Job } from '../../jobs/job-queue.ts';
 import { createFeedbackMail } from './feedback-mail.ts';
 
@@ -17,11 +18,10 @@ export const mailFeedbackJob: Job = {
       .executeTakeFirst();
     if (feedback) {
       await mailer.send(createFeedbackMail(configuration.feedbackEmail, feedback));
-      await database
-        .updateTable('feedback')
-        .set({ mailedAt: getNow().toISOString() })
-        .where('id', '=', id)
-        .execute();
+      const mailedAt = getNow().toISOString();
+      await retryUntilStored(() =>
+        database.updateTable('feedback').set({ mailedAt }).where('id', '=', id).execute(),
+      );
     }
   },
 };

@@ -16,7 +16,8 @@ export async function sendObject(
   storage: MediaStorage,
   objectKey: string,
 ): Promise<FastifyReply> {
-  const file = await open(storage.getPath(objectKey)).catch((error: NodeJS.ErrnoException) => {
+  const file = await open(storage.getPath(objectKey)).catch(async (error: NodeJS.ErrnoException) => {
+    await storage.assertAvailable();
     throw error.code === 'ENOENT' ? createNotFoundError('File', objectKey) : error;
   });
   const { size } = await file.stat();

@@ -3,6 +3,7 @@ import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import type { Updateable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Selections } from '../../database/generated-types.ts';
+import { retryUntilStored } from '../../database/transient-failures.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import { lockEditableRequest } from '../client-requests/request-access.ts';
@@ -40,7 +41,8 @@ export async function emailSelection(
     await releaseLease(database, selectionId, {});
     throw createMailError(error);
   }
-  await releaseLease(database, selectionId, { channel: 'email', sentAt: getNow().toISOString() });
+  const sentAt = getNow().toISOString();
+  await retryUntilStored(() => releaseLease(database, selectionId, { channel: 'email', sentAt }));
 }
 
 /** Returns what to send and to whom, or null when the e-mail has been sent. */

@@ -13,6 +13,8 @@ import { NotificationListener } from './notification-listener.ts';
 import { serveSocket } from './serve-socket.ts';
 
 const MAX_MESSAGE_BYTES = 8 * 1024;
+/** A phone without signal never answers a close frame, and must not delay a shutdown. */
+const CLOSE_TIMEOUT_MS = 2_000;
 
 /** The payload of the `notify_record_change` trigger. */
 const recordChangeSchema = type('string.json.parse').to({
@@ -48,7 +50,8 @@ export async function registerSyncRoutes({ server }: Router, dependencies: Depen
     await listener.disconnect();
   });
 
-  await server.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+  const options = { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
+  await server.register(websocket, { options });
   server.get(LIVE_PATH, { websocket: true }, (socket) => {
     if (listener.isListening) {
       serveSocket(socket, clients, dependencies);

@@ -1,8 +1,5 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { dirname } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { ApiError } from '@realtor/domain/api/api-error';
 import { MAX_UPLOAD_BYTES } from '@realtor/domain/uploads/upload';
 import type { LimitFunction } from 'p-limit';
@@ -29,7 +26,7 @@ export async function receiveUpload(
   }
 
   const uncheckedKey = getUncheckedKey(objectKey);
-  const uncheckedPath = mediaStorage.getPath(uncheckedKey);
+  const uncheckedPath = await mediaStorage.preparePath(uncheckedKey);
   try {
     await writeBody(request, uncheckedPath);
     const storedFile = await limitChecks(() => storeCheckedFile(mediaStorage, uncheckedPath, upload));
@@ -58,10 +55,13 @@ function checkContentLength({ headers }: IncomingMessage): void {
 }
 
 async function writeBody(request: IncomingMessage, path: string): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  await pipeline(request, createWriteStream(path)).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ECONNRESET'
-      ? new ApiError(400, 'upload_interrupted', 'The connection closed before the end of the file')
-      : error;
-  });
+  await writeFile(path, request.iterator({ destroyOnReturn: false })).catch(
+    (error: NodeJS.ErrnoException) => {
+      // An unread remainder would block the error reply and the connection's next request.
+      request.resume();
+      throw error.code === 'ECONNRESET'
+        ? new ApiError(400, 'upload_interrupted', 'The connection closed before the end of the file')
+        : error;
+    },
+  );
 }
