@@ -22,7 +22,7 @@ function PropertyTile({ request }: { request: RequestHeader }): ReactNode {
       <ActionTile
         icon={Search}
         label={t('detail.matches')}
-        onPress={() => router.push({ pathname: '/results', params })}
+        onPress={() => router.push({ pathname: '/matches', params })}
       />
     );
   }

@@ -1,5 +1,8 @@
 import { formatDayAndTime } from '@realtor/domain/formats/dates';
 import { isListingAvailable, type Selection, type SelectionItem } from '@realtor/domain/selections/selection';
+import type { Showing } from '@realtor/domain/showings/showing';
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import Share from 'lucide-react-native/icons/share';
@@ -23,10 +26,14 @@ import { SelectedPropertyRow } from './selected-property-row.tsx';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
+type UpcomingShowing = Pick<Showing, 'id' | 'requestId' | 'propertyId' | 'startsAt'>;
+
 interface SelectionCardProps {
   selection: Selection;
   /** For a list that mixes clients. */
   clientName?: string;
+  /** All of the user's showings that have not started, the nearest first. */
+  upcomingShowings: UpcomingShowing[];
   canBookShowing: boolean;
   canManageLink: boolean;
 }
@@ -35,6 +42,7 @@ interface SelectionCardProps {
 export function SelectionCard({
   selection,
   clientName,
+  upcomingShowings,
   canBookShowing,
   canManageLink,
 }: SelectionCardProps): ReactNode {
@@ -44,6 +52,7 @@ export function SelectionCard({
     (item, index) => isExpanded || index < COLLAPSED_ITEM_COUNT || item.reactedAt !== null,
   );
   const hiddenCount = selection.items.length - items.length;
+  const clientShowings = upcomingShowings.filter(({ requestId }) => requestId === selection.requestId);
   return (
     <RowGroup>
       <CardHeader selection={selection} clientName={clientName} />
@@ -52,6 +61,7 @@ export function SelectionCard({
           key={item.property.id}
           item={item}
           requestId={selection.requestId}
+          showing={clientShowings.find(({ propertyId }) => propertyId === item.property.id)}
           canBookShowing={canBookShowing}
         />
       ))}
@@ -89,12 +99,20 @@ function CardHeader({
 interface ItemRowProps {
   item: SelectionItem;
   requestId: string | null;
+  showing: UpcomingShowing | undefined;
   canBookShowing: boolean;
 }
 
-function ItemRow({ item: { property, reaction, note }, requestId, canBookShowing }: ItemRowProps): ReactNode {
+function ItemRow({
+  item: { property, reaction, note },
+  requestId,
+  showing,
+  canBookShowing,
+}: ItemRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('selections');
+  const language = useLanguage();
+  const now = useNow();
   return (
     <>
       <SelectedPropertyRow
@@ -107,7 +125,17 @@ function ItemRow({ item: { property, reaction, note }, requestId, canBookShowing
           <Text selectable>{t('card.note', { note })}</Text>
         </View>
       )}
-      {canBookShowing && reaction === 'liked' && isListingAvailable(property) && (
+      {showing && (
+        <Button
+          variant="muted"
+          isCompact
+          icon={CalendarCheck}
+          label={t('card.showingBooked', { time: formatDayAndTime(showing.startsAt, now, language) })}
+          onPress={() => router.push(`/showings/${showing.id}`)}
+          style={styles.inset}
+        />
+      )}
+      {!showing && canBookShowing && reaction === 'liked' && isListingAvailable(property) && (
         <Button
           variant="secondary"
           isCompact

@@ -7,6 +7,7 @@ import { DEFAULT_FILTER, useFilterForm } from '../../features/search/use-filter-
 import { Header } from '../../ui/header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { FilterContent } from './filter-content.tsx';
+import { getSearchPaths } from './search-paths.ts';
 
 /** Changes the filter of the results that opened it. */
 export function FilterScreen(): ReactNode {
@@ -15,7 +16,10 @@ export function FilterScreen(): ReactNode {
   const form = useFilterForm({ ...DEFAULT_FILTER, ...parseFilterParams(filterParams) });
 
   function showResults(filter: PropertyFilter): void {
-    router.dismissTo({ pathname: '/results', params: { ...formatFilterParams(filter), requestId } });
+    router.dismissTo({
+      pathname: getSearchPaths(requestId).results,
+      params: { ...formatFilterParams(filter), requestId },
+    });
   }
 
   return (

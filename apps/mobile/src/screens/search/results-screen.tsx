@@ -22,6 +22,7 @@ import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
 import { RequestSelectionBar } from '../selections/request-selection-bar.tsx';
 import { useRequestSelection } from '../selections/use-request-selection.ts';
+import { getSearchPaths } from './search-paths.ts';
 
 export function ResultsScreen(): ReactNode {
   const { t } = useTranslation('search');
@@ -54,7 +55,10 @@ function Results({
   const count = results.data?.totalCount;
 
   function openFilter(): void {
-    router.push({ pathname: '/filter', params: { ...formatFilterParams(filter), requestId } });
+    router.push({
+      pathname: getSearchPaths(requestId).filter,
+      params: { ...formatFilterParams(filter), requestId },
+    });
   }
 
   function renderCard(property: PropertyCard): ReactElement {

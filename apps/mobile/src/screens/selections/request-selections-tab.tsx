@@ -11,10 +11,12 @@ import { openDraft } from '../../features/selections/navigation.ts';
 import { PhotoStack } from '../../features/selections/photo-stack.tsx';
 import { SelectionCard } from '../../features/selections/selection-card.tsx';
 import { useDraft } from '../../features/selections/use-draft.ts';
+import { useShowingAgenda } from '../../features/showings/use-showings.ts';
 import { RowGroup } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useNow } from '../../ui/use-now.ts';
 
 interface RequestSelectionsTabProps {
   request: ClientRequest;
@@ -25,6 +27,7 @@ export function RequestSelectionsTab({ request, isReadOnly }: RequestSelectionsT
   const { t } = useTranslation('selections');
   const { user } = useUserScope();
   const { properties } = useDraft(request.id);
+  const { upcoming } = useShowingAgenda(useNow());
   const hasDraft = !isReadOnly && properties.length > 0;
 
   if (!hasDraft && request.selections.length === 0) {
@@ -53,6 +56,7 @@ export function RequestSelectionsTab({ request, isReadOnly }: RequestSelectionsT
         <SelectionCard
           key={selection.id}
           selection={selection}
+          upcomingShowings={upcoming}
           canBookShowing={!isReadOnly}
           // The link of a closed request stays public, so its owner can still revoke it.
           canManageLink={request.owner.id === user.id}
@@ -66,7 +70,7 @@ export function RequestSelectionsTab({ request, isReadOnly }: RequestSelectionsT
 function findListings(request: ClientRequest): void {
   const filter = createRequestFilter(request);
   if (filter) {
-    router.push({ pathname: '/results', params: { ...formatFilterParams(filter), requestId: request.id } });
+    router.push({ pathname: '/matches', params: { ...formatFilterParams(filter), requestId: request.id } });
   } else {
     router.dismissTo('/');
   }
