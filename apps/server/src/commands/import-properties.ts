@@ -17,6 +17,8 @@ const USAGE = `Usage: npm run import:properties -- FILE --owner EMAIL [options]
 
 // No image is decoded twice, so the cache would only hold memory.
 sharp.cache(false);
+// Each further thread holds its own pixel buffers.
+sharp.concurrency(1);
 
 await runCommand(async () => {
   const { values: options, positionals } = parseArgs({

@@ -53,13 +53,22 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       FOR EACH ROW EXECUTE FUNCTION renew_selection_item_request();
 
     -- A request's record holds a summary of each listing that was sent to its client.
+    CREATE FUNCTION renew_requests_of_selected_property(changed_id uuid) RETURNS void LANGUAGE sql AS $$
+      UPDATE client_requests SET revision = create_revision() WHERE id IN (
+        SELECT request_id FROM selection_items JOIN selections ON selections.id = selection_id
+        WHERE property_id = changed_id AND sent_at IS NOT NULL
+      )
+    $$;
+    CREATE FUNCTION renew_selected_media_requests() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      PERFORM renew_requests_of_selected_property(coalesce(NEW.property_id, OLD.property_id));
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER renew_selection_requests AFTER INSERT OR UPDATE OR DELETE ON media
+      FOR EACH ROW EXECUTE FUNCTION renew_selected_media_requests();
     CREATE FUNCTION renew_selected_property_requests() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
-      UPDATE client_requests SET revision = create_revision()
-      WHERE id IN (
-        SELECT request_id FROM selection_items JOIN selections ON selections.id = selection_id
-        WHERE property_id = NEW.id AND sent_at IS NOT NULL
-      );
+      PERFORM renew_requests_of_selected_property(NEW.id);
       RETURN NULL;
     END $$;
     CREATE TRIGGER renew_selection_requests AFTER UPDATE ON properties FOR EACH ROW

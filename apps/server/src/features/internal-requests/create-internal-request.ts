@@ -1,11 +1,11 @@
-import { ApiError, createNotFoundError } from '@realtor/domain/api/api-error';
+import { ApiError } from '@realtor/domain/api/api-error';
 import type { ParsedInput } from '@realtor/domain/api/endpoint';
 import type { createInternalRequestEndpoint } from '@realtor/domain/internal-requests/endpoints';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { lockEditableRequest } from '../client-requests/request-access.ts';
-import { lockOwnProperty } from '../my-properties/lock-own-property.ts';
+import { lockLinkedProperty, lockOwnProperty } from '../properties/property-locks.ts';
 import { attachPlanAsSource, attachUpload, getSourceFileName } from './files.ts';
 
 type CreateInput = ParsedInput<typeof createInternalRequestEndpoint>;
@@ -16,7 +16,7 @@ export async function createInternalRequest(
   user: StaffMember,
   input: CreateInput,
 ): Promise<void> {
-  await checkSubjects(transaction, user, input);
+  await lockSubjects(transaction, user, input);
 
   const { sourceMediaId, sourceUploadId, ...fields } = input;
   const request = await transaction
@@ -38,26 +38,19 @@ export async function createInternalRequest(
   }
 }
 
-/** Naming a client request opens it to a broker or a lawyer, so only its owner may do that. */
-async function checkSubjects(
+/** Locks in the order of the triggers: the property, then the client request. */
+async function lockSubjects(
   transaction: Database,
   user: StaffMember,
   { kind, requestId, propertyId }: CreateInput,
 ): Promise<void> {
+  if (propertyId !== null && kind === 'plan_redraw') {
+    await lockOwnProperty(transaction, user.id, propertyId);
+  } else if (propertyId !== null) {
+    await lockLinkedProperty(transaction, propertyId);
+  }
+  // Naming a client request opens it to a broker or a lawyer, so only its owner may do that.
   if (requestId !== null) {
     await lockEditableRequest(transaction, user, requestId);
   }
-  if (propertyId === null) {
-    return;
-  }
-  if (kind === 'plan_redraw') {
-    await lockOwnProperty(transaction, user.id, propertyId);
-    return;
-  }
-  await transaction
-    .selectFrom('properties')
-    .select('id')
-    .where('id', '=', propertyId)
-    .forKeyShare()
-    .executeTakeFirstOrThrow(() => createNotFoundError('Property', propertyId));
 }

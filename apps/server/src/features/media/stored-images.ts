@@ -5,7 +5,7 @@ import type { UrlSigner } from './url-signer.ts';
 export type ImageSize = 'full' | 'card';
 
 /** Long enough for a cached list to load its photos during a working day. */
-const IMAGE_URL_LIFETIME_SECONDS = 12 * 3600;
+export const IMAGE_URL_LIFETIME_SECONDS = 12 * 3600;
 
 export function createPropertyImageKey(propertyId: string, mediaId: string): string {
   return `properties/${propertyId}/${mediaId}.jpg`;

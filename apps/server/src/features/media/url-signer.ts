@@ -14,6 +14,11 @@ export interface SignedQuery {
   name?: unknown;
 }
 
+/** Returns Unix seconds, rounded up to a multiple of `minLifetimeSeconds`, so repeated calls give a cacheable URL. */
+export function getUrlExpiry(now: Date, minLifetimeSeconds: number): number {
+  return (Math.ceil(now.getTime() / 1000 / minLifetimeSeconds) + 1) * minLifetimeSeconds;
+}
+
 /** Signs and verifies URLs under `/media/`. A signature covers the method, the object key and the query. */
 export class UrlSigner {
   readonly #configuration: Pick<Configuration, 'publicUrl' | 'jwtSecret'>;
@@ -24,13 +29,9 @@ export class UrlSigner {
     this.#getNow = getNow;
   }
 
-  /**
-   * The expiry is rounded up to a multiple of `minLifetimeSeconds`, so repeated calls give a cacheable URL.
-   * With `name`, the file downloads under that name.
-   */
+  /** With `name`, the file downloads under that name. */
   signUrl(method: Method, objectKey: string, minLifetimeSeconds: number, name?: string): string {
-    const periodIndex = Math.ceil(this.#getNow().getTime() / 1000 / minLifetimeSeconds);
-    const expires = String((periodIndex + 1) * minLifetimeSeconds);
+    const expires = String(getUrlExpiry(this.#getNow(), minLifetimeSeconds));
     const signature = this.#computeSignature(method, objectKey, { expires, name });
     const url = `${this.#configuration.publicUrl}/media/${objectKey}?expires=${expires}&signature=${signature}`;
     return name === undefined ? url : `${url}&name=${encodeURIComponent(name)}`;

@@ -1,6 +1,7 @@
 import type { Output, ParsedInput } from '@realtor/domain/api/endpoint';
 import type { listMyPropertiesEndpoint } from '@realtor/domain/my-properties/endpoints';
 import { PROPERTY_STATUSES, type PropertyStatus } from '@realtor/domain/properties/property';
+import { parseListingNumber } from '@realtor/domain/search/lookup-query';
 import { sql } from 'kysely';
 import { containsSearchWords } from '../../database/text-search.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -11,10 +12,11 @@ export async function listMyProperties(
   ownerId: string,
   { status, query = '', limit, offset }: ParsedInput<typeof listMyPropertiesEndpoint>,
 ): Promise<Output<typeof listMyPropertiesEndpoint>> {
+  const searchText = String(parseListingNumber(query) ?? query.replaceAll('.', ' '));
   const matchingProperties = dependencies.database
     .selectFrom('properties')
     .where('ownerId', '=', ownerId)
-    .where(containsSearchWords(sql`(search_text || ' ' || number)`, query));
+    .where(containsSearchWords(sql`(search_text || ' ' || number)`, searchText));
 
   const countRows = await matchingProperties
     .select(['status', (builder) => builder.fn.countAll<number>().as('count')])

@@ -1,3 +1,4 @@
+import { formatInteger } from '@realtor/domain/formats/numbers';
 import { randomUUID } from 'node:crypto';
 import {
   createPropertyEndpoint,
@@ -179,9 +180,15 @@ describe('listing', () => {
     expect(await listAddresses({ query: 'ФЕДОРОВА' })).toEqual(['ул. Фёдорова, 1']);
   });
 
-  test('finds a listing by its number', async () => {
+  test('finds an address by an abbreviation with a dot', async () => {
+    await createProperty(api, { ownerId: agent.id, address: 'улица Усачёва, 11' });
+
+    expect(await listAddresses({ query: 'ул. Усачёва' })).toEqual(['улица Усачёва, 11']);
+  });
+
+  test('finds a listing by its number as the app prints it', async () => {
     const { number } = await createProperty(api, { ownerId: agent.id, address: 'Arbat St' });
 
-    expect(await listAddresses({ query: String(number) })).toEqual(['Arbat St']);
+    expect(await listAddresses({ query: `№ ${formatInteger(number)}` })).toEqual(['Arbat St']);
   });
 });

@@ -14,8 +14,8 @@ import type { Media } from '../../database/generated-types.ts';
 import type { MediaStorage } from '../media/media-storage.ts';
 import { processImage } from '../media/process-image.ts';
 import { createPropertyImageKey, storeImage } from '../media/stored-images.ts';
+import { lockOwnProperty } from '../properties/property-locks.ts';
 import { claimUpload } from '../uploads/claim-upload.ts';
-import { lockOwnProperty } from './lock-own-property.ts';
 
 /** Adds an image after the others of its kind. The caller holds the property's lock, so the limit cannot race. */
 export async function appendMedia(

@@ -5,7 +5,7 @@ import type { createPropertyEndpoint, updatePropertyEndpoint } from '@realtor/do
 import { hasAgentRights, type StaffMember } from '@realtor/domain/staff/staff-member';
 import type { Database } from '../../database/database.ts';
 import { lockEditableRequest } from '../client-requests/request-access.ts';
-import { lockOwnProperty } from './lock-own-property.ts';
+import { lockOwnProperty } from '../properties/property-locks.ts';
 
 export async function createProperty(
   transaction: Database,

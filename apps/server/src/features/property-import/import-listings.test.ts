@@ -74,6 +74,14 @@ test('keeps the status, the owner and the columns that the file does not have', 
   expect(await readListings()).toMatchObject([{ ...edits, price: 90 }]);
 });
 
+test('keeps the walking time when the file names no metro station', async () => {
+  await importLines([`${CSV_HEADER},metro_station,metro_walk_minutes`, `${createRow('A1')},Sokol,5`]);
+
+  await importLines([`${CSV_HEADER},metro_walk_minutes`, `${createRow('A1')},5`]);
+
+  expect(await readListings()).toMatchObject([{ metroStation: 'Sokol', metroWalkMinutes: 5 }]);
+});
+
 test('clears a value whose cell is empty', async () => {
   await importLines([`${CSV_HEADER},description`, `${createRow('A1')},Quiet`]);
 

@@ -25,8 +25,8 @@ function mergeWithStoredRow(
   { cells, ownerId }: ValidListing,
 ): PropertyRow {
   const keepsWalkMinutes =
-    cells.metro_walk_minutes === undefined &&
-    (cells.metro_station === undefined || row.metroStation === storedRow.metroStation);
+    cells.metro_station === undefined ||
+    (cells.metro_walk_minutes === undefined && row.metroStation === storedRow.metroStation);
   return {
     ...row,
     id: storedRow.id,

@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createClientRequest } from '../../../test/factories/client-requests.ts';
-import { createProperty } from '../../../test/factories/properties.ts';
+import { createMedia, createProperty } from '../../../test/factories/properties.ts';
 import { createSelection, postReaction } from '../../../test/factories/selections.ts';
 import { createStaff } from '../../../test/factories/staff.ts';
 import { setUpTestApi } from '../../../test/test-api.ts';
@@ -124,6 +124,16 @@ test('renews the revision of a request when a listing in its selection is sold',
     .set({ status: 'sold' })
     .where('id', '=', property.id)
     .execute();
+
+  expect((await readRequest(request.id)).revision).not.toBe(revision);
+});
+
+test('renews the revision of a request when a listing in its selection loses its photo', async () => {
+  const { request, property } = await createSharedSelection();
+  const photo = await createMedia(api, { propertyId: property.id });
+  const { revision } = await readRequest(request.id);
+
+  await api.database.deleteFrom('media').where('id', '=', photo.id).execute();
 
   expect((await readRequest(request.id)).revision).not.toBe(revision);
 });

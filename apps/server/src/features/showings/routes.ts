@@ -13,23 +13,25 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { getReadableRequest } from '../client-requests/request-access.ts';
 import { addCollectionRoutes } from '../sync/collection-routes.ts';
-import { readOwnShowings, selectShowings, toShowing } from './showing-records.ts';
+import { readOwnShowings, selectShowingManifest, selectShowings, toShowing } from './showing-records.ts';
 import { cancelShowing, createShowing, editShowing, recordShowingResult } from './showing-writes.ts';
 
-export function registerShowingRoutes(router: Router, { database, urlSigner, getNow }: Dependencies): void {
+export function registerShowingRoutes(router: Router, dependencies: Dependencies): void {
+  const { database, urlSigner, getNow } = dependencies;
+
   async function readReply(
     ownerId: string,
     id: string,
     conflicts: FieldConflict[] = [],
   ): Promise<MutationReply<Showing>> {
-    const [record = null] = await readOwnShowings(database, urlSigner, ownerId, [id]);
+    const [record = null] = await readOwnShowings(dependencies, ownerId, [id]);
     return createMutationReply(record, conflicts);
   }
 
   addCollectionRoutes(router, database, showingsContract, {
-    selectManifest: (source, user) =>
-      source.selectFrom('showings').select(['id', 'revision']).where('ownerId', '=', user.id),
-    readRecords: (snapshot, user, ids) => readOwnShowings(snapshot, urlSigner, user.id, ids),
+    selectManifest: (source, user) => selectShowingManifest(source, user.id, getNow()),
+    readRecords: (snapshot, user, ids) =>
+      readOwnShowings({ ...dependencies, database: snapshot }, user.id, ids),
   });
 
   router.addWriteRoute(createShowingEndpoint, {
@@ -58,7 +60,7 @@ export function registerShowingRoutes(router: Router, { database, urlSigner, get
 
   router.addRoute(listRequestShowingsEndpoint, async ({ user, input: { requestId, limit, offset } }) => {
     await getReadableRequest(database, user, requestId);
-    const query = selectShowings(database, user.id).where('requestId', '=', requestId);
+    const query = selectShowings(database, user.id, getNow()).where('requestId', '=', requestId);
     const rows = await query.orderBy('startsAt', 'desc').orderBy('id').limit(limit).offset(offset).execute();
     const { totalCount } = await query
       .clearSelect()

@@ -1,11 +1,12 @@
 import type { DoorContact, Showing, ShowingClient, ShowingProperty } from '@realtor/domain/showings/showing';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { getImageSizeKey } from '../media/stored-images.ts';
-import type { UrlSigner } from '../media/url-signer.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { IMAGE_URL_LIFETIME_SECONDS, signImageUrl } from '../media/stored-images.ts';
+import { getUrlExpiry, type UrlSigner } from '../media/url-signer.ts';
 
-/** A phone keeps a showing until its revision changes, and may first load the photo months later. */
-const PHOTO_URL_LIFETIME_SECONDS = 365 * 24 * 3600;
+/** An older showing is not pulled again for its photo, which phones take from their image cache. */
+const PHOTO_RENEWAL_DAY_COUNT = 30;
 
 type PropertyJson = Omit<ShowingProperty, 'photo'> & { photo: { id: string; objectKey: string } | null };
 
@@ -40,13 +41,29 @@ function selectDoorContact(viewerId: string): RawBuilder<DoorContact | null> {
     WHERE properties.id = showings.property_id)`;
 }
 
-/** Builds the query for showings as `viewerId` may see them. The caller restricts the rows. */
-export function selectShowings(database: Database, viewerId: string) {
+/** Also changes with the expiry of the photo's URL, so that a pull replaces the URL before it expires. */
+function selectRevision(now: Date): RawBuilder<number> {
+  const periodIndex = getUrlExpiry(now, IMAGE_URL_LIFETIME_SECONDS) / IMAGE_URL_LIFETIME_SECONDS;
+  const cutoff = sql`${now.toISOString()}::timestamptz - make_interval(days => ${PHOTO_RENEWAL_DAY_COUNT})`;
+  return sql`CASE WHEN property_id IS NOT NULL AND starts_at > ${cutoff}
+    THEN revision # ${periodIndex} ELSE revision END`;
+}
+
+export function selectShowingManifest(database: Database, ownerId: string, now: Date) {
   return database
     .selectFrom('showings')
-    .select(['id', 'revision', 'ownerId', 'status', 'requestId', 'propertyId', 'startsAt', 'address'])
+    .select(['id', selectRevision(now).as('revision')])
+    .where('ownerId', '=', ownerId);
+}
+
+/** Builds the query for showings as `viewerId` may see them. The caller restricts the rows. */
+export function selectShowings(database: Database, viewerId: string, now: Date) {
+  return database
+    .selectFrom('showings')
+    .select(['id', 'ownerId', 'status', 'requestId', 'propertyId', 'startsAt', 'address'])
     .select(['reminderMin', 'notes', 'outcome', 'resultNote'])
     .select([
+      selectRevision(now).as('revision'),
       propertyJson.as('property'),
       selectClient(viewerId).as('client'),
       selectDoorContact(viewerId).as('doorContact'),
@@ -62,23 +79,18 @@ export function toShowing(
   }
   const photo = property.photo && {
     id: property.photo.id,
-    url: urlSigner.signUrl(
-      'GET',
-      getImageSizeKey(property.photo.objectKey, 'card'),
-      PHOTO_URL_LIFETIME_SECONDS,
-    ),
+    url: signImageUrl(urlSigner, property.photo.objectKey, 'card'),
   };
   return { ...row, property: { ...property, photo } };
 }
 
 /** Returns those of the showings `ids` that belong to `ownerId`. */
 export async function readOwnShowings(
-  database: Database,
-  urlSigner: UrlSigner,
+  { database, urlSigner, getNow }: Pick<Dependencies, 'database' | 'urlSigner' | 'getNow'>,
   ownerId: string,
   ids: string[],
 ): Promise<Showing[]> {
-  const rows = await selectShowings(database, ownerId)
+  const rows = await selectShowings(database, ownerId, getNow())
     .where('ownerId', '=', ownerId)
     .where('id', 'in', ids)
     .execute();

@@ -8,6 +8,7 @@ import type { Selectable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Showings } from '../../database/generated-types.ts';
 import { lockEditableRequest } from '../client-requests/request-access.ts';
+import { lockLinkedProperty } from '../properties/property-locks.ts';
 
 export interface WriteContext {
   transaction: Database;
@@ -95,15 +96,7 @@ async function lockLinkedRecords(
   { propertyId, requestId }: Partial<ShowingFields>,
 ): Promise<void> {
   if (propertyId) {
-    const property = await transaction
-      .selectFrom('properties')
-      .select('id')
-      .where('id', '=', propertyId)
-      .forShare()
-      .executeTakeFirst();
-    if (!property) {
-      throw createNotFoundError('Property', propertyId);
-    }
+    await lockLinkedProperty(transaction, propertyId);
   }
   if (requestId) {
     await lockEditableRequest(transaction, user, requestId);

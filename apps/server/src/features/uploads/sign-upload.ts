@@ -8,7 +8,7 @@ import type { RateLimit } from '../../http/rate-limiter.ts';
 import type { AuthenticatedUser } from '../auth/authenticate.ts';
 import { lockEditableRequest } from '../client-requests/request-access.ts';
 import { FILE_URL_LIFETIME_SECONDS } from '../media/url-signer.ts';
-import { lockOwnProperty } from '../my-properties/lock-own-property.ts';
+import { lockOwnProperty } from '../properties/property-locks.ts';
 import { createObjectKey } from './object-keys.ts';
 
 type SignInput = ParsedInput<typeof signUploadEndpoint>;

@@ -12,11 +12,18 @@ export async function lockOwnProperty(
     .select('ownerId')
     .where('id', '=', propertyId)
     .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!property) {
-    throw createNotFoundError('Property', propertyId);
-  }
+    .executeTakeFirstOrThrow(() => createNotFoundError('Property', propertyId));
   if (property.ownerId !== userId) {
     throw new ApiError(403, 'not_owner', `Only its owner can change property ${propertyId}`);
   }
+}
+
+/** Throws 404 unless the property exists, and keeps it unchanged while another record is linked to it. */
+export async function lockLinkedProperty(transaction: Database, propertyId: string): Promise<void> {
+  await transaction
+    .selectFrom('properties')
+    .select('id')
+    .where('id', '=', propertyId)
+    .forShare()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Property', propertyId));
 }
