@@ -19,6 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       revision integer NOT NULL DEFAULT create_revision(),
       CONSTRAINT staff_office_role_matches_role CHECK ((role = 'staff') = (office_role IS NOT NULL))
     );
+    CREATE INDEX staff_former ON staff (id) WHERE NOT is_active;
     CREATE TRIGGER renew_revision BEFORE UPDATE ON staff FOR EACH ROW EXECUTE FUNCTION renew_revision();
 
     CREATE FUNCTION normalize_staff_email() RETURNS trigger LANGUAGE plpgsql AS $$

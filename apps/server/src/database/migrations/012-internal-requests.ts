@@ -24,7 +24,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       CONSTRAINT internal_requests_taken_has_assignee CHECK ((status = 'open') = (assignee_id IS NULL))
     );
     CREATE INDEX ON internal_requests (author_id, status, number);
-    CREATE INDEX ON internal_requests (assignee_role, status, number);
+    CREATE INDEX ON internal_requests (assignee_role, status);
+    CREATE INDEX ON internal_requests (status, number);
     CREATE INDEX ON internal_requests (assignee_id) WHERE status = 'in_progress';
     CREATE INDEX ON internal_requests (request_id) WHERE request_id IS NOT NULL;
     CREATE INDEX ON internal_requests (property_id) WHERE property_id IS NOT NULL;

@@ -27,6 +27,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE mortgage_applications (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       request_id uuid NOT NULL REFERENCES client_requests ON DELETE CASCADE,
+      -- A copy that triggers keep, so that an agent's list does not read all of their requests.
+      request_owner_id uuid,
       author_id uuid NOT NULL REFERENCES staff,
       program_id uuid REFERENCES mortgage_programs ON DELETE SET NULL,
       -- The program as it was quoted. Later edits of the program do not change these.
@@ -48,9 +50,27 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON mortgage_applications (request_id, created_at);
     CREATE INDEX ON mortgage_applications (status, created_at, id);
+    CREATE INDEX ON mortgage_applications (request_owner_id, status, created_at, id);
     CREATE INDEX ON mortgage_applications (program_id);
     CREATE TRIGGER renew_request_revision AFTER INSERT OR UPDATE OR DELETE ON mortgage_applications
       FOR EACH ROW EXECUTE FUNCTION renew_parent_revision('client_requests', 'request_id');
+
+    -- The lock keeps a concurrent transfer from leaving the copy with the previous owner.
+    CREATE FUNCTION copy_request_owner() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      NEW.request_owner_id := (SELECT owner_id FROM client_requests WHERE id = NEW.request_id FOR NO KEY UPDATE);
+      RETURN NEW;
+    END $$;
+    CREATE TRIGGER copy_request_owner BEFORE INSERT OR UPDATE OF request_id, request_owner_id ON mortgage_applications
+      FOR EACH ROW EXECUTE FUNCTION copy_request_owner();
+
+    CREATE FUNCTION transfer_request_applications() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE mortgage_applications SET request_owner_id = NEW.owner_id WHERE request_id = NEW.id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER transfer_applications AFTER UPDATE OF owner_id ON client_requests FOR EACH ROW
+      WHEN (OLD.owner_id <> NEW.owner_id) EXECUTE FUNCTION transfer_request_applications();
 
     -- Open screens refetch when the topic of the request's owner or of the office is announced.
     CREATE FUNCTION announce_application_change() RETURNS trigger LANGUAGE plpgsql AS $$

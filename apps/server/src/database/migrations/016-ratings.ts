@@ -15,5 +15,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (staff_id, period)
     );
     CREATE INDEX ON ratings (period, score);
+    -- The order of the rating list by name.
+    CREATE INDEX staff_by_name ON staff (replace(full_name, 'Ё', 'Е'), id);
   `.execute(database);
 }

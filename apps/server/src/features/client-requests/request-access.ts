@@ -14,7 +14,9 @@ export function canReadRequest(user: StaffMember): Expression<SqlBool> {
     return sql<SqlBool>`TRUE`;
   }
   if (user.officeRole === 'broker' || user.officeRole === 'lawyer') {
-    return sql<SqlBool>`client_requests.id IN ${selectReferredRequestIds(user.officeRole)}`;
+    return sql<SqlBool>`EXISTS (
+      SELECT FROM ${selectReferredRequestIds(user.officeRole)} AS referral
+      WHERE referral.request_id = client_requests.id)`;
   }
   return sql<SqlBool>`client_requests.owner_id = ${user.id}`;
 }

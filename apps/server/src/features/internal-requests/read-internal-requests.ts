@@ -83,16 +83,18 @@ export async function listInternalRequests(
   return rows.map((row) => ({ ...row, property: cards.find(({ id }) => id === row.propertyId) ?? null }));
 }
 
+/** Counts the two branches of `canReadInternalRequest` apart, because their `OR` rules out an index-only scan. */
 export async function countInternalRequests(
   database: Database,
-  user: StaffMember,
+  { id, officeRole }: StaffMember,
 ): Promise<Record<InternalRequestStatus, number>> {
-  const rows = await database
-    .selectFrom('internalRequests')
-    .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
-    .where(canReadInternalRequest(user))
-    .groupBy('status')
-    .execute();
+  const countWithStatus = sql`SELECT count(*) FROM internal_requests WHERE status = listed_status`;
+  const { rows } = await sql<{ status: InternalRequestStatus; count: number }>`
+    SELECT listed_status AS status,
+      (${countWithStatus} AND assignee_role = ${officeRole})
+      + (${countWithStatus} AND author_id = ${id} AND assignee_role IS DISTINCT FROM ${officeRole}) AS count
+    FROM unnest(enum_range(NULL::internal_request_status)) AS listed_status
+  `.execute(database);
   const counts = { open: 0, in_progress: 0, done: 0 };
   for (const { status, count } of rows) {
     counts[status] = count;

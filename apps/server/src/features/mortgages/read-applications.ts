@@ -13,8 +13,7 @@ function canListApplication(user: StaffMember): Expression<SqlBool> {
   if (user.officeRole === 'broker' || user.officeRole === 'manager') {
     return sql<SqlBool>`TRUE`;
   }
-  return sql<SqlBool>`mortgage_applications.request_id IN (
-    SELECT id FROM client_requests WHERE owner_id = ${user.id})`;
+  return sql<SqlBool>`mortgage_applications.request_owner_id = ${user.id}`;
 }
 
 function selectApplicationDetails(database: Database, user: StaffMember) {
@@ -68,17 +67,18 @@ export function listApplications(
     .execute();
 }
 
+/** One index-only count for each status is faster than one pass over the table. */
 export function countApplications(
   database: Database,
   user: StaffMember,
 ): Promise<Record<ApplicationStatus, number>> {
+  const selectCount = (status: ApplicationStatus) =>
+    sql<number>`(SELECT count(*) FROM mortgage_applications WHERE status = ${status} AND ${canListApplication(user)})`;
   return database
-    .selectFrom('mortgageApplications')
-    .select(({ fn }) => [
-      fn.countAll<number>().filterWhere('status', '=', 'submitted').as('submitted'),
-      fn.countAll<number>().filterWhere('status', '=', 'approved').as('approved'),
-      fn.countAll<number>().filterWhere('status', '=', 'rejected').as('rejected'),
+    .selectNoFrom([
+      selectCount('submitted').as('submitted'),
+      selectCount('approved').as('approved'),
+      selectCount('rejected').as('rejected'),
     ])
-    .where(canListApplication(user))
     .executeTakeFirstOrThrow();
 }

@@ -29,6 +29,22 @@ export function readLatestRatings(database: Database, staffId: string, now: Date
     .execute();
 }
 
+/** Subtracts the former staff from an index-only count, which is several times faster than joining everyone. */
+async function countActiveStaffByScore(
+  database: Database,
+  period: string,
+): Promise<{ score: number; count: number }[]> {
+  const { rows } = await sql<{ score: number; count: number }>`
+    SELECT score, everyone.count - coalesce(former.count, 0) AS count
+    FROM (SELECT score, count(*) FROM ratings WHERE period = ${period} GROUP BY score) AS everyone
+    LEFT JOIN (
+      SELECT score, count(*) FROM ratings JOIN staff ON staff.id = staff_id
+      WHERE period = ${period} AND NOT is_active GROUP BY score
+    ) AS former USING (score)
+  `.execute(database);
+  return rows;
+}
+
 export async function listRankedSpecialists(
   database: Database,
   now: Date,
@@ -40,20 +56,19 @@ export async function listRankedSpecialists(
   if (period === null) {
     return { period, items: [], totalCount: 0 };
   }
-  const specialists = database
+  const scoreCounts = await countActiveStaffByScore(database, period);
+  const countAbove = (score: number): number =>
+    scoreCounts.reduce((sum, row) => (row.score > score ? sum + row.count : sum), 0);
+  const specialists = await database
     .selectFrom('ratings')
     .innerJoin('staff', 'staff.id', 'staffId')
-    .where('period', '=', period)
-    .where('isActive', '=', true);
-  const { totalCount } = await specialists
-    .select(sql<number>`count(*)`.as('totalCount'))
-    .executeTakeFirstOrThrow();
-  const items = await specialists
     .select(['id', 'fullName', 'avatarUrl', 'score', 'light'])
-    .select(sql<number>`rank() OVER (ORDER BY score DESC)`.as('rank'))
+    .where('period', '=', period)
+    .where('isActive', '=', true)
     .orderBy(ORDER_BY_SORT_ORDER[sortOrder])
     .limit(limit)
     .offset(offset)
     .execute();
-  return { period, items, totalCount };
+  const items = specialists.map((specialist) => ({ ...specialist, rank: countAbove(specialist.score) + 1 }));
+  return { period, items, totalCount: countAbove(-Infinity) };
 }
