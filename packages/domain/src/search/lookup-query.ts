@@ -3,8 +3,8 @@ import { splitSearchWords } from '../formats/search-text.ts';
 export const MAX_LOOKUP_QUERY_LENGTH = 100;
 export const MAX_LOOKUP_MATCH_COUNT = 500;
 
-/** Without 3 consecutive letters or digits, a query cannot use the trigram index and would scan every listing. */
-const TRIGRAM_PATTERN = /[\p{L}\d]{3}/u;
+/** A query without 3 consecutive letters or digits matches too much of the agency to be of use. */
+const SELECTIVE_QUERY_PATTERN = /[\p{L}\d]{3}/u;
 
 /** Reads `40218`, `40 218`, `№ 40 218` or `#40218` as a listing number. Returns null for other text. */
 export function parseListingNumber(query: string): number | null {
@@ -14,5 +14,5 @@ export function parseListingNumber(query: string): number | null {
 
 /** Returns the words to look for, or null when they are too short. Dots go, so that `ул.` finds `улица`. */
 export function getLookupText(query: string): string | null {
-  return TRIGRAM_PATTERN.test(query) ? splitSearchWords(query.replaceAll('.', ' ')).join(' ') : null;
+  return SELECTIVE_QUERY_PATTERN.test(query) ? splitSearchWords(query.replaceAll('.', ' ')).join(' ') : null;
 }

@@ -36,8 +36,9 @@ function CachedCallerList({
   identifiesClients: boolean;
 }): null {
   const callerId = useCallerId();
-  const staff = useEntries(staffCollection);
+  // SQLite reads run in order, so the directory comes second and does not delay the list of requests.
   const requests = useEntries(requestsCollection);
+  const staff = useEntries(staffCollection);
   const isLoading = staff.status === 'loading' || requests.status === 'loading';
 
   useEffect(() => {

@@ -33,7 +33,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       (deal_type, type, area_float, id, price, district_id, room_option, floor, is_new_build)
       WHERE status = 'active';
 
-    CREATE INDEX properties_lookup ON properties USING gin (search_text gin_trgm_ops) WHERE status <> 'archived';
+    CREATE FUNCTION split_words(search_text text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN array_remove(string_to_array(translate(search_text, ',.-/("«' || chr(160), '        '), ' '), '');
+
+    -- The high cost keeps the planner from calling it on every row instead of using the index.
+    CREATE FUNCTION list_word_prefixes(search_text text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 10000
+    RETURN ARRAY(
+      SELECT left(word, generate_series(1, length(word))) FROM unnest(split_words(search_text)) AS word);
+
+    -- A word is one key here, so a rare word costs little however common its trigrams are.
+    CREATE INDEX properties_lookup ON properties USING gin (list_word_prefixes(search_text)) WHERE status <> 'archived';
 
     CREATE TABLE search_history (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -37,6 +37,21 @@ test.each(['федорова', 'ФЁДОРОВА', '12 фёдорова', 'ул.
   },
 );
 
+test.each(['юго-зап', 'западн', 'юго западная'])(
+  'finds a hyphenated name by the word beginnings %s',
+  async (query) => {
+    await createProperty(api, { metroStation: 'Юго-Западная' });
+
+    expect((await lookUp(query)).totalCount).toBe(1);
+  },
+);
+
+test('does not find house 12 by the number 2', async () => {
+  await createProperty(api, { address: '12 Stromynka St' });
+
+  expect((await lookUp('2 stromynka')).totalCount).toBe(0);
+});
+
 test('finds a listing by its metro station', async () => {
   const { id } = await createProperty(api, { metroStation: 'Sportivnaya' });
   await createProperty(api, { metroStation: 'Sokol' });

@@ -1,16 +1,14 @@
 import type { DevelopmentHeading } from '@realtor/domain/developments/development';
-import { splitSearchWords } from '@realtor/domain/formats/search-text';
 import {
   getLookupText,
   MAX_LOOKUP_MATCH_COUNT,
   parseListingNumber,
 } from '@realtor/domain/search/lookup-query';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { containsSearchWords } from '../../database/text-search.ts';
 
 const MAX_DEVELOPMENT_COUNT = 5;
-const INDEXED_PREFIX_LENGTH = 6;
 
 function findDevelopments(database: Database, text: string): Promise<DevelopmentHeading[]> {
   return database
@@ -28,27 +26,14 @@ async function findIdsByNumber(database: Database, number: number): Promise<stri
   return rows.map(({ id }) => id);
 }
 
-/**
- * Only the start of each word goes to the trigram index. Most street names share their ending, and its
- * trigrams made the scan several times slower. `strpos`, which uses no index, then checks the whole word.
- */
-function createTextCondition(words: string[]): RawBuilder<unknown> {
-  const wordStarts = words.map((word) => Array.from(word).slice(0, INDEXED_PREFIX_LENGTH).join(''));
-  const conditions = [
-    containsSearchWords(sql.ref('searchText'), wordStarts.join(' ')),
-    ...words.map((word) => sql`strpos(search_text, ${word}) > 0`),
-  ];
-  return sql.join(conditions, sql` AND `);
-}
-
 /** Each branch stops at the match limit before sorting, so a common word does not sort the whole table. */
 async function findIdsByText(database: Database, text: string, developmentIds: string[]): Promise<string[]> {
-  const words = splitSearchWords(text);
+  const words = sql`split_words(${text})`;
   const candidates = sql`
-    SELECT id, status, number, string_to_array(translate(search_text, ',.', '  '), ' ') @> ${words} AS has_whole_words
+    SELECT id, status, number, split_words(search_text) @> ${words} AS has_whole_words
     FROM properties WHERE status <> 'archived'`;
   const { rows } = await sql<{ id: string }>`
-    (${candidates} AND ${createTextCondition(words)} LIMIT ${MAX_LOOKUP_MATCH_COUNT})
+    (${candidates} AND list_word_prefixes(search_text) @> ${words} LIMIT ${MAX_LOOKUP_MATCH_COUNT})
     UNION
     (${candidates} AND development_id = ANY(${developmentIds}) LIMIT ${MAX_LOOKUP_MATCH_COUNT})
     ORDER BY has_whole_words DESC, status, number DESC
