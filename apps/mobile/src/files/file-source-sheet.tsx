@@ -24,6 +24,8 @@ interface FileSourceSheetProps {
   title: string;
   /** Also offers the file picker, for a PDF, JPEG or PNG. */
   acceptsDocuments?: boolean;
+  /** Replaces the list of accepted types. */
+  subtitle?: string;
   maxCount?: number;
   /** Where the images go if Android destroys the app while the picker is open. */
   recoveryDestination?: PickDestination;
@@ -34,6 +36,7 @@ interface FileSourceSheetProps {
 /** Asks where a file comes from, and runs that picker. */
 export function FileSourceSheet({
   acceptsDocuments = false,
+  subtitle,
   maxCount = 1,
   recoveryDestination,
   onPick,
@@ -82,7 +85,7 @@ export function FileSourceSheet({
   return (
     <ActionSheet
       {...sheetProps}
-      subtitle={acceptsDocuments ? t('documentLimits') : undefined}
+      subtitle={subtitle ?? (acceptsDocuments ? t('documentLimits') : undefined)}
       actions={sources.map((source) => ({
         icon: SOURCE_ICONS[source],
         label: t(`sources.${source}`),

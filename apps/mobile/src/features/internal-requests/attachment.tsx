@@ -19,10 +19,12 @@ interface AttachmentProps {
   /** The label of the button that picks the file. */
   label: string;
   acceptsDocuments?: boolean;
+  /** Names the accepted types, when they are fewer than the picker offers. */
+  typesHint?: string;
 }
 
 /** The one file of a form: a button to pick it, then its progress, then its name. */
-export function Attachment({ upload, label, acceptsDocuments }: AttachmentProps): ReactNode {
+export function Attachment({ upload, label, acceptsDocuments, typesHint }: AttachmentProps): ReactNode {
   const { t } = useTranslation('internalRequests');
   const [isPicking, setIsPicking] = useState(false);
   const { file, sentFile, progress, errorCode, startUpload, clearUpload } = upload;
@@ -40,6 +42,7 @@ export function Attachment({ upload, label, acceptsDocuments }: AttachmentProps)
           isOpen={isPicking}
           onClose={() => setIsPicking(false)}
           title={label}
+          subtitle={typesHint}
           acceptsDocuments={acceptsDocuments}
           onPick={([pickedFile]) => pickedFile && startUpload(pickedFile)}
         />

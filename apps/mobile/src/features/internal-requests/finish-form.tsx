@@ -26,6 +26,7 @@ export function FinishForm({ request: { id, kind } }: { request: InternalRequest
   });
   const leaveScreen = useDiscardGuard(formState.isDirty || upload.file !== null);
   const isRedraw = kind === 'plan_redraw';
+  const typesHint = isRedraw ? t('errors.plan_not_image') : undefined;
 
   useEffect(() => {
     setValue('file', upload.sentFile);
@@ -49,14 +50,12 @@ export function FinishForm({ request: { id, kind } }: { request: InternalRequest
       }
     >
       <Text color="textSecondary">{t('finish.introduction')}</Text>
-      <Field
-        label={t(isRedraw ? 'detail.result' : 'finish.file')}
-        hint={isRedraw ? t('errors.plan_not_image') : undefined}
-      >
+      <Field label={t(isRedraw ? 'detail.result' : 'finish.file')} hint={typesHint}>
         <Attachment
           upload={upload}
           label={t(isRedraw ? 'attachment.addPlan' : 'attachment.addFile')}
           acceptsDocuments
+          typesHint={typesHint}
         />
       </Field>
       <FormTextField control={control} name="note" multiline label={t('finish.note')} />

@@ -14,7 +14,7 @@ export function getNotificationUrl({
     return `/mortgage/applications/${applicationId}`;
   }
   if (requestId === null) {
-    return `/properties/${propertyId}`;
+    return '/selections';
   }
   return propertyId === null ? `/requests/${requestId}` : `/requests/${requestId}?tab=selections`;
 }

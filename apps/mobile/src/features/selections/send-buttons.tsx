@@ -1,8 +1,10 @@
+import { hasAgentRights } from '@realtor/domain/staff/staff-member';
 import Mail from 'lucide-react-native/icons/mail';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useUserScope } from '../../api/user-scope.ts';
 import { Button } from '../../ui/button.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import type { SendMethod } from './send-draft.ts';
@@ -16,6 +18,7 @@ interface SendButtonsProps {
 
 export function SendButtons({ busyMethod, isDisabled, onSend }: SendButtonsProps): ReactNode {
   const { t } = useTranslation('selections');
+  const { user } = useUserScope();
   const getButtonProps = (method: SendMethod) => ({
     label: t(`send.methods.${method}`),
     isBusy: busyMethod === method,
@@ -24,7 +27,7 @@ export function SendButtons({ busyMethod, isDisabled, onSend }: SendButtonsProps
   });
   return (
     <>
-      <Button icon={Mail} {...getButtonProps('email')} />
+      {hasAgentRights(user) && <Button icon={Mail} {...getButtonProps('email')} />}
       <View style={styles.row}>
         <Button
           variant="secondary"

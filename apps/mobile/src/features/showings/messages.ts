@@ -59,7 +59,7 @@ const en = {
   },
   picker: {
     search: 'Address, number or metro',
-    offline: 'Can’t search now. These are saved on this phone.',
+    offline: 'Can’t search now. Only listings saved on this phone are shown.',
     emptyTitle: 'Find a listing',
     emptyMessage: 'Search for one, or enter just the address in the form.',
     useAddress: 'Enter just an address',
@@ -155,7 +155,7 @@ const ru = {
   },
   picker: {
     search: 'Адрес, номер или метро',
-    offline: 'Поиск недоступен. Здесь объекты, сохранённые в телефоне.',
+    offline: 'Поиск недоступен. Показаны только объекты, сохранённые в телефоне.',
     emptyTitle: 'Найдите объект',
     emptyMessage: 'Воспользуйтесь поиском или укажите в форме только адрес.',
     useAddress: 'Указать только адрес',

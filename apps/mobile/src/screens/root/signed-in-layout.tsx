@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryProvider } from '../../api/query-provider.tsx';
 import { UserScopeContext } from '../../api/user-scope.ts';
 import { useSession } from '../../features/auth/session-context.ts';
+import { ReadMarker } from '../../features/notifications/read-marker.tsx';
 import { CallerIdUpdater } from './caller-id-updater.tsx';
 import { RemindersRoot } from './reminders-root.tsx';
 import { SelectionsRoot } from './selections-root.tsx';
@@ -21,6 +22,7 @@ export const SignedInLayout = observer(function SignedInLayout(): ReactNode {
       <QueryProvider>
         <SyncRoot>
           <CallerIdUpdater />
+          <ReadMarker />
           <UploadsRoot>
             <SelectionsRoot>
               <RemindersRoot>

@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon.tsx';
 import { HasTabBarContext } from '../../ui/insets.ts';
 import { useColors } from '../../ui/theme.ts';
 import { FONTS, HEIGHTS } from '../../ui/tokens.ts';
+import { useOfficeStartTab } from './use-office-start-tab.ts';
 
 const TABS = [
   { routeName: '(search)', labelKey: 'tabs.search', icon: Search },
@@ -24,6 +25,7 @@ export function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  useOfficeStartTab();
   return (
     <HasTabBarContext value>
       <Tabs

@@ -1,7 +1,9 @@
+import { hasAgentRights } from '@realtor/domain/staff/staff-member';
 import { router, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUserScope } from '../../api/user-scope.ts';
 import { DraftListings } from '../../features/selections/draft-listings.tsx';
 import { MessageField } from '../../features/selections/message-field.tsx';
 import type { SendMethod } from '../../features/selections/send-draft.ts';
@@ -22,6 +24,7 @@ export function SendSelectionScreen(): ReactNode {
   const { t } = useTranslation(['selections', 'common']);
   const { requestId } = useLocalSearchParams<{ requestId?: string }>();
   const { draftId, marks } = useRequestSelection(requestId);
+  const { user } = useUserScope();
   const store = useDraftStore();
   const confirm = useConfirm();
   const hasListings = useDraft(draftId).properties.length > 0;
@@ -56,7 +59,9 @@ export function SendSelectionScreen(): ReactNode {
       {hasListings ? (
         <ScrollContent footer={<SendFooter key={draftId} draftId={draftId} sending={sending} />}>
           <DraftListings draftId={draftId} marks={marks} isDisabled={sending.isPending} />
-          <DraftClientField draftId={draftId} isDisabled={sending.isPending} onChange={sending.reset} />
+          {hasAgentRights(user) && (
+            <DraftClientField draftId={draftId} isDisabled={sending.isPending} onChange={sending.reset} />
+          )}
           <MessageField draftId={draftId} isDisabled={sending.isPending} />
         </ScrollContent>
       ) : (

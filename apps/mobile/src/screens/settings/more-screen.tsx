@@ -40,6 +40,7 @@ export function MoreScreen(): ReactNode {
   const applicationCount = usePendingApplicationCount();
   const internalRequestCount = useActiveInternalRequestCount();
   const { pendingCount, failedCount } = useSyncStatus();
+  const hasApplications = user.officeRole !== 'drafter' && user.officeRole !== 'lawyer';
   return (
     <Screen>
       <TabHeader title={t('common:tabs.more')} />
@@ -63,12 +64,14 @@ export function MoreScreen(): ReactNode {
           )}
           <MenuRow icon={Send} title={t('more.selections')} href="/selections" />
           <MenuRow icon={Percent} title={t('more.calculator')} href="/mortgage" />
-          <MenuRow
-            icon={FileText}
-            title={t('more.applications')}
-            href="/mortgage/applications"
-            detail={<Count value={applicationCount} />}
-          />
+          {hasApplications && (
+            <MenuRow
+              icon={FileText}
+              title={t('more.applications')}
+              href="/mortgage/applications"
+              detail={<Count value={applicationCount} />}
+            />
+          )}
           <MenuRow
             icon={Building}
             title={t('more.internalRequests')}

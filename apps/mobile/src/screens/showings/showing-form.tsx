@@ -2,6 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ShowingFields, showingFieldsSchema } from '@realtor/domain/showings/endpoints';
 import { getDoorContact, type PropertyChoice } from '@realtor/domain/showings/property-choice';
 import { hasStarted } from '@realtor/domain/showings/schedule';
+import { hasAgentRights } from '@realtor/domain/staff/staff-member';
 import { timestampSchema } from '@realtor/domain/validation/date-schemas';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
@@ -50,7 +51,7 @@ export function ShowingForm({
 }: ShowingFormProps): ReactNode {
   const { t } = useTranslation(['showings', 'common']);
 
-  const { database } = useUserScope();
+  const { database, user } = useUserScope();
   const { requestIfAskable } = useReminderPermission();
   const [schema] = useState(() => createFormSchema(showingId === null ? null : initialFields.startsAt));
   const { control, handleSubmit, formState, getValues, setValue } = useForm({
@@ -107,12 +108,14 @@ export function ShowingForm({
         <SubmitButton label={submitLabel} mutation={save} isDisabled={save.isSuccess} onPress={submit} />
       }
     >
-      <RequestField
-        isOptional
-        label={t('form.client')}
-        value={requestId.value}
-        onChange={requestId.onChange}
-      />
+      {hasAgentRights(user) && (
+        <RequestField
+          isOptional
+          label={t('form.client')}
+          value={requestId.value}
+          onChange={requestId.onChange}
+        />
+      )}
       <PropertyField value={choice} onChange={chooseProperty} requestId={requestId.value} />
       <FormTextField
         control={control}
