@@ -1,4 +1,4 @@
-// Generates both native projects, and checks the caller-ID parts and the Android permissions in them.
+// Generates both native projects, and checks the caller-ID parts and the permissions in them.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
@@ -31,6 +31,7 @@ function checkIosProject(): void {
   assertFileIncludes('targets/call-directory/Info.plist', 'com.apple.callkit.call-directory');
   assertFileIncludes('ios/Realtor/Realtor.entitlements', `group.${APPLICATION_ID}`);
   assertFileIncludes('ios/.targets/CallDirectory/generated.entitlements', `group.${APPLICATION_ID}`);
+  assertFileIncludes('ios/Realtor/Supporting/ru.lproj/InfoPlist.strings', 'NSCameraUsageDescription');
   const linkedModules = runExpoTool('expo-modules-autolinking', 'resolve', '--platform', 'apple', '--json');
   assert(linkedModules.includes('CallerIdModule'), 'CallerIdModule is not autolinked on iOS');
 }

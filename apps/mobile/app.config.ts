@@ -20,6 +20,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: {
+    ru: {
+      ios: {
+        NSCameraUsageDescription: 'Камера нужна, чтобы фотографировать ваши объекты и документы клиентов.',
+        NSPhotoLibraryUsageDescription: 'Выбранные фотографии добавляются к вашим объектам и заявкам.',
+      },
+    },
+  },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,

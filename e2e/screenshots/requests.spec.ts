@@ -106,7 +106,7 @@ test('request detail and its sheets', async ({ page, capture, press, openRequest
   await press('Transfer', 'Передать');
   await page.getByRole('radio', { name: 'Alina Frolova' }).click();
   await capture('18-transfer');
-  await closeSheet(page);
+  await press('Back', 'Назад');
 
   await press('Selections', 'Подборки', 'tab');
   await capture('19-detail-selections');

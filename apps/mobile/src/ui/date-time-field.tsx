@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useAdapters } from '../adapters/adapters.ts';
 import { PickerField } from './picker-field.tsx';
 import { useColors, useIsDark } from './theme.ts';
@@ -35,7 +35,8 @@ export function DateTimeField({ label, mode, value, onChange, error, hint }: Dat
 
   function togglePicker(): void {
     // An inline picker opens on today, and reports no change when the user leaves it there.
-    if (!isOpen && value === null) {
+    // Android's dialog reports its value on OK, and must change nothing on Cancel.
+    if (!isOpen && value === null && Platform.OS !== 'android') {
       onChange(now);
     }
     setIsOpen(!isOpen);

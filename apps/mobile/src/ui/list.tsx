@@ -40,6 +40,8 @@ export function List<Item>({
     <FlashList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      // On Android, a sheet shares a drag with its list only through nested scrolling.
+      nestedScrollEnabled
       // The default keeps the old first row in view, which hides a record added above it.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}

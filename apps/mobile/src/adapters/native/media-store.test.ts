@@ -1,6 +1,9 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { MissingFileError } from '../media-store.ts';
 import { nativeMediaStore } from './media-store.ts';
+
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
 
 const transfer = { url: 'https://api.example.com/media/1', signal: new AbortController().signal };
 
@@ -71,4 +74,12 @@ test('deletes downloads with all other files', async () => {
   await nativeMediaStore.deleteAllFiles();
 
   expect(await nativeMediaStore.findFile('document', 'Contract.pdf')).toBeNull();
+});
+
+test('clears the image cache with all other files', async () => {
+  Image.clearDiskCache.mockClear();
+
+  await nativeMediaStore.deleteAllFiles();
+
+  expect(Image.clearDiskCache).toHaveBeenCalled();
 });

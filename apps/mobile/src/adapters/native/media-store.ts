@@ -1,5 +1,6 @@
 import { shortenFileName } from '@realtor/domain/uploads/file-name';
 import { type Directory, File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { type MediaStore, MissingFileError } from '../media-store.ts';
 import { getFileDirectory } from './file-directories.ts';
 
@@ -44,6 +45,8 @@ export const nativeMediaStore: MediaStore = {
 
   async deleteAllFiles() {
     deleteDirectory(getFileDirectory());
+    // The image cache holds previews of attached documents.
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };
 

@@ -18,6 +18,9 @@ export function RefuseForm({ requestId, onDone }: { requestId: string; onDone: (
   const language = useLanguage();
   const [reason, setReason] = useState<RefuseReason | null>(null);
   const [note, setNote] = useState('');
+  const [isTypingNote, setIsTypingNote] = useState(false);
+  // With the keyboard open, the sheet has no room for both the other reasons and the note.
+  const visibleReasons = REFUSE_REASONS.filter((option) => !isTypingNote || option === reason);
   const refuse = useRequestChange(() => {
     onDone();
     playSuccessHaptic();
@@ -32,7 +35,7 @@ export function RefuseForm({ requestId, onDone }: { requestId: string; onDone: (
     <>
       <SheetScroll>
         <RowGroup>
-          {REFUSE_REASONS.map((option) => (
+          {visibleReasons.map((option) => (
             <OptionRow
               key={option}
               label={REFUSE_REASON_LABELS[language][option]}
@@ -48,6 +51,8 @@ export function RefuseForm({ requestId, onDone }: { requestId: string; onDone: (
             maxLength={MAX_REFUSE_NOTE_LENGTH}
             returnKeyType="done"
             onChangeText={setNote}
+            onFocus={() => setIsTypingNote(true)}
+            onBlur={() => setIsTypingNote(false)}
             onSubmitEditing={() => Keyboard.dismiss()}
           />
         )}

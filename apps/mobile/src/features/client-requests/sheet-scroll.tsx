@@ -6,6 +6,7 @@ import { SPACING } from '../../ui/tokens.ts';
 export function SheetScroll({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
+      nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={styles.content}

@@ -17,7 +17,7 @@ interface AgentOptionsProps {
   onSelect: (agent: StaffMember) => void;
 }
 
-/** The content of a tall sheet: a searchable list of the staff who can own a request. */
+/** A searchable list of the staff who can own a request. */
 export function AgentOptions({ selectedId, excludedId, onSelect }: AgentOptionsProps): ReactNode {
   const { t } = useTranslation('clientRequests');
   const [query, setQuery] = useState('');

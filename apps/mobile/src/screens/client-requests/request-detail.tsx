@@ -83,7 +83,7 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
             <ActionTile
               icon={ArrowRightLeft}
               label={t('actions.transfer')}
-              onPress={() => setOpenSheet('transfer')}
+              onPress={() => router.push(`/requests/${request.id}/transfer`)}
             />
           )}
         </ActionTileRow>

@@ -18,9 +18,8 @@ import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { Sheet } from '../../ui/sheet.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useErrorToast } from '../../ui/use-error-toast.ts';
-import { TransferForm } from './transfer-form.tsx';
 
-type FormSheetName = 'postpone' | 'refuse' | 'transfer';
+type FormSheetName = 'postpone' | 'refuse';
 export type SheetName = 'menu' | FormSheetName;
 
 interface RequestSheetsProps {
@@ -57,9 +56,6 @@ export function RequestSheets({ request, openSheet, onChange }: RequestSheetsPro
       </Sheet>
       <Sheet {...getSheetProps('refuse')}>
         <RefuseForm requestId={request.id} onDone={closeSheet} />
-      </Sheet>
-      <Sheet {...getSheetProps('transfer')} isTall>
-        <TransferForm request={request} onDone={closeSheet} />
       </Sheet>
     </>
   );
@@ -113,7 +109,11 @@ function useMenuActions(
       label: t('actions.internalRequest'),
       onPress: () => router.push(`/internal-requests/new?requestId=${id}`),
     },
-    { icon: ArrowRightLeft, label: t('actions.transfer'), onPress: () => showSheet('transfer') },
+    {
+      icon: ArrowRightLeft,
+      label: t('actions.transfer'),
+      onPress: () => router.push(`/requests/${id}/transfer`),
+    },
     ...(postponedUntil === null ? [postponeAction] : postponedActions),
     { icon: CircleCheck, label: t('actions.complete'), onPress: completeRequest },
     { icon: CircleX, label: t('actions.refuse'), isDestructive: true, onPress: () => showSheet('refuse') },

@@ -6,18 +6,20 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useIdempotentCall } from '../../api/use-idempotent-call.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useInvalidateRemoteRequests } from '../../features/client-requests/queries.ts';
 import { useIsOffline, useOffline } from '../../offline/hooks.ts';
 import { Banner } from '../../ui/banner.tsx';
+import { BottomBar } from '../../ui/bottom-bar.tsx';
+import { goBack } from '../../ui/go-back.ts';
+import { Toolbar } from '../../ui/screen.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
+import { Text } from '../../ui/text.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
-import { SPACING } from '../../ui/tokens.ts';
 import { AgentOptions } from './agent-options.tsx';
 
-export function TransferForm({ request, onDone }: { request: RequestHeader; onDone: () => void }): ReactNode {
+export function TransferForm({ request }: { request: RequestHeader }): ReactNode {
   const { t } = useTranslation('clientRequests');
   const { user } = useUserScope();
   const transferRequest = useIdempotentCall(transferRequestEndpoint);
@@ -32,20 +34,23 @@ export function TransferForm({ request, onDone }: { request: RequestHeader; onDo
         transferRequest({ id: request.id, toId: agent.id }),
       ),
     onSuccess: (_reply, agent) => {
-      onDone();
       showSuccessToast(t('transfer.saved', { name: agent.fullName }));
       if (request.owner.id === user.id) {
         router.dismissTo('/requests');
       } else {
         void invalidateRemoteRequests();
+        goBack();
       }
     },
   });
 
   return (
     <>
+      <Toolbar>
+        <Text color="textSecondary">{t('transfer.subtitle')}</Text>
+      </Toolbar>
       <AgentOptions selectedId={recipient?.id} excludedId={request.owner.id} onSelect={setRecipient} />
-      <View style={styles.footer}>
+      <BottomBar>
         {isOffline && <Banner icon={CloudOff} text={t('transfer.offline')} />}
         <SubmitButton
           label={recipient ? t('transfer.confirm', { name: recipient.fullName }) : t('actions.transfer')}
@@ -53,11 +58,7 @@ export function TransferForm({ request, onDone }: { request: RequestHeader; onDo
           isDisabled={recipient === null || isOffline || send.isSuccess}
           onPress={() => recipient && send.mutate(recipient)}
         />
-      </View>
+      </BottomBar>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-});
