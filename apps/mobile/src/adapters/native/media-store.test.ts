@@ -77,9 +77,9 @@ test('deletes downloads with all other files', async () => {
 });
 
 test('clears the image cache with all other files', async () => {
-  Image.clearDiskCache.mockClear();
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
 
   await nativeMediaStore.deleteAllFiles();
 
-  expect(Image.clearDiskCache).toHaveBeenCalled();
+  expect(clearDiskCache).toHaveBeenCalled();
 });
