@@ -18,16 +18,17 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, detail, action, onPress }: ListRowProps): ReactNode {
+  const hasAction = Boolean(action);
   return (
     <RowFrame
       onPress={onPress}
-      action={action && <View style={styles.action}>{action}</View>}
+      action={hasAction && <View style={styles.action}>{action}</View>}
       contentStyle={styles.content}
     >
       {leading}
       <RowTitles variant="row" title={title} subtitle={subtitle} />
       {detail}
-      {onPress && !action && <Icon icon={ChevronRight} color="textSecondary" />}
+      {onPress && !hasAction && <Icon icon={ChevronRight} color="textSecondary" />}
     </RowFrame>
   );
 }

@@ -1,8 +1,12 @@
 import { formatNumberInput, type NumberInputFormat } from '@realtor/domain/formats/number-input';
 import { parseNumber } from '@realtor/domain/formats/numbers';
 import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import { TextField, type TextFieldProps } from './text-field.tsx';
 import { useLanguage } from './use-language.ts';
+
+/** On iOS `numeric` has no minus sign, and Android does not know `numbers-and-punctuation`. */
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export interface NumberFieldProps
   extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'>, NumberInputFormat {
@@ -22,7 +26,7 @@ export function NumberField({ value, onChange, isDecimal, isSigned, ...props }: 
   const unsignedKeyboard = isDecimal ? 'decimal-pad' : 'number-pad';
   return (
     <TextField
-      keyboardType={isSigned ? 'numbers-and-punctuation' : unsignedKeyboard}
+      keyboardType={isSigned ? SIGNED_KEYBOARD : unsignedKeyboard}
       value={text}
       onChangeText={(rawText) => {
         const nextText = formatNumberInput(rawText, format);

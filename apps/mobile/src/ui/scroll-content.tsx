@@ -26,6 +26,7 @@ export function ScrollContent({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const hasFooter = Boolean(footer);
   return (
     <>
       <KeyboardAwareScrollView
@@ -37,13 +38,13 @@ export function ScrollContent({
         style={styles.scroll}
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: SPACING.lg + (footer ? 0 : bottomInset) },
+          { paddingBottom: SPACING.lg + (hasFooter ? 0 : bottomInset) },
           contentStyle,
         ]}
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer && (
+      {hasFooter && (
         <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</BottomBar>
       )}
     </>

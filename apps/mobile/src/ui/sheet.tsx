@@ -11,7 +11,7 @@ const MAX_FITTED_HEIGHT_RATIO = 0.85;
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called once the sheet has gone, whether the user or `isOpen` closed it. Present the next modal from here. */
+  /** Called once the sheet has gone, whether the user or `isOpen` closed it. Present a modal or navigate from here. */
   onClose: () => void;
   title: string;
   subtitle?: string;

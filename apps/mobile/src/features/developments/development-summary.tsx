@@ -20,7 +20,7 @@ export function DevelopmentCard({ development }: { development: DevelopmentSumma
       ? t('available', { count: availableCount })
       : t('availableFrom', { count: availableCount, price: formatCompactRoubles(minPrice, language) });
   const building = [
-    floors && t('floors', { count: floors }),
+    floors !== null && t('floors', { count: floors }),
     completion && t('completion', { completion }),
   ].filter(Boolean);
   return (

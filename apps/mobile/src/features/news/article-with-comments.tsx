@@ -23,7 +23,7 @@ export function ArticleWithComments({ article, refetchArticle }: ArticleWithComm
   const { t } = useTranslation(['news', 'comments']);
   const { user } = useUserScope();
   const { comments, addComment } = useLiveComments(article.id);
-  const commentCount = comments.data?.totalCount;
+  const commentCount = comments.data?.totalCount ?? 0;
   useMarkArticleRead(article.id);
 
   async function submitComment(text: string, commentId: string): Promise<void> {
@@ -42,7 +42,7 @@ export function ArticleWithComments({ article, refetchArticle }: ArticleWithComm
           <>
             <ArticleBody article={article} />
             <Text role="heading" variant="headline" style={styles.heading}>
-              {commentCount ? t('comments:count', { count: commentCount }) : t('comments')}
+              {commentCount > 0 ? t('comments:count', { count: commentCount }) : t('comments')}
             </Text>
           </>
         }

@@ -61,7 +61,7 @@ export function NewInternalRequestScreen(): ReactNode {
   const sourcePlan = useFormField(control, 'sourceMediaId');
   const leaveScreen = useDiscardGuard(formState.isDirty || upload.file !== null);
   const isRedraw = kind.value === 'plan_redraw';
-  const revealsClient = request.value && role.value !== 'drafter';
+  const revealsClient = Boolean(request.value) && role.value !== 'drafter';
 
   useEffect(() => setValue('sourceUploadId', upload.sentFile?.uploadId ?? null), [upload.sentFile, setValue]);
 

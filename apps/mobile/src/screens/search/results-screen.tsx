@@ -107,7 +107,7 @@ function Results({
           )
         }
       </QueryContent>
-      {count ? <RequestSelectionBar requestId={requestId} /> : null}
+      {count !== undefined && count > 0 && <RequestSelectionBar requestId={requestId} />}
     </Screen>
   );
 }

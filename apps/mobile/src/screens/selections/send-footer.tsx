@@ -23,6 +23,7 @@ export function SendFooter({ draftId, sending }: { draftId: DraftId; sending: Dr
   const limitError = useDraftLimitError(draftId);
   const [isClientMissing, setIsClientMissing] = useState(false);
   const [isEmailSheetOpen, setIsEmailSheetOpen] = useState(false);
+  const [isEmailSaved, setIsEmailSaved] = useState(false);
 
   function send(method: SendMethod): void {
     setIsClientMissing(method === 'email' && !request);
@@ -33,11 +34,19 @@ export function SendFooter({ draftId, sending }: { draftId: DraftId; sending: Dr
     }
   }
 
-  async function saveEmailAndSend(id: string, clientEmail: string): Promise<void> {
+  async function saveEmail(id: string, clientEmail: string): Promise<void> {
     const input = { id, changes: { clientEmail }, previous: { clientEmail: request?.clientEmail ?? null } };
     await offline.enqueue(requestsCollection, { kind: 'edit', recordId: id, input });
+    setIsEmailSaved(true);
+  }
+
+  // A sent selection closes this screen, which on iOS must not happen under an open sheet.
+  function finishClosingSheet(): void {
     setIsEmailSheetOpen(false);
-    sending.mutate('email');
+    setIsEmailSaved(false);
+    if (isEmailSaved) {
+      sending.mutate('email');
+    }
   }
 
   const sendError = sending.error && t('send.failed', { reason: translateError(sending.error) });
@@ -60,11 +69,11 @@ export function SendFooter({ draftId, sending }: { draftId: DraftId; sending: Dr
       />
       {request && (
         <ClientEmailSheet
-          isOpen={isEmailSheetOpen}
-          onClose={() => setIsEmailSheetOpen(false)}
+          isOpen={isEmailSheetOpen && !isEmailSaved}
+          onClose={finishClosingSheet}
           clientName={request.clientName}
           currentEmail={request.clientEmail}
-          onSubmit={(email) => saveEmailAndSend(request.id, email)}
+          onSubmit={(email) => saveEmail(request.id, email)}
         />
       )}
     </>

@@ -124,8 +124,8 @@ function MenuRow({ icon, title, href, tone, detail }: MenuRowProps): ReactNode {
   );
 }
 
-function Count({ value }: { value: number | undefined }): ReactNode {
-  return value ? <Text color="textSecondary">{value}</Text> : null;
+function Count({ value = 0 }: { value: number | undefined }): ReactNode {
+  return value > 0 ? <Text color="textSecondary">{value}</Text> : null;
 }
 
 const styles = StyleSheet.create({
