@@ -1,3 +1,5 @@
+import type { Selectable } from 'kysely';
+import type { ClientRequests } from '../../src/database/generated-types.ts';
 import type { DemoContext } from './demo-context.ts';
 
 export function getTimeHoursAgo({ now }: DemoContext, hourCount: number): string {
@@ -8,11 +10,16 @@ export function getTimeHoursAgo({ now }: DemoContext, hourCount: number): string
 export function getRequestByClient(
   { database }: DemoContext,
   clientName: string,
-): Promise<{ id: string; ownerId: string }> {
+): Promise<Selectable<ClientRequests>> {
   return database
     .selectFrom('clientRequests')
-    .select(['id', 'ownerId'])
+    .selectAll()
     .where('clientName', '=', clientName)
     .where('status', 'in', ['active', 'postponed'])
     .executeTakeFirstOrThrow();
+}
+
+export async function readDistrictIds({ database }: DemoContext, names: string[]): Promise<number[]> {
+  const districts = await database.selectFrom('districts').select(['id', 'name']).orderBy('id').execute();
+  return districts.filter(({ name }) => names.includes(name)).map(({ id }) => id);
 }

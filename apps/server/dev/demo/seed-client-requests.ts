@@ -13,7 +13,7 @@ import { AGENT_CLOSED_REQUESTS } from './client-requests/closed-requests.ts';
 import type { DemoRequest } from './client-requests/demo-request.ts';
 import { AGENT_OPEN_REQUESTS, COLLEAGUE_OPEN_REQUESTS } from './client-requests/open-requests.ts';
 import type { DemoContext } from './demo-context.ts';
-import { getTimeHoursAgo } from './lookups.ts';
+import { getTimeHoursAgo, readDistrictIds } from './lookups.ts';
 
 const DAYS_UNTIL_STATUS_CHANGE = 10;
 
@@ -51,7 +51,6 @@ async function seedRequest(context: DemoContext, ownerId: string, demo: DemoRequ
   const { address = '', districtNames = [], comments = [], transfer } = demo;
   const creatorId = transfer ? staffIds[transfer.from] : ownerId;
   const statusFields = getStatusFields(demo, now);
-  const districts = await database.selectFrom('districts').select(['id', 'name']).orderBy('id').execute();
 
   if (number !== undefined) {
     await database
@@ -74,7 +73,7 @@ async function seedRequest(context: DemoContext, ownerId: string, demo: DemoRequ
       rooms,
       address,
       notes,
-      districtIds: districts.filter(({ name }) => districtNames.includes(name)).map(({ id }) => id),
+      districtIds: await readDistrictIds(context, districtNames),
       propertyId: database
         .selectFrom('properties')
         .select('id')

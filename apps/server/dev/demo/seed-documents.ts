@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { createObjectKey } from '../../src/features/uploads/object-keys.ts';
 import { createTextPdf } from './create-text-pdf.ts';
 import type { DemoContext } from './demo-context.ts';
+import { getRequestByClient } from './lookups.ts';
 
 /** A document without `mediaPath` is a generated PDF. */
 const DOCUMENTS = [
@@ -17,13 +18,10 @@ const DOCUMENTS = [
   { clientName: 'Kirill Yermakov', name: 'Employment certificate.pdf' },
 ];
 
-export async function seedDocuments({ database, mediaStorage, now }: DemoContext): Promise<void> {
+export async function seedDocuments(context: DemoContext): Promise<void> {
+  const { database, mediaStorage, now } = context;
   for (const [index, { clientName, name, mediaPath }] of DOCUMENTS.entries()) {
-    const request = await database
-      .selectFrom('clientRequests')
-      .select(['id', 'ownerId', 'createdAt'])
-      .where('clientName', '=', clientName)
-      .executeTakeFirstOrThrow();
+    const request = await getRequestByClient(context, clientName);
     const mime = mediaPath ? 'image/png' : 'application/pdf';
     const content = mediaPath
       ? await readFile(join(import.meta.dirname, 'media', mediaPath))

@@ -1,6 +1,7 @@
 import type { PropertyFilter } from '@realtor/domain/search/filter';
 import { saveSearch } from '../../src/features/search/search-history.ts';
 import type { DemoContext } from './demo-context.ts';
+import { getTimeHoursAgo, readDistrictIds } from './lookups.ts';
 
 interface DemoSearch {
   hoursAgo: number;
@@ -34,11 +35,10 @@ const SEARCHES: DemoSearch[] = [
   { hoursAgo: 98, filter: { dealType: 'rent', type: 'commercial' } },
 ];
 
-export async function seedSearchHistory({ database, staffIds, now }: DemoContext): Promise<void> {
-  const districts = await database.selectFrom('districts').select(['id', 'name']).execute();
+export async function seedSearchHistory(context: DemoContext): Promise<void> {
   for (const { hoursAgo, filter, districtNames = [] } of SEARCHES) {
-    const districtIds = districts.filter(({ name }) => districtNames.includes(name)).map(({ id }) => id);
-    const searchTime = new Date(now.getTime() - hoursAgo * 3_600_000);
-    await saveSearch(database, staffIds.agent, { ...filter, districtIds }, searchTime);
+    const districtIds = await readDistrictIds(context, districtNames);
+    const searchTime = new Date(getTimeHoursAgo(context, hoursAgo));
+    await saveSearch(context.database, context.staffIds.agent, { ...filter, districtIds }, searchTime);
   }
 }

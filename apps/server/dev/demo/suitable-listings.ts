@@ -1,14 +1,12 @@
 import { DEAL_TYPE_BY_REQUEST_TYPE } from '@realtor/domain/client-requests/client-request';
 import { sql } from 'kysely';
 import type { DemoContext } from './demo-context.ts';
+import { getRequestByClient } from './lookups.ts';
 
 /** Returns the agent's request for `clientName`, and a query for listings with photos, the best fit first. */
-export async function selectSuitableListings({ database, staffIds }: DemoContext, clientName: string) {
-  const request = await database
-    .selectFrom('clientRequests')
-    .selectAll()
-    .where((builder) => builder.and({ ownerId: staffIds.agent, clientName, status: 'active' }))
-    .executeTakeFirstOrThrow();
+export async function selectSuitableListings(context: DemoContext, clientName: string) {
+  const { database } = context;
+  const request = await getRequestByClient(context, clientName);
   const dealType = DEAL_TYPE_BY_REQUEST_TYPE[request.type];
   const listingsQuery = database
     .selectFrom('properties')

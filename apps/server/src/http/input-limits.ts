@@ -6,7 +6,7 @@ export const MAX_INPUT_DEPTH = 10;
 export const MAX_INPUT_VALUE_COUNT = 1_000;
 
 /** Runs before validation, which would otherwise build an issue for each of thousands of invalid values. */
-export function checkInputLimits(input: object): void {
+export function assertWithinInputLimits(input: object): void {
   let valueCount = 0;
 
   function countValues(container: object, depth: number): void {

@@ -2,7 +2,7 @@ import { ApiError } from '@realtor/domain/api/api-error';
 import type { Endpoint, ParsedInput } from '@realtor/domain/api/endpoint';
 import { type ArkErrors, type } from 'arktype';
 import type { FastifyRequest } from 'fastify';
-import { checkInputLimits } from './input-limits.ts';
+import { assertWithinInputLimits } from './input-limits.ts';
 import { describeFields } from './json-schema.ts';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
@@ -17,7 +17,7 @@ export function createInputParser<E extends Endpoint>(
   return (request) => {
     const fields =
       endpoint.method === 'GET' ? convertUrlFields(request.query, fieldSchemas) : readBody(request);
-    checkInputLimits(fields);
+    assertWithinInputLimits(fields);
     const input = endpoint.input({ ...fields, ...convertUrlFields(request.params, fieldSchemas) });
     if (input instanceof type.errors) {
       throw createValidationError(input);

@@ -26,3 +26,8 @@ export class ApiError extends Error {
 export function createNotFoundError(resourceName: string, id: string | number): ApiError {
   return new ApiError(404, 'not_found', `${resourceName} ${id} was not found`);
 }
+
+/** For an id that the client chose for a new record. A retry with the same Idempotency-Key never gets it. */
+export function createDuplicateIdError(resourceName: string, id: string): ApiError {
+  return new ApiError(409, 'duplicate_id', `${resourceName} ${id} already exists`);
+}

@@ -10,6 +10,12 @@ export const pageFields = {
   offset: type('number.integer').atLeast(0).atMost(MAX_OFFSET).default(0),
 } as const;
 
+/** The result of parsing `pageFields`. */
+export interface PageRange {
+  limit: number;
+  offset: number;
+}
+
 export interface Page<Item> {
   items: Item[];
   totalCount: number;

@@ -4,7 +4,7 @@ import { pageFields } from '../api/pagination.ts';
 import { defineCollection } from '../sync/collection.ts';
 import { createMutationReplySchema, queuedFields } from '../sync/queued-mutation.ts';
 import { dateSchema, timestampSchema, timeZoneSchema } from '../validation/date-schemas.ts';
-import { createTextSchema, idInputSchema, idSchema, phoneSchema } from '../validation/field-schemas.ts';
+import { idInputSchema, idSchema, phoneSchema, searchQuerySchema } from '../validation/field-schemas.ts';
 import {
   clientRequestSchema,
   refuseReasonSchema,
@@ -19,8 +19,6 @@ import {
   storedRequestFieldsSchema,
 } from './request-fields.ts';
 import { statusGroupSchema } from './status-groups.ts';
-
-export const MAX_REQUEST_QUERY_LENGTH = 100;
 
 /** The requests that the caller owns. */
 export const clientRequestsContract = defineCollection('client-requests', idSchema, clientRequestSchema);
@@ -49,7 +47,7 @@ export const searchRequestsEndpoint = {
   summary: 'Search the client requests that the caller may read, newest first; managers read all',
   input: type({
     /** A client's name, phone or address, or a request number. */
-    query: createTextSchema(MAX_REQUEST_QUERY_LENGTH).default(''),
+    query: searchQuerySchema.default(''),
     'statusGroup?': statusGroupSchema,
     'types?': requestTypeSchema.array().atMostLength(REQUEST_TYPES.length),
     'createdFrom?': timestampSchema,

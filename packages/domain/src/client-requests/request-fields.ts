@@ -1,4 +1,6 @@
 import { type } from 'arktype';
+import { districtIdSchema } from '../districts/district-id.ts';
+import { MAX_ADDRESS_LENGTH } from '../properties/characteristics.ts';
 import { propertyTypeSchema, ROOM_OPTIONS, roomOptionSchema } from '../properties/property.ts';
 import { MAX_FILTER_DISTRICT_COUNT } from '../search/filter.ts';
 import { timestampSchema } from '../validation/date-schemas.ts';
@@ -9,18 +11,13 @@ import {
   emailSchema,
   phoneSchema,
 } from '../validation/field-schemas.ts';
+import { sortDistinct } from '../validation/sort-distinct.ts';
 import { requestHeaderSchema, requestTypeSchema } from './client-request.ts';
 
 export const MAX_CLIENT_NAME_LENGTH = 200;
-export const MAX_REQUEST_ADDRESS_LENGTH = 300;
 export const MAX_REQUEST_NOTES_LENGTH = 4000;
 export const MAX_FOLLOW_UP_LENGTH = 200;
 export const MAX_REFUSE_NOTE_LENGTH = 500;
-
-/** The per-field merge compares arrays in order, so each set has one spelling. */
-function sortDistinct(values: number[]): number[] {
-  return [...new Set(values)].sort((first, second) => first - second);
-}
 
 /** The fields that the owner edits. */
 export const requestFields = {
@@ -31,11 +28,8 @@ export const requestFields = {
   clientEmail: emailSchema.or('null'),
   budget: amountSchema.or('null'),
   rooms: roomOptionSchema.array().atMostLength(ROOM_OPTIONS.length).pipe(sortDistinct),
-  districtIds: type('0 < number.integer <= 2147483647')
-    .array()
-    .atMostLength(MAX_FILTER_DISTRICT_COUNT)
-    .pipe(sortDistinct),
-  address: createTextSchema(MAX_REQUEST_ADDRESS_LENGTH),
+  districtIds: districtIdSchema.array().atMostLength(MAX_FILTER_DISTRICT_COUNT).pipe(sortDistinct),
+  address: createTextSchema(MAX_ADDRESS_LENGTH),
   notes: createTextSchema(MAX_REQUEST_NOTES_LENGTH),
   followUpAt: timestampSchema.or('null'),
   followUpText: createTextSchema(MAX_FOLLOW_UP_LENGTH),

@@ -41,7 +41,9 @@ test('a date range includes the whole of its first and last local day', () => {
   expect(active).toEqual(requests.slice(1, 3));
 });
 
-test('a range that ends before it starts is reversed, and a single day is not', () => {
-  expect(isDateRangeReversed({ types: [], fromDate: '2027-01-11', toDate: '2027-01-10' })).toBe(true);
-  expect(isDateRangeReversed({ types: [], fromDate: '2027-01-11', toDate: '2027-01-11' })).toBe(false);
+test.each([
+  ['2027-01-10', true],
+  ['2027-01-11', false],
+])('a range from 2027-01-11 to %s is reversed: %s', (toDate, expected) => {
+  expect(isDateRangeReversed({ types: [], fromDate: '2027-01-11', toDate })).toBe(expected);
 });

@@ -76,3 +76,8 @@ export function getNextAction(request: InternalRequest, user: StaffMember): Inte
   const hasNewPlan = request.kind === 'plan_redraw' && request.resultFile !== null && !request.isPlanAdded;
   return hasNewPlan && request.property !== null && request.author.id === user.id ? 'addPlan' : null;
 }
+
+/** The live topic on which the triggers announce the internal requests that `user` may read. */
+export function getInternalRequestsTopic({ id, officeRole }: StaffMember): string {
+  return `internal-requests:${officeRole ?? id}`;
+}

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import type { StaffMember } from '../staff/staff-member.ts';
 import { borrowerCategorySchema } from './program.ts';
 
 export const APPLICATION_STATUSES = ['submitted', 'approved', 'rejected'] as const;
@@ -21,3 +22,8 @@ export const mortgageApplicationSchema = type({
   decidedAt: 'string | null',
 });
 export type MortgageApplication = typeof mortgageApplicationSchema.infer;
+
+/** The live topic on which the trigger announces the applications that `user` may list. */
+export function getApplicationsTopic({ id, officeRole }: StaffMember): string {
+  return `mortgage-applications:${officeRole === 'broker' || officeRole === 'manager' ? 'office' : id}`;
+}

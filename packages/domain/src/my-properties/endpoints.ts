@@ -5,10 +5,8 @@ import { MAX_MEDIA_COUNTS, mediaKindSchema } from '../media/image.ts';
 import { applyPropertyTypeRules } from '../properties/characteristics.ts';
 import { propertyDetailSchema } from '../properties/property-detail.ts';
 import { propertyPageSchema, propertyStatusSchema } from '../properties/property.ts';
-import { createTextSchema, idSchema } from '../validation/field-schemas.ts';
+import { idSchema, searchQuerySchema } from '../validation/field-schemas.ts';
 import { listingFieldsSchema } from './listing.ts';
-
-const MAX_QUERY_LENGTH = 100;
 
 export const listMyPropertiesEndpoint = {
   method: 'GET',
@@ -18,7 +16,7 @@ export const listMyPropertiesEndpoint = {
     ...pageFields,
     'status?': propertyStatusSchema,
     /** Words of the address, or the listing's number. */
-    'query?': createTextSchema(MAX_QUERY_LENGTH),
+    'query?': searchQuerySchema,
     '+': 'reject',
   }),
   output: propertyPageSchema.merge({

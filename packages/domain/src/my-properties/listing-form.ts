@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 import { DEAL_TYPE_BY_REQUEST_TYPE, type RequestHeader } from '../client-requests/client-request.ts';
 import { formatPhone } from '../formats/phone.ts';
+import { clearAbsentFields } from '../properties/characteristics.ts';
 import type { PropertyDetail } from '../properties/property-detail.ts';
 import {
   dealTypeSchema,
-  FIELDS_BY_PROPERTY_TYPE,
   MAX_ROOM_OPTION,
   propertyStatusSchema,
   propertyTypeSchema,
@@ -35,14 +35,7 @@ export type ListingValues = typeof listingValuesSchema.infer;
 /** Turns form values into a `Listing`. A field that the form hides is emptied first, so it cannot block saving. */
 export const listingFormSchema = listingValuesSchema
   .pipe((values) => {
-    const hasField = FIELDS_BY_PROPERTY_TYPE[values.type];
-    return {
-      ...values,
-      rooms: hasField.rooms ? values.rooms : null,
-      floor: hasField.floor ? values.floor : null,
-      floorsTotal: hasField.floorsTotal ? values.floorsTotal : null,
-      sellerPhone: values.sellerPhone.trim() || null,
-    };
+    return { ...clearAbsentFields(values), sellerPhone: values.sellerPhone.trim() || null };
   })
   .pipe((fields) => listingSchema(fields));
 

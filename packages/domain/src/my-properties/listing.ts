@@ -1,15 +1,14 @@
-import { type } from 'arktype';
+import { districtIdSchema } from '../districts/district-id.ts';
 import { applyPropertyTypeRules, characteristicFieldsSchema } from '../properties/characteristics.ts';
 import { propertyStatusSchema } from '../properties/property.ts';
 import { createTextSchema, phoneSchema } from '../validation/field-schemas.ts';
 
 export const MAX_ACCESS_NOTES_LENGTH = 1000;
-const MAX_DISTRICT_ID = 2 ** 31 - 1;
 
 /** What the owner edits. `applyPropertyTypeRules` adds the rules between fields. */
 export const listingFieldsSchema = characteristicFieldsSchema.merge({
   status: propertyStatusSchema,
-  districtId: type('number.integer').atLeast(1).atMost(MAX_DISTRICT_ID),
+  districtId: districtIdSchema,
   sellerPhone: phoneSchema.or('null'),
   accessNotes: createTextSchema(MAX_ACCESS_NOTES_LENGTH),
   '+': 'reject',

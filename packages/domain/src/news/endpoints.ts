@@ -2,16 +2,14 @@ import { type } from 'arktype';
 import type { Endpoint } from '../api/endpoint.ts';
 import { pageFields } from '../api/pagination.ts';
 import { commentSchema, commentTextSchema } from '../comments/comment.ts';
-import { createTextSchema, emptySchema, idInputSchema, idSchema } from '../validation/field-schemas.ts';
+import { emptySchema, idInputSchema, idSchema, searchQuerySchema } from '../validation/field-schemas.ts';
 import { articleSchema, articleSummarySchema } from './article.ts';
-
-export const MAX_NEWS_QUERY_LENGTH = 100;
 
 export const listNewsEndpoint = {
   method: 'GET',
   path: '/news',
   summary: 'List published articles, the latest first, optionally those that contain every word of a query',
-  input: type({ query: createTextSchema(MAX_NEWS_QUERY_LENGTH).default(''), ...pageFields, '+': 'reject' }),
+  input: type({ query: searchQuerySchema.default(''), ...pageFields, '+': 'reject' }),
   output: type({ items: articleSummarySchema.array(), totalCount: 'number' }),
 } satisfies Endpoint;
 

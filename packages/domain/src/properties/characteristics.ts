@@ -49,12 +49,22 @@ export const characteristicFieldsSchema = type({
 });
 export type Characteristics = typeof characteristicFieldsSchema.infer;
 
-/** Sets the fields that `type` does not have to null, then checks the rules between the remaining ones. */
-export function applyPropertyTypeRules<Fields extends Characteristics>(fields: Fields, context: Traversal) {
+/** Sets the fields that `type` does not have to null. */
+export function clearAbsentFields<
+  Fields extends Pick<Characteristics, 'type' | 'rooms' | 'floor' | 'floorsTotal'>,
+>(fields: Fields): Fields {
   const hasField = FIELDS_BY_PROPERTY_TYPE[fields.type];
-  const rooms = hasField.rooms ? fields.rooms : null;
-  const floor = hasField.floor ? fields.floor : null;
-  const floorsTotal = hasField.floorsTotal ? fields.floorsTotal : null;
+  return {
+    ...fields,
+    rooms: hasField.rooms ? fields.rooms : null,
+    floor: hasField.floor ? fields.floor : null,
+    floorsTotal: hasField.floorsTotal ? fields.floorsTotal : null,
+  };
+}
+
+/** Clears the fields that `type` does not have, then checks the rules between the remaining ones. */
+export function applyPropertyTypeRules<Fields extends Characteristics>(fields: Fields, context: Traversal) {
+  const { rooms, floor, floorsTotal } = clearAbsentFields(fields);
   const metroWalkMinutes = fields.metroStation === null ? null : fields.metroWalkMinutes;
 
   if (fields.type === 'flat' && rooms === null) {

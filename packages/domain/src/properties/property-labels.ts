@@ -16,10 +16,13 @@ const STATUS_LABELS: Record<Language, Record<PropertyStatus | 'let', string>> = 
   ru: { active: 'Активен', reserved: 'Бронь', sold: 'Продан', let: 'Сдан', archived: 'В архиве' },
 };
 
+type StatusFields = { status: PropertyStatus; dealType: DealType };
+
 /** A rental with status `sold` reads "Let". */
-export function formatPropertyStatus(
-  { status, dealType }: { status: PropertyStatus; dealType: DealType },
-  language: Language,
-): string {
-  return STATUS_LABELS[language][status === 'sold' && dealType === 'rent' ? 'let' : status];
+export function getStatusLabelKey({ status, dealType }: StatusFields): PropertyStatus | 'let' {
+  return status === 'sold' && dealType === 'rent' ? 'let' : status;
+}
+
+export function formatPropertyStatus(property: StatusFields, language: Language): string {
+  return STATUS_LABELS[language][getStatusLabelKey(property)];
 }

@@ -3,7 +3,7 @@ import type { Endpoint } from '../api/endpoint.ts';
 import { pageFields } from '../api/pagination.ts';
 import { developmentHeadingSchema } from '../developments/development.ts';
 import { propertyPageSchema } from '../properties/property.ts';
-import { createTextSchema, emptySchema } from '../validation/field-schemas.ts';
+import { emptySchema, searchQuerySchema } from '../validation/field-schemas.ts';
 import {
   checkRangeOrder,
   filterFields,
@@ -11,7 +11,6 @@ import {
   sortOrderSchema,
   uncheckedFilterSchema,
 } from './filter.ts';
-import { MAX_LOOKUP_QUERY_LENGTH } from './lookup-query.ts';
 
 export const MAX_HISTORY_ENTRY_COUNT = 50;
 
@@ -40,7 +39,7 @@ export const lookUpPropertiesEndpoint = {
   method: 'GET',
   path: '/properties/lookup',
   summary: 'Find listings, reserved and sold ones included, by number, address, metro station or development',
-  input: type({ query: createTextSchema(MAX_LOOKUP_QUERY_LENGTH), ...pageFields, '+': 'reject' }),
+  input: type({ query: searchQuerySchema, ...pageFields, '+': 'reject' }),
   output: propertyPageSchema.merge({ developments: developmentHeadingSchema.array() }),
 } satisfies Endpoint;
 

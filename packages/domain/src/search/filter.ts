@@ -1,4 +1,6 @@
 import { type Traversal, type } from 'arktype';
+import { districtIdSchema } from '../districts/district-id.ts';
+import { MAX_AREA } from '../properties/characteristics.ts';
 import {
   dealTypeSchema,
   FIELDS_BY_PROPERTY_TYPE,
@@ -9,10 +11,10 @@ import {
   roomOptionSchema,
 } from '../properties/property.ts';
 import { MAX_AMOUNT } from '../validation/field-schemas.ts';
+import { sortDistinct } from '../validation/sort-distinct.ts';
 
 export const MAX_FILTER_DISTRICT_COUNT = 100;
-const MAX_DISTRICT_ID = 2_147_483_647;
-const MAX_AREA_BOUND = 99_999_999;
+
 const MAX_FLOOR_BOUND = 999;
 
 export const SORT_ORDERS = ['newest', 'price_asc', 'price_desc', 'area_asc', 'area_desc'] as const;
@@ -20,9 +22,8 @@ export const sortOrderSchema = type.enumerated(...SORT_ORDERS);
 export type SortOrder = typeof sortOrderSchema.infer;
 
 const priceBoundSchema = type('number.integer').atLeast(0).atMost(MAX_AMOUNT);
-const areaBoundSchema = type('number').atLeast(0).atMost(MAX_AREA_BOUND);
+const areaBoundSchema = type('number').atLeast(0).atMost(MAX_AREA);
 const floorBoundSchema = type('number.integer').atLeast(-MAX_FLOOR_BOUND).atMost(MAX_FLOOR_BOUND);
-const districtIdSchema = type('number.integer').atLeast(1).atMost(MAX_DISTRICT_ID);
 
 /** An absent field or an empty list puts no limit on the search. Bounds are inclusive. */
 export const filterFields = {
@@ -67,7 +68,7 @@ export function checkRangeOrder(filter: PropertyFilter, context: Traversal): boo
 export const propertyFilterSchema = type({ ...filterFields, '+': 'reject' }).narrow(checkRangeOrder);
 
 function normalizeList(values: number[] = []): number[] | undefined {
-  return values.length === 0 ? undefined : [...new Set(values)].sort((first, second) => first - second);
+  return values.length === 0 ? undefined : sortDistinct(values);
 }
 
 /** Returns the one spelling that equivalent filters share, without fields that put no limit on the search. */

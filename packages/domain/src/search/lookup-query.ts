@@ -1,6 +1,5 @@
 import { splitSearchWords } from '../formats/search-text.ts';
 
-export const MAX_LOOKUP_QUERY_LENGTH = 100;
 export const MAX_LOOKUP_MATCH_COUNT = 500;
 
 /** A query without 3 consecutive letters or digits matches too much of the agency to be of use. */

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import type { Endpoint } from '../api/endpoint.ts';
 import { pageFields } from '../api/pagination.ts';
+import { MAX_ADDRESS_LENGTH } from '../properties/characteristics.ts';
 import { defineCollection } from '../sync/collection.ts';
 import { createMutationReplySchema, queuedFields } from '../sync/queued-mutation.ts';
 import { timestampSchema } from '../validation/date-schemas.ts';
@@ -8,7 +9,6 @@ import { createRequiredTextSchema, createTextSchema, idSchema } from '../validat
 import {
   DEFAULT_REMINDER_MIN,
   MAX_REMINDER_MIN,
-  MAX_SHOWING_ADDRESS_LENGTH,
   MAX_SHOWING_NOTE_LENGTH,
   showingOutcomeSchema,
   showingSchema,
@@ -25,7 +25,7 @@ export const showingFieldsSchema = type({
   requestId: optionalIdSchema,
   propertyId: optionalIdSchema,
   startsAt: timestampSchema,
-  address: createRequiredTextSchema(MAX_SHOWING_ADDRESS_LENGTH),
+  address: createRequiredTextSchema(MAX_ADDRESS_LENGTH),
   reminderMin: reminderMinSchema,
   notes: noteSchema,
   '+': 'reject',

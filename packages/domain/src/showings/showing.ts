@@ -8,7 +8,6 @@ export type ShowingOutcome = typeof showingOutcomeSchema.infer;
 
 export const DEFAULT_REMINDER_MIN = 60;
 export const MAX_REMINDER_MIN = 7 * 24 * 60;
-export const MAX_SHOWING_ADDRESS_LENGTH = 300;
 export const MAX_SHOWING_NOTE_LENGTH = 2000;
 
 export const showingPropertySchema = propertyCardSchema

@@ -5,6 +5,7 @@ import { normalizePhone } from '../formats/phone.ts';
 // `expected` completes the English sentence "<field> must be …" in API and import errors.
 
 export const MAX_AMOUNT = 999_999_999_999;
+export const MAX_SEARCH_QUERY_LENGTH = 100;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_RAW_PHONE_LENGTH = 40;
 /** Half of an emoji, left where an input cut the text at its length limit. `jsonb` cannot store one. */
@@ -45,6 +46,9 @@ export function createRequiredTextSchema(maxLength: number) {
     text === '' ? context.error({ message: 'required', expected: 'non-empty' }) : text,
   );
 }
+
+/** What a user typed into a search box. */
+export const searchQuerySchema = createTextSchema(MAX_SEARCH_QUERY_LENGTH);
 
 const emailFormatSchema = type('string.email');
 

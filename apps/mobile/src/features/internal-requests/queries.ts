@@ -4,10 +4,11 @@ import {
   getInternalRequestEndpoint,
   listInternalRequestsEndpoint,
 } from '@realtor/domain/internal-requests/endpoints';
-import type {
-  InternalRequest,
-  InternalRequestHeader,
-  InternalRequestStatus,
+import {
+  getInternalRequestsTopic,
+  type InternalRequest,
+  type InternalRequestHeader,
+  type InternalRequestStatus,
 } from '@realtor/domain/internal-requests/internal-request';
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
@@ -20,7 +21,7 @@ export const INTERNAL_REQUESTS_KEY = ['internal-requests'];
 /** Refetches `query` when a request that the user wrote, or one for the user's role, changes. */
 function useLiveRefetch(query: { refetch: () => unknown }): void {
   const { user } = useUserScope();
-  useLiveTopic(`internal-requests:${user.officeRole ?? user.id}`, () => query.refetch());
+  useLiveTopic(getInternalRequestsTopic(user), () => query.refetch());
 }
 
 export function useInternalRequests(

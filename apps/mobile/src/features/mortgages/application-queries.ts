@@ -1,12 +1,11 @@
 import type { Page } from '@realtor/domain/api/pagination';
-import type { ApplicationStatus } from '@realtor/domain/mortgages/application';
+import { type ApplicationStatus, getApplicationsTopic } from '@realtor/domain/mortgages/application';
 import {
   type ApplicationDetail,
   countApplicationsEndpoint,
   getApplicationEndpoint,
   listApplicationsEndpoint,
 } from '@realtor/domain/mortgages/endpoints';
-import { hasAgentRights } from '@realtor/domain/staff/staff-member';
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
@@ -18,7 +17,7 @@ export const APPLICATIONS_KEY = ['mortgage-applications'];
 /** Refetches `query` when an application that the user can list changes. */
 function useLiveApplications(query: { refetch: () => unknown }): void {
   const { user } = useUserScope();
-  useLiveTopic(`mortgage-applications:${hasAgentRights(user) ? user.id : 'office'}`, () => query.refetch());
+  useLiveTopic(getApplicationsTopic(user), () => query.refetch());
 }
 
 export function useApplications(status: ApplicationStatus): UseInfiniteQueryResult<Page<ApplicationDetail>> {

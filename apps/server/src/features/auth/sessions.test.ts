@@ -16,8 +16,8 @@ const api = setUpTestApi();
 const password = 'correct-password';
 
 const signIn = (credentials) => api.callAs(null, signInEndpoint, credentials);
-const refresh = ({ refreshToken }) => api.callAs(null, refreshSessionEndpoint, { refreshToken });
-const authenticate = ({ accessToken }) => authenticateToken(api.dependencies, accessToken);
+const refreshSession = ({ refreshToken }) => api.callAs(null, refreshSessionEndpoint, { refreshToken });
+const authenticateSession = ({ accessToken }) => authenticateToken(api.dependencies, accessToken);
 const setActive = ({ user }, isActive) =>
   api.database.updateTable('staff').set({ isActive }).where('id', '=', user.id).execute();
 
@@ -68,39 +68,39 @@ test('rejects an expired access token', async () => {
   const session = await createSession();
   api.advanceClock(ACCESS_TOKEN_LIFETIME_MS + 1000);
 
-  await expect(authenticate(session)).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect(authenticateSession(session)).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 test('keeps the first successor valid after a retried refresh', async () => {
   const session = await createSession();
-  const firstSuccessor = (await refresh(session)).body;
-  await refresh(session);
+  const firstSuccessor = (await refreshSession(session)).body;
+  await refreshSession(session);
 
-  expect((await refresh(firstSuccessor)).status).toBe(200);
+  expect((await refreshSession(firstSuccessor)).status).toBe(200);
 });
 
 test('revokes the session when a predecessor is replayed', async () => {
   const session = await createSession();
-  const latest = (await refresh((await refresh(session)).body)).body;
+  const latest = (await refreshSession((await refreshSession(session)).body)).body;
 
-  await refresh(session);
+  await refreshSession(session);
 
-  expect((await refresh(latest)).error.code).toBe('session_ended');
+  expect((await refreshSession(latest)).error.code).toBe('session_ended');
 });
 
 test('rejects the sibling of a presented token', async () => {
   const session = await createSession();
-  const [successor, sibling] = [(await refresh(session)).body, (await refresh(session)).body];
-  await refresh(successor);
+  const [successor, sibling] = [(await refreshSession(session)).body, (await refreshSession(session)).body];
+  await refreshSession(successor);
 
-  expect((await refresh(sibling)).error.code).toBe('session_ended');
+  expect((await refreshSession(sibling)).error.code).toBe('session_ended');
 });
 
 test('rejects a refresh after the session lifetime', async () => {
   const session = await createSession();
   api.advanceClock(SESSION_LIFETIME_MS);
 
-  expect((await refresh(session)).error.code).toBe('session_ended');
+  expect((await refreshSession(session)).error.code).toBe('session_ended');
 });
 
 test('rejects the access token after sign-out', async () => {
@@ -108,14 +108,14 @@ test('rejects the access token after sign-out', async () => {
 
   await api.callAs(null, signOutEndpoint, { refreshToken: session.refreshToken });
 
-  await expect(authenticate(session)).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect(authenticateSession(session)).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 test('tells a deactivated account so on refresh', async () => {
   const session = await createSession();
   await setActive(session, false);
 
-  expect((await refresh(session)).error.code).toBe('account_deactivated');
+  expect((await refreshSession(session)).error.code).toBe('account_deactivated');
 });
 
 test('does not revive a session when the account is reactivated', async () => {
@@ -123,7 +123,7 @@ test('does not revive a session when the account is reactivated', async () => {
   await setActive(session, false);
   await setActive(session, true);
 
-  expect((await refresh(session)).error.code).toBe('session_ended');
+  expect((await refreshSession(session)).error.code).toBe('session_ended');
 });
 
 test('ends other sessions when the password changes', async () => {
@@ -134,7 +134,7 @@ test('ends other sessions when the password changes', async () => {
     newPassword: 'new-password',
   });
 
-  expect((await refresh(session)).error.code).toBe('session_ended');
+  expect((await refreshSession(session)).error.code).toBe('session_ended');
 });
 
 test('refuses a password change with a wrong current password', async () => {

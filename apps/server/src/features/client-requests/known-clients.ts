@@ -1,7 +1,7 @@
-import { ApiError } from '@realtor/domain/api/api-error';
-import { hasAgentRights, type StaffMember } from '@realtor/domain/staff/staff-member';
+import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import type { Dependencies } from '../../dependencies.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
+import { assertAgentRights } from '../staff/assert-agent-rights.ts';
 
 /** Far above what typing requests needs, and too low to enumerate the agency's clients. */
 export const KNOWN_CLIENT_LIMIT: RateLimit = { name: 'known-client', maxCount: 120, windowSeconds: 3600 };
@@ -12,9 +12,7 @@ export async function findColleaguesOfClient(
   user: StaffMember,
   phone: string,
 ): Promise<string[]> {
-  if (!hasAgentRights(user)) {
-    throw new ApiError(403, 'forbidden', 'Only agents may check for a known client');
-  }
+  assertAgentRights(user);
   await rateLimiter.consume(KNOWN_CLIENT_LIMIT, user.id);
   const colleagues = await database
     .selectFrom('clientRequests')

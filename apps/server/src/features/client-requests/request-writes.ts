@@ -1,17 +1,13 @@
-import { ApiError } from '@realtor/domain/api/api-error';
+import { ApiError, createDuplicateIdError } from '@realtor/domain/api/api-error';
 import type { ParsedInput } from '@realtor/domain/api/endpoint';
 import type { createRequestEndpoint } from '@realtor/domain/client-requests/endpoints';
 import type { RequestFields } from '@realtor/domain/client-requests/request-fields';
 import { hasAgentRights, type StaffMember } from '@realtor/domain/staff/staff-member';
-import { type FieldConflict, type FieldEdit, mergeEdit } from '@realtor/domain/sync/merge-edit';
-import { type } from 'arktype';
+import type { FieldConflict, FieldEdit } from '@realtor/domain/sync/merge-edit';
 import type { Database } from '../../database/database.ts';
-import {
-  assertRequestOpen,
-  lockEditableRequest,
-  lockReadableRequest,
-  type RequestRow,
-} from './request-access.ts';
+import { assertAgentRights } from '../staff/assert-agent-rights.ts';
+import { mergeRowEdit } from '../sync/merge-row-edit.ts';
+import { assertRequestOpen, lockEditableRequest, lockReadableRequest } from './request-access.ts';
 
 /** Who changes which request, and when they did so on their phone. */
 export interface RequestWrite {
@@ -23,34 +19,20 @@ export interface RequestWrite {
 
 type NewRequestFields = Omit<ParsedInput<typeof createRequestEndpoint>, 'id' | 'ageMs'>;
 
-const editTimesSchema = type('Record<string, string>');
-
 export async function createRequest(write: RequestWrite, fields: NewRequestFields): Promise<void> {
   const { transaction, user, requestId } = write;
-  if (!hasAgentRights(user)) {
-    throw new ApiError(403, 'forbidden', 'Only agents may create client requests');
-  }
+  assertAgentRights(user);
   const createdAt = write.editedAt.toISOString();
-  const inserted = await transaction
+  await transaction
     .insertInto('clientRequests')
     .values({ ...fields, id: requestId, creatorId: user.id, ownerId: user.id, createdAt })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
-    .executeTakeFirst();
-  if (!inserted) {
-    throw new ApiError(409, 'id_taken', `A request with id ${requestId} already exists`);
-  }
+    .executeTakeFirstOrThrow(() => createDuplicateIdError('Request', requestId));
   await transaction
     .insertInto('requestEvents')
     .values({ requestId, kind: 'created', actorId: user.id, createdAt })
     .execute();
-}
-
-/** Merges `edit` with the stored row, and returns the columns to update and the conflicts to report. */
-export function mergeRequestEdit(request: RequestRow, edit: FieldEdit<RequestRow>, editedAt: Date) {
-  const stored = { values: request, editTimes: editTimesSchema.assert(request.fieldEditTimes) };
-  const { appliedChanges, editTimes, conflicts } = mergeEdit(stored, edit, editedAt);
-  return { appliedChanges, fieldEditTimes: JSON.stringify(editTimes), conflicts };
 }
 
 export async function editRequest(
@@ -59,7 +41,7 @@ export async function editRequest(
 ): Promise<FieldConflict[]> {
   const { transaction, user, requestId, editedAt } = write;
   const request = await lockEditableRequest(transaction, user, requestId);
-  const { appliedChanges, fieldEditTimes, conflicts } = mergeRequestEdit(request, edit, editedAt);
+  const { appliedChanges, fieldEditTimes, conflicts } = mergeRowEdit(request, edit, editedAt);
   await transaction
     .updateTable('clientRequests')
     .set({ ...appliedChanges, fieldEditTimes })

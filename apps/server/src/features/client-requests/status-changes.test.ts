@@ -20,23 +20,23 @@ async function setUpRequest() {
   api.setClock(new Date('2030-01-12T01:30:00+05:00'));
   const owner = await createStaff(api);
   const { id } = await createClientRequest(api, { ownerId: owner.id, followUpAt: '2030-02-01T10:00:00Z' });
-  const postpone = (date: string, overrides = {}) =>
+  const postponeRequest = (date: string, overrides = {}) =>
     api.callAs(owner, postponeRequestEndpoint, { id, date, timeZone: 'Asia/Yekaterinburg', ...overrides });
   const readRequest = async () => (await api.callAs(owner, getRequestEndpoint, { id })).body;
-  return { owner, id, postpone, readRequest };
+  return { owner, id, postponeRequest, readRequest };
 }
 
 describe('postponing', () => {
   test("yesterday in the agent's time zone is refused", async () => {
-    const { postpone } = await setUpRequest();
+    const { postponeRequest } = await setUpRequest();
 
-    expect((await postpone('2030-01-11')).error?.code).toBe('date_in_past');
+    expect((await postponeRequest('2030-01-11')).error?.code).toBe('date_in_past');
   });
 
   test("today in the agent's time zone is accepted", async () => {
-    const { postpone } = await setUpRequest();
+    const { postponeRequest } = await setUpRequest();
 
-    expect((await postpone('2030-01-12')).body?.record).toMatchObject({
+    expect((await postponeRequest('2030-01-12')).body?.record).toMatchObject({
       status: 'postponed',
       postponedUntil: '2030-01-12',
       events: [{ kind: 'postponed', postponedUntil: '2030-01-12' }],
@@ -44,22 +44,22 @@ describe('postponing', () => {
   });
 
   test('the date is judged at the time of the edit, not of its delivery', async () => {
-    const { postpone } = await setUpRequest();
+    const { postponeRequest } = await setUpRequest();
 
-    expect((await postpone('2030-01-11', { ageMs: 2 * DAY_MS })).status).toBe(200);
+    expect((await postponeRequest('2030-01-11', { ageMs: 2 * DAY_MS })).status).toBe(200);
   });
 
   test('an unknown time zone is invalid input', async () => {
-    const { postpone } = await setUpRequest();
+    const { postponeRequest } = await setUpRequest();
 
-    expect((await postpone('2030-01-13', { timeZone: 'Mars/Olympus' })).status).toBe(400);
+    expect((await postponeRequest('2030-01-13', { timeZone: 'Mars/Olympus' })).status).toBe(400);
   });
 
   test('of two postponements from different devices the later one wins', async () => {
-    const { postpone } = await setUpRequest();
-    await postpone('2030-01-20', { previousDate: null });
+    const { postponeRequest } = await setUpRequest();
+    await postponeRequest('2030-01-20', { previousDate: null });
 
-    const { body } = await postpone('2030-01-15', { previousDate: null, ageMs: 60_000 });
+    const { body } = await postponeRequest('2030-01-15', { previousDate: null, ageMs: 60_000 });
 
     expect(body?.record?.postponedUntil).toBe('2030-01-20');
     expect(body?.conflicts).toEqual([
@@ -70,8 +70,8 @@ describe('postponing', () => {
 
 describe('resuming', () => {
   test('the owner resumes a postponed request by hand', async () => {
-    const { owner, id, postpone } = await setUpRequest();
-    await postpone('2030-01-20');
+    const { owner, id, postponeRequest } = await setUpRequest();
+    await postponeRequest('2030-01-20');
 
     const { body } = await api.callAs(owner, resumeRequestEndpoint, { id, previousDate: '2030-01-20' });
 
@@ -85,8 +85,8 @@ describe('resuming', () => {
   });
 
   test('the job leaves a request postponed until its date begins', async () => {
-    const { postpone, readRequest } = await setUpRequest();
-    await postpone('2030-01-13');
+    const { postponeRequest, readRequest } = await setUpRequest();
+    await postponeRequest('2030-01-13');
     api.setClock(new Date('2030-01-12T23:58:00+05:00'));
 
     await resumeRequestsJob.run(api.dependencies, null);
@@ -95,8 +95,8 @@ describe('resuming', () => {
   });
 
   test('the job resumes a due request, with a history entry that has no actor', async () => {
-    const { postpone, readRequest } = await setUpRequest();
-    await postpone('2030-01-13');
+    const { postponeRequest, readRequest } = await setUpRequest();
+    await postponeRequest('2030-01-13');
     api.setClock(new Date('2030-01-13T00:00:00+05:00'));
 
     await resumeRequestsJob.run(api.dependencies, null);
@@ -122,8 +122,8 @@ describe('closing', () => {
   });
 
   test('marking a postponed request as done clears its date and its follow-up', async () => {
-    const { owner, id, postpone } = await setUpRequest();
-    await postpone('2030-01-20');
+    const { owner, id, postponeRequest } = await setUpRequest();
+    await postponeRequest('2030-01-20');
 
     const { body } = await api.callAs(owner, completeRequestEndpoint, { id });
 
@@ -131,14 +131,14 @@ describe('closing', () => {
   });
 
   test('a closed request accepts no further change', async () => {
-    const { owner, id, postpone } = await setUpRequest();
+    const { owner, id, postponeRequest } = await setUpRequest();
     await api.callAs(owner, refuseRequestEndpoint, { id, reason: 'unreachable' });
 
     const responses = [
       await api.callAs(owner, editRequestEndpoint, { id, changes: { notes: 'Late' } }),
       await api.callAs(owner, resumeRequestEndpoint, { id }),
       await api.callAs(owner, completeRequestEndpoint, { id }),
-      await postpone('2030-01-20'),
+      await postponeRequest('2030-01-20'),
     ];
 
     expect(responses.map(({ error }) => error?.code)).toEqual(Array(4).fill('request_closed'));

@@ -9,8 +9,9 @@ import {
   type StatusFields,
 } from '@realtor/domain/client-requests/status-transitions';
 import type { FieldConflict } from '@realtor/domain/sync/merge-edit';
+import { mergeRowEdit } from '../sync/merge-row-edit.ts';
 import { lockEditableRequest } from './request-access.ts';
-import { mergeRequestEdit, type RequestWrite } from './request-writes.ts';
+import type { RequestWrite } from './request-writes.ts';
 
 /** `postponedUntil` as the user saw it, if their client sent it. */
 type PreviousDate = string | null | undefined;
@@ -51,7 +52,7 @@ async function changePostponement(
   };
   // The phone shows an expired postponement as active before the resume job has run.
   const currentRequest = resumeIfDue(request, editedAt);
-  const { appliedChanges, fieldEditTimes, conflicts } = mergeRequestEdit(currentRequest, edit, editedAt);
+  const { appliedChanges, fieldEditTimes, conflicts } = mergeRowEdit(currentRequest, edit, editedAt);
 
   if (appliedChanges.postponedUntil !== undefined) {
     await transaction

@@ -16,15 +16,15 @@ const api = setUpTestApi();
 async function setUpRequest() {
   const [owner, colleague] = await Promise.all([createStaff(api), createStaff(api)]);
   const { id } = await createClientRequest(api, { ownerId: owner.id });
-  const transfer = (toId = colleague.id, headers = {}) =>
+  const transferRequest = (toId = colleague.id, headers = {}) =>
     api.callAs(owner, transferRequestEndpoint, { id, toId }, headers);
-  return { owner, colleague, id, transfer };
+  return { owner, colleague, id, transferRequest };
 }
 
 test("a transfer moves the request from the owner's manifest to the recipient's", async () => {
-  const { owner, colleague, id, transfer } = await setUpRequest();
+  const { owner, colleague, id, transferRequest } = await setUpRequest();
 
-  await transfer();
+  await transferRequest();
 
   const { manifestEndpoint } = clientRequestsContract;
   expect((await api.callAs(owner, manifestEndpoint, {})).body?.entries).toEqual([]);
@@ -32,9 +32,9 @@ test("a transfer moves the request from the owner's manifest to the recipient's"
 });
 
 test('a transferred request keeps its number and creator, and records the transfer', async () => {
-  const { owner, colleague, id, transfer } = await setUpRequest();
+  const { owner, colleague, id, transferRequest } = await setUpRequest();
 
-  await transfer();
+  await transferRequest();
 
   expect((await api.callAs(colleague, getRequestEndpoint, { id })).body).toMatchObject({
     number: 1,
@@ -43,20 +43,32 @@ test('a transferred request keeps its number and creator, and records the transf
   });
 });
 
-test('after a transfer the recipient can edit, and an older edit of the previous owner is refused', async () => {
-  const { owner, colleague, id, transfer } = await setUpRequest();
-  await transfer();
-  const edit = { id, changes: { notes: 'New notes' } };
+test('the recipient can edit a transferred request', async () => {
+  const { colleague, id, transferRequest } = await setUpRequest();
+  await transferRequest();
 
-  expect((await api.callAs(colleague, editRequestEndpoint, edit)).status).toBe(200);
-  expect((await api.callAs(owner, editRequestEndpoint, { ...edit, ageMs: 60_000 })).status).toBe(404);
+  const { status } = await api.callAs(colleague, editRequestEndpoint, {
+    id,
+    changes: { notes: 'New notes' },
+  });
+
+  expect(status).toBe(200);
+});
+
+test('an edit that the previous owner queued before a transfer is refused', async () => {
+  const { owner, id, transferRequest } = await setUpRequest();
+  await transferRequest();
+
+  const edit = { id, changes: { notes: 'New notes' }, ageMs: 60_000 };
+
+  expect((await api.callAs(owner, editRequestEndpoint, edit)).status).toBe(404);
 });
 
 test('a replayed transfer succeeds without revealing the record', async () => {
-  const { colleague, id, transfer } = await setUpRequest();
-  await transfer(colleague.id, { 'idempotency-key': id });
+  const { colleague, id, transferRequest } = await setUpRequest();
+  await transferRequest(colleague.id, { 'idempotency-key': id });
 
-  expect(await transfer(colleague.id, { 'idempotency-key': id })).toMatchObject({
+  expect(await transferRequest(colleague.id, { 'idempotency-key': id })).toMatchObject({
     status: 200,
     body: { record: null },
   });
@@ -66,16 +78,16 @@ test.each([
   ['office staff', { role: 'staff', officeRole: 'broker' }],
   ['a deactivated agent', { isActive: false }],
 ] as const)('a transfer to %s is refused', async (_description, profile) => {
-  const { transfer } = await setUpRequest();
+  const { transferRequest } = await setUpRequest();
   const recipient = await createStaff(api, profile);
 
-  expect((await transfer(recipient.id)).error?.code).toBe('recipient_not_agent');
+  expect((await transferRequest(recipient.id)).error?.code).toBe('recipient_not_agent');
 });
 
 test('a transfer to the current owner is refused', async () => {
-  const { owner, transfer } = await setUpRequest();
+  const { owner, transferRequest } = await setUpRequest();
 
-  expect((await transfer(owner.id)).error?.code).toBe('recipient_is_owner');
+  expect((await transferRequest(owner.id)).error?.code).toBe('recipient_is_owner');
 });
 
 test('a manager transfers the request of a deactivated agent', async () => {
@@ -92,13 +104,13 @@ test('a manager transfers the request of a deactivated agent', async () => {
 });
 
 test('of concurrent transfers and comments exactly one transfer succeeds, and none deadlocks', async () => {
-  const { owner, id, transfer } = await setUpRequest();
+  const { owner, id, transferRequest } = await setUpRequest();
   const recipients = await Promise.all([createStaff(api), createStaff(api), createStaff(api)]);
   const addComment = () =>
     api.callAs(owner, addRequestCommentEndpoint, { requestId: id, id: randomUUID(), text: 'Note' });
 
   const [transfers, comments] = await Promise.all([
-    Promise.all(recipients.map((recipient) => transfer(recipient.id))),
+    Promise.all(recipients.map((recipient) => transferRequest(recipient.id))),
     Promise.all(recipients.map(addComment)),
   ]);
 

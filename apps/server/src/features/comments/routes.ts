@@ -1,4 +1,4 @@
-import { ApiError } from '@realtor/domain/api/api-error';
+import { createDuplicateIdError } from '@realtor/domain/api/api-error';
 import { addRequestCommentEndpoint } from '@realtor/domain/comments/endpoints';
 import { getEditTime } from '@realtor/domain/sync/queued-mutation';
 import type { Dependencies } from '../../dependencies.ts';
@@ -11,15 +11,12 @@ export function registerCommentRoutes(router: Router, dependencies: Dependencies
     apply: async ({ input: { id, requestId, text, ageMs }, user, transaction }) => {
       const createdAt = getEditTime(dependencies.getNow(), ageMs).toISOString();
       assertRequestOpen(await lockReadableRequest(transaction, user, requestId));
-      const inserted = await transaction
+      await transaction
         .insertInto('requestComments')
         .values({ id, requestId, text, createdAt, authorId: user.id })
         .onConflict((conflict) => conflict.column('id').doNothing())
         .returning('id')
-        .executeTakeFirst();
-      if (!inserted) {
-        throw new ApiError(409, 'id_taken', `A comment with id ${id} already exists`);
-      }
+        .executeTakeFirstOrThrow(() => createDuplicateIdError('Comment', id));
     },
     respond: ({ input, user }) => readRequestReply(dependencies, user, input.requestId),
   });

@@ -1,7 +1,8 @@
-import type { Page } from '@realtor/domain/api/pagination';
+import type { Page, PageRange } from '@realtor/domain/api/pagination';
 import type { DevelopmentSummary, Unit, UnitStatus } from '@realtor/domain/developments/development';
 import type { Image } from '@realtor/domain/media/image';
 import { sql } from 'kysely';
+import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { signImageUrl } from '../media/stored-images.ts';
@@ -94,13 +95,13 @@ export async function readDevelopmentSummary(
 export async function listDevelopmentPropertyIds(
   database: Database,
   developmentId: string,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: PageRange,
 ): Promise<Page<string>> {
   const listings = database
     .selectFrom('properties')
     .where('developmentId', '=', developmentId)
     .where('status', '<>', 'archived');
-  const { count } = await listings.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow();
+  const totalCount = await countRows(listings);
   const rows = await listings
     .select('id')
     .orderBy('status')
@@ -109,5 +110,5 @@ export async function listDevelopmentPropertyIds(
     .limit(limit)
     .offset(offset)
     .execute();
-  return { items: rows.map(({ id }) => id), totalCount: count };
+  return { items: rows.map(({ id }) => id), totalCount };
 }

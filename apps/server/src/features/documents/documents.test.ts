@@ -125,12 +125,14 @@ test("does not reach a document through the caller's own request", async () => {
   expect(response.status).toBe(404);
 });
 
-test('lets a manager open a document but not delete it', async () => {
+test.each([
+  ['opens', 200, getDocumentUrlEndpoint],
+  ['deletes', 403, deleteDocumentEndpoint],
+])('answers a manager who %s a document with status %i', async (_action, expectedStatus, endpoint) => {
   const manager = await createStaff(api, { role: 'staff', officeRole: 'manager' });
-  const input = { requestId, documentId: (await attachPdf()).documentId };
+  const { documentId } = await attachPdf();
 
-  expect((await api.callAs(manager, getDocumentUrlEndpoint, input)).status).toBe(200);
-  expect((await api.callAs(manager, deleteDocumentEndpoint, input)).status).toBe(403);
+  expect((await api.callAs(manager, endpoint, { requestId, documentId })).status).toBe(expectedStatus);
 });
 
 test('refuses to attach to a request that was closed during the upload', async () => {

@@ -6,6 +6,7 @@ import {
   getDocumentUrlEndpoint,
 } from '@realtor/domain/documents/endpoints';
 import { fitFileName } from '@realtor/domain/uploads/file-name';
+import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
@@ -17,7 +18,7 @@ export function registerDocumentRoutes(router: Router, { database, getNow, urlSi
   router.addWriteRoute(attachDocumentEndpoint, {
     apply: async ({ transaction, user, input: { requestId, uploadId, name } }) => {
       await lockEditableRequest(transaction, user, requestId);
-      await checkDocumentCount(transaction, requestId);
+      await assertBelowDocumentLimit(transaction, requestId);
       const upload = await claimUpload(transaction, {
         id: uploadId,
         uploaderId: user.id,
@@ -68,13 +69,11 @@ export function registerDocumentRoutes(router: Router, { database, getNow, urlSi
   });
 }
 
-async function checkDocumentCount(transaction: Database, requestId: string): Promise<void> {
-  const documents = await transaction
-    .selectFrom('documents')
-    .select('id')
-    .where('requestId', '=', requestId)
-    .execute();
-  if (documents.length >= MAX_DOCUMENT_COUNT) {
+async function assertBelowDocumentLimit(transaction: Database, requestId: string): Promise<void> {
+  const documentCount = await countRows(
+    transaction.selectFrom('documents').where('requestId', '=', requestId),
+  );
+  if (documentCount >= MAX_DOCUMENT_COUNT) {
     throw new ApiError(409, 'too_many_documents', `A request holds at most ${MAX_DOCUMENT_COUNT} documents`);
   }
 }

@@ -2,7 +2,7 @@ import { ApiError } from '@realtor/domain/api/api-error';
 import { sendFeedbackEndpoint } from '@realtor/domain/feedback/endpoints';
 import { MAX_FEEDBACK_COUNT_PER_HOUR } from '@realtor/domain/feedback/feedback';
 import { sql } from 'kysely';
-import { DateTime } from 'luxon';
+import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
@@ -12,13 +12,11 @@ import { mailFeedbackJob } from './jobs.ts';
 /** Counts stored rows rather than attempts, so that a replay or a failed call costs the user nothing. */
 async function assertBelowHourlyLimit(transaction: Database, userId: string, now: Date): Promise<void> {
   await sql`SELECT pg_advisory_xact_lock(hashtext(${`feedback:${userId}`}))`.execute(transaction);
-  const recentRows = await transaction
-    .selectFrom('feedback')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('createdAt', '>', DateTime.fromJSDate(now).minus({ hours: 1 }).toJSDate().toISOString())
-    .execute();
-  if (recentRows.length >= MAX_FEEDBACK_COUNT_PER_HOUR) {
+  const hourAgo = new Date(now.getTime() - 3_600_000).toISOString();
+  const recentCount = await countRows(
+    transaction.selectFrom('feedback').where('userId', '=', userId).where('createdAt', '>', hourAgo),
+  );
+  if (recentCount >= MAX_FEEDBACK_COUNT_PER_HOUR) {
     throw new ApiError(
       429,
       'rate_limited',

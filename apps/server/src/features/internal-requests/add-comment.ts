@@ -1,8 +1,9 @@
-import { ApiError } from '@realtor/domain/api/api-error';
+import { ApiError, createDuplicateIdError } from '@realtor/domain/api/api-error';
 import type { ParsedInput } from '@realtor/domain/api/endpoint';
 import type { addInternalCommentEndpoint } from '@realtor/domain/internal-requests/endpoints';
 import { MAX_INTERNAL_COMMENT_COUNT } from '@realtor/domain/internal-requests/internal-request';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
+import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import { lockInternalRequest } from './access.ts';
 
@@ -14,11 +15,9 @@ export async function addInternalComment(
 ): Promise<void> {
   const { id, internalRequestId } = comment;
   await lockInternalRequest(transaction, user, internalRequestId);
-  const { commentCount } = await transaction
-    .selectFrom('internalRequestComments')
-    .select(({ fn }) => fn.countAll<number>().as('commentCount'))
-    .where('internalRequestId', '=', internalRequestId)
-    .executeTakeFirstOrThrow();
+  const commentCount = await countRows(
+    transaction.selectFrom('internalRequestComments').where('internalRequestId', '=', internalRequestId),
+  );
   if (commentCount >= MAX_INTERNAL_COMMENT_COUNT) {
     throw new ApiError(
       409,
@@ -31,5 +30,5 @@ export async function addInternalComment(
     .values({ ...comment, authorId: user.id, createdAt: now.toISOString() })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow(() => new ApiError(409, 'duplicate_id', `A comment with id ${id} exists`));
+    .executeTakeFirstOrThrow(() => createDuplicateIdError('Comment', id));
 }

@@ -1,4 +1,4 @@
-import { ApiError } from '@realtor/domain/api/api-error';
+import { createDuplicateIdError } from '@realtor/domain/api/api-error';
 import type { ParsedInput } from '@realtor/domain/api/endpoint';
 import type { createInternalRequestEndpoint } from '@realtor/domain/internal-requests/endpoints';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
@@ -24,10 +24,7 @@ export async function createInternalRequest(
     .values({ ...fields, authorId: user.id, createdAt: getNow().toISOString() })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
-    .executeTakeFirst();
-  if (!request) {
-    throw new ApiError(409, 'duplicate_id', `An internal request with id ${input.id} exists`);
-  }
+    .executeTakeFirstOrThrow(() => createDuplicateIdError('Internal request', input.id));
 
   if (sourceMediaId !== null) {
     await attachPlanAsSource(transaction, mediaStorage, request, sourceMediaId);

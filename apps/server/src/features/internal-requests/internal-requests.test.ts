@@ -81,12 +81,14 @@ describe('creating', () => {
 });
 
 describe('reading', () => {
-  test('another agent and another role get 404', async () => {
+  test.each([
+    ['another agent', {}],
+    ['another role', { role: 'staff', officeRole: 'drafter' }],
+  ] as const)('%s gets 404', async (_description, profile) => {
     const { id } = await createInternalRequest(api);
-    const drafter = await createStaff(api, { role: 'staff', officeRole: 'drafter' });
+    const user = await createStaff(api, profile);
 
-    expect((await api.callAs(agent, getInternalRequestEndpoint, { id })).status).toBe(404);
-    expect((await api.callAs(drafter, getInternalRequestEndpoint, { id })).status).toBe(404);
+    expect((await api.callAs(user, getInternalRequestEndpoint, { id })).status).toBe(404);
   });
 
   test('a drafter does not see the client of the request that is the subject', async () => {

@@ -54,12 +54,12 @@ async function reencodeImage(
   if (!ACCEPTED_FORMATS.has(metadata.format)) {
     throwInvalidImageError(new Error(`format ${metadata.format} is not JPEG, PNG or WebP`));
   }
-  checkDimensions(metadata);
+  assertWithinPixelLimits(metadata);
   return configureOutput(image).toBuffer({ resolveWithObject: true }).catch(throwInvalidImageError);
 }
 
 /** An image with 16 bits a channel takes twice the memory, so it may have half the pixels. */
-function checkDimensions({ width, height, depth }: Metadata): void {
+function assertWithinPixelLimits({ width, height, depth }: Metadata): void {
   const maxPixelCount = depth === 'ushort' ? MAX_IMAGE_PIXEL_COUNT / 2 : MAX_IMAGE_PIXEL_COUNT;
   if (width * height > maxPixelCount) {
     const limit = `${maxPixelCount / 1_000_000} megapixels`;

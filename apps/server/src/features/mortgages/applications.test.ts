@@ -31,7 +31,10 @@ beforeEach(async () => {
   ).id;
 });
 
-function submit(overrides: Partial<RawInput<typeof submitApplicationEndpoint>> = {}, user = agent) {
+function submitApplication(
+  overrides: Partial<RawInput<typeof submitApplicationEndpoint>> = {},
+  user = agent,
+) {
   return api.callAs(user, submitApplicationEndpoint, {
     id: randomUUID(),
     requestId: request.id,
@@ -45,7 +48,7 @@ function submit(overrides: Partial<RawInput<typeof submitApplicationEndpoint>> =
 
 describe('submitting', () => {
   test("an application reaches the brokers' queue", async () => {
-    await submit();
+    await submitApplication();
 
     const { body } = await api.callAs(broker, listApplicationsEndpoint, {});
 
@@ -56,7 +59,7 @@ describe('submitting', () => {
 
   test('an application keeps the rate at which it was quoted', async () => {
     const id = randomUUID();
-    await submit({ id });
+    await submitApplication({ id });
 
     await api.database.updateTable('mortgagePrograms').set({ rate: 15 }).execute();
 
@@ -66,28 +69,28 @@ describe('submitting', () => {
   test.each([{ downPayment: 1_999_999 }, { termYears: 31 }, { price: 50_000_000, downPayment: 19_999_999 }])(
     "%o breaks the program's limits",
     async (terms) => {
-      expect((await submit(terms)).error?.code).toBe('program_mismatch');
+      expect((await submitApplication(terms)).error?.code).toBe('program_mismatch');
     },
   );
 
   test('a down payment equal to the price is rejected', async () => {
-    const { error } = await submit({ downPayment: 10_000_000 });
+    const { error } = await submitApplication({ downPayment: 10_000_000 });
 
     expect(error?.fieldErrors).toEqual({ downPayment: 'down_payment_too_high' });
   });
 
   test('a quote at an outdated rate is refused', async () => {
-    expect((await submit({ quotedRate: 11.5 })).error?.code).toBe('rate_changed');
+    expect((await submitApplication({ quotedRate: 11.5 })).error?.code).toBe('rate_changed');
   });
 
   test('an inactive program is refused', async () => {
     const program = await createProgram(api, { isActive: false });
 
-    expect((await submit({ programId: program.id })).error?.code).toBe('program_unavailable');
+    expect((await submitApplication({ programId: program.id })).error?.code).toBe('program_unavailable');
   });
 
   test("an agent cannot apply on a colleague's request", async () => {
-    expect((await submit({}, await createStaff(api))).status).toBe(404);
+    expect((await submitApplication({}, await createStaff(api))).status).toBe(404);
   });
 
   test('an application past the limit of a request is refused', async () => {
@@ -95,7 +98,7 @@ describe('submitting', () => {
       Array.from({ length: MAX_APPLICATIONS_PER_REQUEST }, () => createApplication(api, request)),
     );
 
-    expect((await submit()).error?.code).toBe('too_many_applications');
+    expect((await submitApplication()).error?.code).toBe('too_many_applications');
   });
 });
 

@@ -1,4 +1,4 @@
-import { ApiError, createNotFoundError } from '@realtor/domain/api/api-error';
+import { ApiError, createDuplicateIdError, createNotFoundError } from '@realtor/domain/api/api-error';
 import type { ParsedInput } from '@realtor/domain/api/endpoint';
 import {
   type decideApplicationEndpoint,
@@ -8,6 +8,7 @@ import {
 import type { MortgageProgram } from '@realtor/domain/mortgages/program';
 import { findMismatches } from '@realtor/domain/mortgages/program-matching';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
+import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import { lockEditableRequest, lockRequest } from '../client-requests/request-access.ts';
 import { selectActivePrograms } from './programs.ts';
@@ -26,7 +27,7 @@ export async function submitApplication(
   await assertBelowApplicationLimit(transaction, requestId);
   const { bank, name, rate } = await getMatchingProgram(transaction, submission);
 
-  const inserted = await transaction
+  await transaction
     .insertInto('mortgageApplications')
     .values({
       id,
@@ -44,18 +45,13 @@ export async function submitApplication(
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
-    .executeTakeFirst();
-  if (!inserted) {
-    throw new ApiError(409, 'duplicate_id', `An application with id ${id} exists`);
-  }
+    .executeTakeFirstOrThrow(() => createDuplicateIdError('Application', id));
 }
 
 async function assertBelowApplicationLimit(transaction: Database, requestId: string): Promise<void> {
-  const { applicationCount } = await transaction
-    .selectFrom('mortgageApplications')
-    .select(({ fn }) => fn.countAll<number>().as('applicationCount'))
-    .where('requestId', '=', requestId)
-    .executeTakeFirstOrThrow();
+  const applicationCount = await countRows(
+    transaction.selectFrom('mortgageApplications').where('requestId', '=', requestId),
+  );
   if (applicationCount >= MAX_APPLICATIONS_PER_REQUEST) {
     throw new ApiError(
       409,

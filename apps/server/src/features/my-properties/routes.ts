@@ -6,25 +6,20 @@ import {
   moveMediaEndpoint,
   updatePropertyEndpoint,
 } from '@realtor/domain/my-properties/endpoints';
-import { createNotFoundError } from '@realtor/domain/api/api-error';
 import type { PropertyDetail } from '@realtor/domain/properties/property-detail';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
-import { readPropertyDetail } from '../properties/property-detail.ts';
+import { getPropertyDetail } from '../properties/property-detail.ts';
 import { listMyProperties } from './list-my-properties.ts';
 import { attachMedia, deleteMedia, moveMedia } from './property-media.ts';
 import { createProperty, updateProperty } from './save-property.ts';
 
 export function registerMyPropertyRoutes(router: Router, dependencies: Dependencies): void {
-  async function readChangedProperty(call: {
+  function readChangedProperty(call: {
     input: { id: string };
     user: { id: string };
   }): Promise<PropertyDetail> {
-    const property = await readPropertyDetail(dependencies, call.input.id, call.user.id);
-    if (!property) {
-      throw createNotFoundError('Property', call.input.id);
-    }
-    return property;
+    return getPropertyDetail(dependencies, call.input.id, call.user.id);
   }
 
   router.addRoute(listMyPropertiesEndpoint, ({ user, input }) =>

@@ -2,23 +2,22 @@ import { ApiError } from '@realtor/domain/api/api-error';
 import type { ParsedInput } from '@realtor/domain/api/endpoint';
 import { isSearchRequest } from '@realtor/domain/client-requests/client-request';
 import type { createPropertyEndpoint, updatePropertyEndpoint } from '@realtor/domain/my-properties/endpoints';
-import { hasAgentRights, type StaffMember } from '@realtor/domain/staff/staff-member';
+import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import type { Database } from '../../database/database.ts';
 import { lockEditableRequest } from '../client-requests/request-access.ts';
 import { lockOwnProperty } from '../properties/property-locks.ts';
+import { assertAgentRights } from '../staff/assert-agent-rights.ts';
 
 export async function createProperty(
   transaction: Database,
   user: StaffMember,
   { requestId, ...listing }: ParsedInput<typeof createPropertyEndpoint>,
 ): Promise<void> {
-  if (!hasAgentRights(user)) {
-    throw new ApiError(403, 'not_agent', 'Only an agent can create a listing');
-  }
+  assertAgentRights(user);
   if (requestId !== undefined) {
     await lockRequestForListing(transaction, user, requestId, listing.id);
   }
-  await checkDistrict(transaction, listing.districtId);
+  await assertDistrictExists(transaction, listing.districtId);
 
   const insertedRow = await transaction
     .insertInto('properties')
@@ -45,7 +44,7 @@ export async function updateProperty(
   { id, ...listing }: ParsedInput<typeof updatePropertyEndpoint>,
 ): Promise<void> {
   await lockOwnProperty(transaction, user.id, id);
-  await checkDistrict(transaction, listing.districtId);
+  await assertDistrictExists(transaction, listing.districtId);
   await transaction.updateTable('properties').set(listing).where('id', '=', id).execute();
 }
 
@@ -68,7 +67,7 @@ async function lockRequestForListing(
   }
 }
 
-async function checkDistrict(transaction: Database, districtId: number): Promise<void> {
+async function assertDistrictExists(transaction: Database, districtId: number): Promise<void> {
   const district = await transaction
     .selectFrom('districts')
     .select('id')

@@ -4,6 +4,7 @@ import type { Page } from '@realtor/domain/api/pagination';
 import { type Article, type ArticleSummary, NEW_ARTICLE_DAY_COUNT } from '@realtor/domain/news/article';
 import type { listNewsEndpoint } from '@realtor/domain/news/endpoints';
 import { type RawBuilder, sql } from 'kysely';
+import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import { containsSearchWords } from '../../database/text-search.ts';
 
@@ -28,9 +29,7 @@ export async function listArticles(
   const matches = selectPublishedNews(database, now).where(
     containsSearchWords(sql.ref('search_text'), query),
   );
-  const { totalCount } = await matches
-    .select(sql<number>`count(*)`.as('totalCount'))
-    .executeTakeFirstOrThrow();
+  const totalCount = await countRows(matches);
   // The page is cut first, so that the subqueries do not run for the rows that `offset` skips.
   const page = matches
     .select(['id', 'title', 'body', 'publishedAt'])
@@ -54,15 +53,8 @@ export async function listArticles(
   return { items, totalCount };
 }
 
-export function countNewArticles(
-  database: Database,
-  userId: string,
-  now: Date,
-): Promise<{ totalCount: number }> {
-  return selectPublishedNews(database, now)
-    .where(isNewFor(userId, now))
-    .select(sql<number>`count(*)`.as('totalCount'))
-    .executeTakeFirstOrThrow();
+export function countNewArticles(database: Database, userId: string, now: Date): Promise<number> {
+  return countRows(selectPublishedNews(database, now).where(isNewFor(userId, now)));
 }
 
 /** Throws a 404 error for an article that does not exist or is not published yet. */

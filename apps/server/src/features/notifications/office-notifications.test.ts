@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createClientRequest } from '../../../test/factories/client-requests.ts';
+import { createInternalRequest } from '../../../test/factories/internal-requests.ts';
 import { createApplication } from '../../../test/factories/mortgages.ts';
 import { pullNotifications } from '../../../test/factories/notifications.ts';
 import { createStaff } from '../../../test/factories/staff.ts';
@@ -11,11 +12,7 @@ async function createLegalCheck() {
   const author = await createStaff(api);
   const lawyer = await createStaff(api, { role: 'staff', officeRole: 'lawyer' });
   const drafter = await createStaff(api, { role: 'staff', officeRole: 'drafter' });
-  const { id } = await api.database
-    .insertInto('internalRequests')
-    .values({ kind: 'legal_check', assigneeRole: 'lawyer', authorId: author.id, text: 'Check the title' })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const { id } = await createInternalRequest(api, { authorId: author.id, text: 'Check the title' });
   return {
     author,
     lawyer,

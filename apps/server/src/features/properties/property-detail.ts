@@ -1,3 +1,4 @@
+import { createNotFoundError } from '@realtor/domain/api/api-error';
 import type { GalleryImage, PropertyDetail } from '@realtor/domain/properties/property-detail';
 import type { Dependencies } from '../../dependencies.ts';
 import { readDevelopmentSummary } from '../developments/read-development.ts';
@@ -26,12 +27,12 @@ export async function readGallery(
   }));
 }
 
-/** Returns the property as the staff member `readerId` may see it, or null when it does not exist. */
-export async function readPropertyDetail(
+/** Returns the property as the staff member `readerId` may see it. Throws 404 when it does not exist. */
+export async function getPropertyDetail(
   dependencies: ReadDependencies,
   propertyId: string,
   readerId: string,
-): Promise<PropertyDetail | null> {
+): Promise<PropertyDetail> {
   const [card] = await readPropertyCards(dependencies, [propertyId]);
   const row = await dependencies.database
     .selectFrom('properties')
@@ -41,7 +42,7 @@ export async function readPropertyDetail(
     .where('properties.id', '=', propertyId)
     .executeTakeFirst();
   if (!card || !row) {
-    return null;
+    throw createNotFoundError('Property', propertyId);
   }
   const { description, developmentId, sellerPhone, accessNotes, updatedAt, isActive, ...owner } = row;
   return {

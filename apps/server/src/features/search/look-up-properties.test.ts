@@ -16,7 +16,7 @@ beforeEach(async () => {
   await api.database.deleteFrom('properties').execute();
 });
 
-async function lookUp(query) {
+async function lookUpProperties(query) {
   return (await api.callAs(agent, lookUpPropertiesEndpoint, { query })).body;
 }
 
@@ -24,7 +24,7 @@ test('finds a listing by its number as the app prints it', async () => {
   const { id, number } = await createProperty(api);
   const printedNumber = `№ ${String(number).slice(0, 2)}\u00a0${String(number).slice(2)}`;
 
-  expect((await lookUp(printedNumber)).items).toMatchObject([{ id }]);
+  expect((await lookUpProperties(printedNumber)).items).toMatchObject([{ id }]);
 });
 
 test.each(['федорова', 'ФЁДОРОВА', '12 фёдорова', 'ул. Федорова, 12'])(
@@ -33,7 +33,7 @@ test.each(['федорова', 'ФЁДОРОВА', '12 фёдорова', 'ул.
     const { id } = await createProperty(api, { address: 'улица Фёдорова, 12' });
     await createProperty(api, { address: 'улица Усачёва, 12' });
 
-    expect((await lookUp(query)).items).toMatchObject([{ id }]);
+    expect((await lookUpProperties(query)).items).toMatchObject([{ id }]);
   },
 );
 
@@ -42,28 +42,28 @@ test.each(['юго-зап', 'западн', 'юго западная'])(
   async (query) => {
     await createProperty(api, { metroStation: 'Юго-Западная' });
 
-    expect((await lookUp(query)).totalCount).toBe(1);
+    expect((await lookUpProperties(query)).totalCount).toBe(1);
   },
 );
 
 test('does not find house 12 by the number 2', async () => {
   await createProperty(api, { address: '12 Stromynka St' });
 
-  expect((await lookUp('2 stromynka')).totalCount).toBe(0);
+  expect((await lookUpProperties('2 stromynka')).totalCount).toBe(0);
 });
 
 test('finds a listing by its metro station', async () => {
   const { id } = await createProperty(api, { metroStation: 'Sportivnaya' });
   await createProperty(api, { metroStation: 'Sokol' });
 
-  expect((await lookUp('sportivnaya metro')).items).toMatchObject([{ id }]);
+  expect((await lookUpProperties('sportivnaya metro')).items).toMatchObject([{ id }]);
 });
 
 test('finds a development and its listings by its name', async () => {
   const development = await createDevelopment(api, { name: 'River Park' });
   const { id } = await createProperty(api, { developmentId: development.id });
 
-  expect(await lookUp('park river')).toMatchObject({
+  expect(await lookUpProperties('park river')).toMatchObject({
     developments: [{ id: development.id }],
     items: [{ id }],
   });
@@ -73,7 +73,7 @@ test('puts house 2 before house 24', async () => {
   await createProperty(api, { address: '2 Stromynka St', status: 'sold' });
   await createProperty(api, { address: '24 Stromynka St' });
 
-  const { items } = await lookUp('stromynka 2');
+  const { items } = await lookUpProperties('stromynka 2');
 
   expect(items.map(({ address }) => address)).toEqual(['2 Stromynka St', '24 Stromynka St']);
 });
@@ -82,7 +82,7 @@ test('tells apart streets that differ only in their ending', async () => {
   const { id } = await createProperty(api, { address: 'Leningradsky Ave' });
   await createProperty(api, { address: 'Leningradskoye Hwy' });
 
-  expect((await lookUp('leningradsky')).items).toMatchObject([{ id }]);
+  expect((await lookUpProperties('leningradsky')).items).toMatchObject([{ id }]);
 });
 
 test('lists active, then reserved, then sold listings, and no archived ones', async () => {
@@ -90,7 +90,7 @@ test('lists active, then reserved, then sold listings, and no archived ones', as
     await createProperty(api, { status });
   }
 
-  const { items } = await lookUp('usacheva');
+  const { items } = await lookUpProperties('usacheva');
 
   expect(items.map(({ status }) => status)).toEqual(['active', 'reserved', 'sold']);
 });
@@ -99,11 +99,11 @@ test.each(['100%', 'block_b', "o'neil"])('matches %s as plain text', async (quer
   const { id } = await createProperty(api, { address: `Tower ${query}` });
   await createProperty(api, { address: 'Tower 1000 blockxb oneil' });
 
-  expect((await lookUp(query)).items).toMatchObject([{ id }]);
+  expect((await lookUpProperties(query)).items).toMatchObject([{ id }]);
 });
 
 test('finds nothing without 3 consecutive letters or digits', async () => {
   await createProperty(api, { address: '11 Usacheva St' });
 
-  expect((await lookUp('us st')).totalCount).toBe(0);
+  expect((await lookUpProperties('us st')).totalCount).toBe(0);
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@realtor/domain/api/pagination';
+import type { Page, PageRange } from '@realtor/domain/api/pagination';
 import { MAX_HISTORY_ENTRY_COUNT, type SearchHistoryEntry } from '@realtor/domain/search/endpoints';
 import { normalizeFilter, type PropertyFilter } from '@realtor/domain/search/filter';
 import { sql } from 'kysely';
@@ -19,7 +19,7 @@ function selectLatestEntries(database: Database, userId: string) {
 export async function listSearchHistory(
   database: Database,
   userId: string,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: PageRange,
 ): Promise<Page<SearchHistoryEntry>> {
   const entries = await selectLatestEntries(database, userId).select(ENTRY_COLUMNS).execute();
   return { items: entries.slice(offset, offset + limit), totalCount: entries.length };

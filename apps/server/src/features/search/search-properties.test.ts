@@ -15,7 +15,7 @@ beforeEach(async () => {
   await api.database.deleteFrom('properties').execute();
 });
 
-async function search(input) {
+async function searchProperties(input) {
   return (await api.callAs(agent, searchPropertiesEndpoint, input)).body;
 }
 
@@ -23,13 +23,13 @@ test('returns only active listings', async () => {
   const active = await createProperty(api);
   await Promise.all(['reserved', 'sold', 'archived'].map((status) => createProperty(api, { status })));
 
-  expect(await search({})).toMatchObject({ items: [{ id: active.id }], totalCount: 1 });
+  expect(await searchProperties({})).toMatchObject({ items: [{ id: active.id }], totalCount: 1 });
 });
 
 test('treats the room option 4 as four or more', async () => {
   await Promise.all([3, 4, 7].map((rooms) => createProperty(api, { rooms, price: rooms })));
 
-  const { items } = await search({ rooms: [4], sortOrder: 'price_asc' });
+  const { items } = await searchProperties({ rooms: [4], sortOrder: 'price_asc' });
 
   expect(items.map(({ rooms }) => rooms)).toEqual([4, 7]);
 });
@@ -37,20 +37,22 @@ test('treats the room option 4 as four or more', async () => {
 test('filters by a price above 2^31', async () => {
   await Promise.all([2_147_483_647, 2_942_775_500].map((price) => createProperty(api, { price })));
 
-  expect((await search({ priceMin: 2_147_483_648 })).items).toMatchObject([{ price: 2_942_775_500 }]);
+  expect((await searchProperties({ priceMin: 2_147_483_648 })).items).toMatchObject([
+    { price: 2_942_775_500 },
+  ]);
 });
 
 test('includes a listing whose area equals both bounds', async () => {
   await createProperty(api, { area: 54.3 });
 
-  expect((await search({ areaMin: 54.3, areaMax: 54.3 })).totalCount).toBe(1);
+  expect((await searchProperties({ areaMin: 54.3, areaMax: 54.3 })).totalCount).toBe(1);
 });
 
 test('shows each listing once across pages when prices tie', async () => {
   const properties = await Promise.all([1, 2, 3, 4, 5].map(() => createProperty(api, { price: 100 })));
 
   const pages = await Promise.all(
-    [0, 2, 4].map((offset) => search({ sortOrder: 'price_asc', limit: 2, offset })),
+    [0, 2, 4].map((offset) => searchProperties({ sortOrder: 'price_asc', limit: 2, offset })),
   );
 
   expect(pages.flatMap(({ items }) => items.map(({ id }) => id))).toEqual(
@@ -61,7 +63,7 @@ test('shows each listing once across pages when prices tie', async () => {
 test('keeps the total for an offset past the last match', async () => {
   await createProperty(api);
 
-  expect(await search({ offset: 20 })).toEqual({ items: [], totalCount: 1 });
+  expect(await searchProperties({ offset: 20 })).toEqual({ items: [], totalCount: 1 });
 });
 
 test('gives a card its first 5 photos and the count of all, without plans', async () => {
@@ -71,7 +73,7 @@ test('gives a card its first 5 photos and the count of all, without plans', asyn
     [0, 1, 2, 3, 4, 5].map((position) => createMedia(api, { propertyId, position })),
   );
 
-  const { items } = await search({});
+  const { items } = await searchProperties({});
 
   expect(items).toMatchObject([{ photoCount: 6, photos: photos.slice(0, 5).map(({ id }) => ({ id })) }]);
 });

@@ -22,7 +22,7 @@ async function prepareMail(overrides = {}) {
   return {
     agent,
     selection,
-    send: () => api.callAs(agent, emailSelectionEndpoint, { id: selection.id }),
+    sendSelection: () => api.callAs(agent, emailSelectionEndpoint, { id: selection.id }),
     findMails: () => api.smtp.findMails(clientEmail),
     readSentAt: async () => (await api.callAs(agent, listSelectionsEndpoint, {})).body?.items[0]?.sentAt,
   };
@@ -78,18 +78,18 @@ test('links a photo that still loads a year later', async () => {
 });
 
 test('sends no second e-mail for a retried call', async () => {
-  const { send, findMails } = await sendMail();
+  const { sendSelection, findMails } = await sendMail();
 
-  const response = await send();
+  const response = await sendSelection();
 
   expect(response.status).toBe(200);
   expect(findMails()).toHaveLength(1);
 });
 
 test('sends one e-mail for concurrent calls', async () => {
-  const { send, findMails } = await prepareMail();
+  const { sendSelection, findMails } = await prepareMail();
 
-  await Promise.all([send(), send(), send()]);
+  await Promise.all([sendSelection(), sendSelection(), sendSelection()]);
 
   expect(findMails()).toHaveLength(1);
 });
@@ -102,47 +102,47 @@ test.each([
   'reports the SMTP fault $fault as $code and leaves the selection unsent',
   { timeout: 20_000 },
   async ({ fault, code }) => {
-    const { send, readSentAt } = await prepareMail();
+    const { sendSelection, readSentAt } = await prepareMail();
     api.smtp.fault = fault;
 
-    expect(await send()).toMatchObject({ status: 424, error: { code } });
+    expect(await sendSelection()).toMatchObject({ status: 424, error: { code } });
     expect(await readSentAt()).toBeNull();
   },
 );
 
 test('sends the e-mail on a retry after a refusal', async () => {
-  const { send, findMails } = await prepareMail();
+  const { sendSelection, findMails } = await prepareMail();
   api.smtp.fault = 451;
-  await send();
+  await sendSelection();
   api.smtp.fault = null;
 
-  await send();
+  await sendSelection();
 
   expect(findMails()).toHaveLength(1);
 });
 
 test('sends the e-mail once the lease of a crashed process has expired', async () => {
-  const { selection, send } = await prepareMail();
+  const { selection, sendSelection } = await prepareMail();
   const mailLeaseExpiresAt = new Date(Date.now() + MAIL_LEASE_MS).toISOString();
   await api.database
     .updateTable('selections')
     .set({ mailLeaseExpiresAt })
     .where('id', '=', selection.id)
     .execute();
-  expect((await send()).error?.code).toBe('mail_in_progress');
+  expect((await sendSelection()).error?.code).toBe('mail_in_progress');
 
   api.advanceClock(MAIL_LEASE_MS + 1000);
 
-  expect((await send()).status).toBe(200);
+  expect((await sendSelection()).status).toBe(200);
 });
 
 test("refuses an e-mail past the agent's rate limit", async () => {
-  const { agent, send } = await prepareMail();
+  const { agent, sendSelection } = await prepareMail();
   for (let count = 0; count < MAIL_LIMIT_PER_AGENT.maxCount; count += 1) {
     await api.dependencies.rateLimiter.consume(MAIL_LIMIT_PER_AGENT, agent.id);
   }
 
-  expect((await send()).error?.code).toBe('rate_limited');
+  expect((await sendSelection()).error?.code).toBe('rate_limited');
 });
 
 test('refuses a request without an e-mail address', async () => {
@@ -154,8 +154,8 @@ test('refuses a request without an e-mail address', async () => {
 });
 
 test('refuses to e-mail a revoked link', async () => {
-  const { agent, selection, send } = await prepareMail();
+  const { agent, selection, sendSelection } = await prepareMail();
   await api.callAs(agent, revokeSelectionEndpoint, { id: selection.id });
 
-  expect((await send()).error?.code).toBe('selection_revoked');
+  expect((await sendSelection()).error?.code).toBe('selection_revoked');
 });

@@ -3,6 +3,7 @@ import type { Output, ParsedInput } from '@realtor/domain/api/endpoint';
 import type { listSelectionsEndpoint } from '@realtor/domain/selections/endpoints';
 import type { Selection } from '@realtor/domain/selections/selection';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
+import { countRows } from '../../database/count-rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { selectSelections, toSelection } from './selection-records.ts';
 
@@ -24,9 +25,7 @@ export async function listOwnSelections(
   { limit, offset }: ParsedInput<typeof listSelectionsEndpoint>,
 ): Promise<Output<typeof listSelectionsEndpoint>> {
   const ownSelections = database.selectFrom('selections').where('ownerId', '=', user.id);
-  const { totalCount } = await ownSelections
-    .select(({ fn }) => fn.countAll<number>().as('totalCount'))
-    .executeTakeFirstOrThrow();
+  const totalCount = await countRows(ownSelections);
   // Paging the ids first keeps PostgreSQL from building the items of the skipped rows.
   const pageIds = ownSelections
     .select('id')

@@ -7,6 +7,7 @@ import {
   formatPricePerArea,
   formatPropertySummary,
 } from '@realtor/domain/properties/property-formats';
+import { getStatusLabelKey } from '@realtor/domain/properties/property-labels';
 import { isListingAvailable } from '@realtor/domain/selections/selection';
 import { formatSelectionTitle } from '@realtor/domain/selections/selection-formats';
 import { CLIENT_MESSAGES } from './client-messages.ts';
@@ -55,9 +56,7 @@ function createListingView(listing: PublicListing, token: string, language: Lang
   };
 }
 
-function formatStatus({ status, dealType }: PublicListing, language: Language): string | null {
-  if (status === 'active') {
-    return null;
-  }
-  return CLIENT_MESSAGES[language].statuses[status === 'sold' && dealType === 'rent' ? 'let' : status];
+function formatStatus(listing: PublicListing, language: Language): string | null {
+  const labelKey = getStatusLabelKey(listing);
+  return labelKey === 'active' ? null : CLIENT_MESSAGES[language].statuses[labelKey];
 }

@@ -9,6 +9,7 @@ import {
 import type { Showing } from '@realtor/domain/showings/showing';
 import type { FieldConflict } from '@realtor/domain/sync/merge-edit';
 import { createMutationReply, getEditTime, type MutationReply } from '@realtor/domain/sync/queued-mutation';
+import { countRows } from '../../database/count-rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { getReadableRequest } from '../client-requests/request-access.ts';
@@ -62,10 +63,7 @@ export function registerShowingRoutes(router: Router, dependencies: Dependencies
     await getReadableRequest(database, user, requestId);
     const query = selectShowings(database, user.id, getNow()).where('requestId', '=', requestId);
     const rows = await query.orderBy('startsAt', 'desc').orderBy('id').limit(limit).offset(offset).execute();
-    const { totalCount } = await query
-      .clearSelect()
-      .select((builder) => builder.fn.countAll<number>().as('totalCount'))
-      .executeTakeFirstOrThrow();
+    const totalCount = await countRows(query.clearSelect());
     return { items: rows.map((row) => toShowing(row, urlSigner)), totalCount };
   });
 }

@@ -1,14 +1,14 @@
-import { ApiError, createNotFoundError } from '@realtor/domain/api/api-error';
+import { ApiError, createDuplicateIdError, createNotFoundError } from '@realtor/domain/api/api-error';
 import type { ShowingFields, ShowingResult } from '@realtor/domain/showings/endpoints';
 import { hasStarted } from '@realtor/domain/showings/schedule';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
-import { type FieldConflict, type FieldEdit, mergeEdit } from '@realtor/domain/sync/merge-edit';
-import { type } from 'arktype';
+import type { FieldConflict, FieldEdit } from '@realtor/domain/sync/merge-edit';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Showings } from '../../database/generated-types.ts';
 import { lockEditableRequest } from '../client-requests/request-access.ts';
 import { lockLinkedProperty } from '../properties/property-locks.ts';
+import { mergeRowEdit } from '../sync/merge-row-edit.ts';
 
 export interface WriteContext {
   transaction: Database;
@@ -17,20 +17,15 @@ export interface WriteContext {
   editedAt: Date;
 }
 
-const editTimesSchema = type('Record<string, string>');
-
 export async function createShowing(context: WriteContext, id: string, fields: ShowingFields): Promise<void> {
   assertStartsInFuture(fields.startsAt, context.editedAt);
   await lockLinkedRecords(context, fields);
-  const inserted = await context.transaction
+  await context.transaction
     .insertInto('showings')
     .values({ ...fields, id, ownerId: context.user.id })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
-    .executeTakeFirst();
-  if (!inserted) {
-    throw new ApiError(409, 'already_exists', `Showing ${id} already exists`);
-  }
+    .executeTakeFirstOrThrow(() => createDuplicateIdError('Showing', id));
 }
 
 export async function editShowing(
@@ -44,14 +39,10 @@ export async function editShowing(
   if (edit.changes.startsAt !== undefined && edit.changes.startsAt !== showing.startsAt) {
     assertStartsInFuture(edit.changes.startsAt, context.editedAt);
   }
-  const { appliedChanges, editTimes, conflicts } = mergeEdit<ShowingFields>(
-    { values: showing, editTimes: editTimesSchema.assert(showing.fieldEditTimes) },
-    edit,
-    context.editedAt,
-  );
+  const { appliedChanges, fieldEditTimes, conflicts } = mergeRowEdit(showing, edit, context.editedAt);
   await context.transaction
     .updateTable('showings')
-    .set({ ...appliedChanges, fieldEditTimes: JSON.stringify(editTimes) })
+    .set({ ...appliedChanges, fieldEditTimes })
     .where('id', '=', id)
     .execute();
   return conflicts;
@@ -103,21 +94,14 @@ async function lockLinkedRecords(
   }
 }
 
-async function lockOwnShowing(
-  { transaction, user }: WriteContext,
-  id: string,
-): Promise<Selectable<Showings>> {
-  const showing = await transaction
+function lockOwnShowing({ transaction, user }: WriteContext, id: string): Promise<Selectable<Showings>> {
+  return transaction
     .selectFrom('showings')
     .selectAll()
     .where('id', '=', id)
     .where('ownerId', '=', user.id)
     .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!showing) {
-    throw createNotFoundError('Showing', id);
-  }
-  return showing;
+    .executeTakeFirstOrThrow(() => createNotFoundError('Showing', id));
 }
 
 function assertScheduled({ id, status }: Selectable<Showings>): void {

@@ -21,7 +21,7 @@ function createRecordMessage(id: string) {
   return { type: 'record', collection: 'client-requests', id };
 }
 
-async function notify(channel: string, payload: string) {
+async function sendNotification(channel: string, payload: string) {
   await sql`SELECT pg_notify(${channel}, ${payload})`.execute(api.database);
 }
 
@@ -53,15 +53,15 @@ test('announces only the subscribed topics', async () => {
   const reader = await connectNewAgent();
   await reader.send({ type: 'subscribe', topics: ['news:2'] });
 
-  await notify('topic_changes', 'news:1');
-  await notify('topic_changes', 'news:2');
+  await sendNotification('topic_changes', 'news:1');
+  await sendNotification('topic_changes', 'news:2');
 
   await expect.poll(() => reader.messages).toEqual([{ type: 'topic', topic: 'news:2' }]);
 });
 
 test('keeps delivering after a malformed notification', async () => {
   const owner = await connectNewAgent();
-  await notify('record_changes', 'not JSON');
+  await sendNotification('record_changes', 'not JSON');
 
   const request = await createClientRequest(api, { ownerId: owner.user.id });
 

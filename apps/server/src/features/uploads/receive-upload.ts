@@ -14,7 +14,7 @@ export async function receiveUpload(
   request: IncomingMessage,
   limitChecks: LimitFunction,
 ): Promise<void> {
-  checkContentLength(request);
+  assertValidContentLength(request);
   const upload = await database
     .updateTable('uploads')
     .set({ isUrlUsed: true })
@@ -37,7 +37,7 @@ export async function receiveUpload(
 }
 
 /** The HTTP parser ends the body at `Content-Length`, so this check bounds the bytes written. */
-function checkContentLength({ headers }: IncomingMessage): void {
+function assertValidContentLength({ headers }: IncomingMessage): void {
   if (headers['content-length'] === undefined) {
     throw new ApiError(411, 'length_required', 'An upload needs a Content-Length header');
   }

@@ -21,7 +21,7 @@ export async function signUpload(
   input: SignInput,
 ): Promise<Output<typeof signUploadEndpoint>> {
   await rateLimiter.consume(SIGN_RATE_LIMIT, user.id);
-  await checkTarget(database, user, input);
+  await assertTargetWritable(database, user, input);
 
   const upload = { ...input, id: randomUUID() };
   const objectKey = createObjectKey(upload);
@@ -38,7 +38,11 @@ export async function signUpload(
 }
 
 /** An internal request may not exist yet when its file is uploaded, so it is checked only on attaching. */
-async function checkTarget(database: Database, user: AuthenticatedUser, input: SignInput): Promise<void> {
+async function assertTargetWritable(
+  database: Database,
+  user: AuthenticatedUser,
+  input: SignInput,
+): Promise<void> {
   if (input.target === 'client_request') {
     await lockEditableRequest(database, user, input.targetId);
   }

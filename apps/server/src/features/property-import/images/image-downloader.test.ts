@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startImageServer } from '../../../../test/image-server.ts';
 import { ImageDownloader } from './image-downloader.ts';
 
-function download(url: string, allowedHosts: string[], limits = {}) {
+function downloadImage(url: string, allowedHosts: string[], limits = {}) {
   const downloader = new ImageDownloader(allowedHosts, { maxByteCount: 1000, timeoutMs: 5000, ...limits });
   onTestFinished(() => downloader.close());
   return downloader.download(url);
@@ -11,14 +11,14 @@ function download(url: string, allowedHosts: string[], limits = {}) {
 test.each(['127.0.0.1', 'localhost'])('refuses %s without sending a request', async (host) => {
   const server = await startImageServer((_request, response) => response.end('image'));
 
-  await expect(download(`http://${host}:${server.port}/`, [])).rejects.toThrow(`--allow-host ${host}`);
+  await expect(downloadImage(`http://${host}:${server.port}/`, [])).rejects.toThrow(`--allow-host ${host}`);
   expect(server.requestedPaths).toEqual([]);
 });
 
 test.each(['127.0.0.1', 'localhost'])('downloads from %s when it is allowed', async (host) => {
   const server = await startImageServer((_request, response) => response.end('image'));
 
-  expect(String(await download(`http://${host}:${server.port}/`, [host]))).toBe('image');
+  expect(String(await downloadImage(`http://${host}:${server.port}/`, [host]))).toBe('image');
 });
 
 test('follows a redirect', async () => {
@@ -26,7 +26,7 @@ test('follows a redirect', async () => {
     request.url === '/old' ? response.writeHead(301, { location: '/new' }).end() : response.end('image'),
   );
 
-  expect(String(await download(`${server.origin}/old`, ['127.0.0.1']))).toBe('image');
+  expect(String(await downloadImage(`${server.origin}/old`, ['127.0.0.1']))).toBe('image');
 });
 
 test('refuses a redirect to a private host that is not allowed', async () => {
@@ -35,7 +35,7 @@ test('refuses a redirect to a private host that is not allowed', async () => {
     response.writeHead(302, { location: target.origin }).end(),
   );
 
-  await expect(download(`http://localhost:${server.port}/`, ['localhost'])).rejects.toThrow(
+  await expect(downloadImage(`http://localhost:${server.port}/`, ['localhost'])).rejects.toThrow(
     'private address',
   );
   expect(target.requestedPaths).toEqual([]);
@@ -46,13 +46,13 @@ test('stops a redirect loop', async () => {
     response.writeHead(302, { location: '/' }).end(),
   );
 
-  await expect(download(server.origin, ['127.0.0.1'])).rejects.toThrow('more than 5 redirects');
+  await expect(downloadImage(server.origin, ['127.0.0.1'])).rejects.toThrow('more than 5 redirects');
 });
 
 test('stops at the size limit without waiting for the end of the body', async () => {
   const server = await startImageServer((_request, response) => response.write(Buffer.alloc(1001)));
 
-  await expect(download(server.origin, ['127.0.0.1'], { maxByteCount: 1000 })).rejects.toThrow(
+  await expect(downloadImage(server.origin, ['127.0.0.1'], { maxByteCount: 1000 })).rejects.toThrow(
     'larger than 1000 bytes',
   );
 });
@@ -60,7 +60,7 @@ test('stops at the size limit without waiting for the end of the body', async ()
 test('stops a stalled body at the time limit', async () => {
   const server = await startImageServer((_request, response) => response.write('start'));
 
-  await expect(download(server.origin, ['127.0.0.1'], { timeoutMs: 50 })).rejects.toThrow(
+  await expect(downloadImage(server.origin, ['127.0.0.1'], { timeoutMs: 50 })).rejects.toThrow(
     'longer than 50 ms',
   );
 });
@@ -68,6 +68,6 @@ test('stops a stalled body at the time limit', async () => {
 test.each(['photo.jpg', 'data:image/png;base64,AAAA'])(
   'refuses %s, which is not an HTTP(S) URL',
   async (url) => {
-    await expect(download(url, [])).rejects.toThrow('not an HTTP(S) URL');
+    await expect(downloadImage(url, [])).rejects.toThrow('not an HTTP(S) URL');
   },
 );

@@ -1,5 +1,6 @@
 import { MAX_MEDIA_COUNTS } from '@realtor/domain/media/image';
 import { sql } from 'kysely';
+import { countRows } from '../../../database/count-rows.ts';
 import type { Database } from '../../../database/database.ts';
 import type { MediaKind } from '../../../database/generated-types.ts';
 import type { SourceImage } from '../source-record.ts';
@@ -77,11 +78,8 @@ export async function hasMediaCapacity(
   propertyId: string,
   kind: MediaKind,
 ): Promise<boolean> {
-  const media = await database
-    .selectFrom('media')
-    .select('id')
-    .where('propertyId', '=', propertyId)
-    .where('kind', '=', kind)
-    .execute();
-  return media.length < MAX_MEDIA_COUNTS[kind];
+  const mediaCount = await countRows(
+    database.selectFrom('media').where('propertyId', '=', propertyId).where('kind', '=', kind),
+  );
+  return mediaCount < MAX_MEDIA_COUNTS[kind];
 }

@@ -29,7 +29,7 @@ test('shows markup in the message as typed', async () => {
   expect(await fetchHtml(url)).toContain('&lt;b&gt;Hi&lt;/b&gt; &amp; &quot;bye&quot;');
 });
 
-test("speaks the sender's language", async () => {
+test("writes in the sender's language", async () => {
   const { url } = await createPage({ language: 'ru' });
 
   expect(await fetchHtml(url)).toContain('<h1>1 вариант для вас</h1>');
@@ -43,14 +43,17 @@ test('shows the current price', async () => {
   expect(await fetchHtml(url)).toMatch(/13\s500\s000\s₽/);
 });
 
-test('marks a listing that was sold since, and offers no reaction to it', async () => {
+test('marks a listing that was sold since', async () => {
   const { url, property } = await createPage();
-
   await updateProperty(property.id, { status: 'sold' });
 
-  const html = await fetchHtml(url);
-  expect(html).toContain('>Sold<');
-  expect(html).not.toContain('<form');
+  expect(await fetchHtml(url)).toContain('>Sold<');
+});
+
+test('offers no reaction to a sold listing', async () => {
+  const { url } = await createPage({}, { status: 'sold' });
+
+  expect(await fetchHtml(url)).not.toContain('<form');
 });
 
 test('shows every photo and plan', async () => {

@@ -19,55 +19,55 @@ async function createPage(propertyOverrides = {}) {
     selection,
     readSelection,
     readItem: async () => (await readSelection())?.items[0],
-    submit: (fields) => postReaction(selection.url, property.number, fields),
+    submitForm: (fields) => postReaction(selection.url, property.number, fields),
   };
 }
 
 test.each(['liked', 'declined'])('records the reaction %s', async (reaction) => {
-  const { submit, readItem } = await createPage();
+  const { submitForm, readItem } = await createPage();
 
-  await submit({ reaction });
+  await submitForm({ reaction });
 
   expect(await readItem()).toMatchObject({ reaction, reactedAt: expect.any(String) });
 });
 
 test('redirects back to the listing', async () => {
-  const { submit, selection, property } = await createPage();
+  const { submitForm, selection, property } = await createPage();
 
-  const response = await submit({ reaction: 'liked' });
+  const response = await submitForm({ reaction: 'liked' });
 
   expect(api.url + response.headers.get('location')).toBe(`${selection.url}#listing-${property.number}`);
 });
 
 test('clears a reaction', async () => {
-  const { submit, readItem } = await createPage();
-  await submit({ reaction: 'liked' });
+  const { submitForm, readItem } = await createPage();
+  await submitForm({ reaction: 'liked' });
 
-  await submit({ reaction: 'none' });
+  await submitForm({ reaction: 'none' });
 
   expect((await readItem())?.reaction).toBeNull();
 });
 
 test('keeps the reaction when a note is added', async () => {
-  const { submit, readItem } = await createPage();
-  await submit({ reaction: 'liked' });
+  const { submitForm, readItem } = await createPage();
+  await submitForm({ reaction: 'liked' });
 
-  await submit({ note: 'Можно в субботу?' });
+  await submitForm({ note: 'Можно в субботу?' });
 
   expect(await readItem()).toMatchObject({ reaction: 'liked', note: 'Можно в субботу?' });
 });
 
 test('counts a line break in a note as one character', async () => {
-  const { submit } = await createPage();
+  const { submitForm } = await createPage();
 
-  expect((await submit({ note: `${'a'.repeat(498)}\r\nb` })).status).toBe(303);
+  expect((await submitForm({ note: `${'a'.repeat(498)}\r\nb` })).status).toBe(303);
 });
 
 test('shows a note that is too long again, with the limit', async () => {
-  const { submit } = await createPage();
+  const { submitForm } = await createPage();
   const note = 'a'.repeat(501);
 
-  const html = await (await submit({ note })).text();
+  const html = await (await submitForm({ note })).text();
 
   expect(html).toContain('up to 500 characters');
   expect(html).toContain(`${note}</textarea>`);
@@ -82,43 +82,43 @@ test('records nothing for a GET', async () => {
 });
 
 test('marks an unsent selection as sent when its client reacts', async () => {
-  const { submit, readSelection, selection } = await createPage();
+  const { submitForm, readSelection, selection } = await createPage();
 
-  await submit({ reaction: 'liked' });
+  await submitForm({ reaction: 'liked' });
 
   expect((await readSelection())?.sentAt).toBe(selection.createdAt);
 });
 
 test('ignores a reaction to a sold listing', async () => {
-  const { submit, readItem } = await createPage({ status: 'sold' });
+  const { submitForm, readItem } = await createPage({ status: 'sold' });
 
-  await submit({ reaction: 'liked' });
+  await submitForm({ reaction: 'liked' });
 
   expect((await readItem())?.reaction).toBeNull();
 });
 
 test('ignores a reaction through a revoked link', async () => {
-  const { submit, readItem, agent, selection } = await createPage();
+  const { submitForm, readItem, agent, selection } = await createPage();
   await api.callAs(agent, revokeSelectionEndpoint, { id: selection.id });
 
-  await submit({ reaction: 'liked' });
+  await submitForm({ reaction: 'liked' });
 
   expect((await readItem())?.reaction).toBeNull();
 });
 
 test('refuses an unknown reaction', async () => {
-  const { submit } = await createPage();
+  const { submitForm } = await createPage();
 
-  expect((await submit({ reaction: 'loved' })).status).toBe(400);
+  expect((await submitForm({ reaction: 'loved' })).status).toBe(400);
 });
 
 test('refuses reactions past the rate limit and keeps the typed note on the page', async () => {
-  const { submit } = await createPage();
+  const { submitForm } = await createPage();
   for (let count = 0; count < REACTION_LIMIT_PER_LINK.maxCount; count += 1) {
-    await submit({ reaction: 'liked' });
+    await submitForm({ reaction: 'liked' });
   }
 
-  const response = await submit({ note: 'Saturday?' });
+  const response = await submitForm({ note: 'Saturday?' });
 
   expect(response.status).toBe(429);
   expect(await response.text()).toContain('Saturday?</textarea>');
