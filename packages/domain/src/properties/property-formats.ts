@@ -18,7 +18,8 @@ const WORDS = {
     studio: 'Студия',
     room: { one: 'комната', few: 'комнаты', many: 'комнат' },
     perMonth: 'в месяц',
-    formatFloor: (floor: number, total: number | null) => `этаж ${floor}${total ? ` из ${total}` : ''}`,
+    formatFloor: (floor: number, total: number | null) =>
+      (total ? ['этаж', floor, 'из', total] : ['этаж', floor]).join(NO_BREAK_SPACE),
     formatMetro: (station: string) => `м. ${station}`,
     minutes: 'мин',
   },

@@ -150,6 +150,12 @@ export const en = {
     subtitle: 'It moves to Closed and can’t be changed again.',
     note: 'What happened (optional)',
   },
+  closedLinks: {
+    showings_one: '{{count}} showing is still scheduled',
+    showings_other: '{{count}} showings are still scheduled',
+    showingsHint: 'Cancel any that you no longer need',
+    listingHint: 'Closing a request doesn’t change its status',
+  },
   complete: {
     title: 'Mark the request as done?',
     subtitle: 'The deal is won. It moves to Closed and can’t be changed again.',

@@ -1,3 +1,4 @@
+import { isListingAvailable } from '@realtor/domain/selections/selection';
 import { getMinutesUntilStart, needsResult } from '@realtor/domain/showings/schedule';
 import type { ShowingOutcome } from '@realtor/domain/showings/showing';
 import { SHOWING_OUTCOME_LABELS } from '@realtor/domain/showings/showing-labels';
@@ -22,7 +23,7 @@ export const OUTCOME_APPEARANCES: Record<ShowingOutcome, { icon: LucideIcon; ton
   no_show: { icon: UserRoundX, tone: 'danger' },
 };
 
-/** The outcome, the cancellation, a missing result or the countdown. A showing that is far ahead gets none. */
+/** The outcome, the cancellation, a missing result, an unavailable listing or the countdown; otherwise nothing. */
 export function ShowingStatusBadge({ showing, now }: { showing: ShowingSummary; now: Date }): ReactNode {
   const { t } = useTranslation('showings');
   const language = useLanguage();
@@ -39,6 +40,9 @@ export function ShowingStatusBadge({ showing, now }: { showing: ShowingSummary; 
   }
   if (needsResult(showing, now)) {
     return <Badge label={t('needsResult')} tone="warning" />;
+  }
+  if (showing.property && !isListingAvailable(showing.property)) {
+    return <Badge label={t('offMarket')} tone="danger" />;
   }
   const minutes = getMinutesUntilStart(showing, now);
   return minutes <= MAX_COUNTDOWN_MIN && <Badge label={t('startsIn', { minutes })} tone="accent" />;

@@ -30,6 +30,7 @@ import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SyncMark } from '../../ui/sync-mark.tsx';
 import { useExternalApps } from '../../ui/use-external-apps.ts';
 import { RequestApplications } from '../mortgages/request-applications.tsx';
+import { ClosedRequestLinks } from './closed-request-links.tsx';
 import { RequestSheets, type SheetName } from './request-sheets.tsx';
 import { RequestTabs, useRequestTab } from './request-tabs.tsx';
 
@@ -97,6 +98,7 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
             />
           </RowGroup>
         )}
+        {isCached && isRequestClosed(request) && <ClosedRequestLinks request={request} />}
         <RequestFacts request={request} districtNames={getDistrictNames(request.districtIds)} />
         <RequestApplications request={request} isReadOnly={!canEdit} />
         <RequestTabs
