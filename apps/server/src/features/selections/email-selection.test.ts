@@ -30,7 +30,7 @@ async function prepareMail(overrides = {}) {
 
 async function sendMail(overrides = {}) {
   const prepared = await prepareMail(overrides);
-  const response = await prepared.send();
+  const response = await prepared.sendSelection();
   return { ...prepared, response, mail: prepared.findMails()[0] };
 }
 
