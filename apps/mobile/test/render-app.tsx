@@ -5,6 +5,9 @@ import { createTestDevice } from './test-device.ts';
 /** Launches the whole app on `device`. Call it again after unmounting for a restart. */
 export async function launchApp(device, initialUrl = '/') {
   const wrapper = ({ children }) => <AdaptersContext value={device.adapters}>{children}</AdaptersContext>;
+  // The app also renders when the server or SQLite answers, which no `act` scope can enclose.
+  // Testing Library sets the flag again for the duration of each event that it fires.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // renderRouter switches to fake timers, which a real server cannot follow.
   const rendering = renderRouter('./src/app', { initialUrl, wrapper });
   jest.useRealTimers();

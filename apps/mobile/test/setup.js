@@ -11,3 +11,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+
+// React reports render faults, such as a duplicate key, only on the console.
+let consoleError;
+beforeEach(() => {
+  consoleError = jest.spyOn(console, 'error');
+});
+afterEach(() => {
+  const loggedErrors = [...consoleError.mock.calls];
+  consoleError.mockRestore();
+  expect(loggedErrors).toEqual([]);
+});

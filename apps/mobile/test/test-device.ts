@@ -6,7 +6,7 @@ import { createFakeAdapters } from './fakes/adapters.tsx';
 
 const runningBackends = [];
 
-afterAll(() => Promise.all(runningBackends.map((backend) => backend.stop())));
+afterEach(() => Promise.all(runningBackends.splice(0).map((backend) => backend.stop())));
 
 /** A phone with fake adapters and its own backend. With `account`, that demo account is already signed in. */
 export async function createTestDevice(account: string | null) {

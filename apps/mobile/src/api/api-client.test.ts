@@ -1,5 +1,5 @@
-import { getHealthEndpoint } from '@realtor/domain/health/endpoints';
 import { signOutEndpoint } from '@realtor/domain/auth/endpoints';
+import { getHealthEndpoint } from '@realtor/domain/health/endpoints';
 import { ApiClient } from './api-client.ts';
 import { ConnectionError } from './failures.ts';
 import { REQUEST_TIMEOUT_MS, Transport } from './transport.ts';
@@ -11,8 +11,8 @@ function createResponse(status, body, contentType = 'application/json') {
   return { status, body: text, headers: new Map([['content-type', contentType]]), text: async () => text };
 }
 
-const success = async () => createResponse(200, { status: 'ok' });
-const stall = (_url, { signal }) =>
+const replyWithSuccess = async () => createResponse(200, { status: 'ok' });
+const stallUntilAborted = (_url, { signal }) =>
   new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))));
 
 /** Calls `endpoint` with each attempt answered by the next of `answers`, and runs the timers to the end. */
@@ -30,19 +30,24 @@ async function callWithAnswers(answers, endpoint = getHealthEndpoint) {
 }
 
 test('repeats an attempt that times out', async () => {
-  const { outcome } = await callWithAnswers([stall, success]);
+  const { outcome } = await callWithAnswers([stallUntilAborted, replyWithSuccess]);
 
   expect(outcome).toEqual({ status: 'ok' });
 });
 
 test('gives up after three attempts', async () => {
-  const { outcome } = await callWithAnswers([stall, stall, stall, success]);
+  const { outcome } = await callWithAnswers([
+    stallUntilAborted,
+    stallUntilAborted,
+    stallUntilAborted,
+    replyWithSuccess,
+  ]);
 
   expect(outcome).toBeInstanceOf(ConnectionError);
 });
 
 test('sends the same idempotency key with each attempt of a write', async () => {
-  const { fetch } = await callWithAnswers([stall, success], signOutEndpoint);
+  const { fetch } = await callWithAnswers([stallUntilAborted, replyWithSuccess], signOutEndpoint);
 
   expect(fetch.mock.calls.map(([, { headers }]) => headers.get('idempotency-key'))).toEqual([
     'key-1',
@@ -51,17 +56,17 @@ test('sends the same idempotency key with each attempt of a write', async () => 
 });
 
 test("treats a captive portal's page as no connection", async () => {
-  const portalPage = async () => createResponse(200, '<html>Wi-Fi</html>', 'text/html');
+  const replyWithPortalPage = async () => createResponse(200, '<html>Wi-Fi</html>', 'text/html');
 
-  const { outcome } = await callWithAnswers([portalPage, portalPage, portalPage]);
+  const { outcome } = await callWithAnswers([replyWithPortalPage, replyWithPortalPage, replyWithPortalPage]);
 
   expect(outcome).toBeInstanceOf(ConnectionError);
 });
 
 test('does not repeat a call that the API refused', async () => {
-  const refusal = async () => createResponse(409, { code: 'request_closed', message: 'Closed' });
+  const replyWithRefusal = async () => createResponse(409, { code: 'request_closed', message: 'Closed' });
 
-  const { outcome } = await callWithAnswers([refusal, success]);
+  const { outcome } = await callWithAnswers([replyWithRefusal, replyWithSuccess]);
 
   expect(outcome).toMatchObject({ status: 409, code: 'request_closed' });
 });

@@ -11,17 +11,14 @@ import { UploadQueue } from './upload-queue.ts';
 import { restoreUploadQueues, savePickDestination } from './upload-queues.ts';
 
 const targetId = randomUUID();
-let api;
+
 let dependencies;
 let attachFile;
 let uploadFile;
 let queue;
 
-beforeAll(async () => {
-  api = (await launchSession(await createTestDevice('agent'))).scope.api;
-});
-
 beforeEach(async () => {
+  const { api } = (await launchSession(await createTestDevice('agent'))).scope;
   const database = await openUserDatabase(createNodeSqlite(), 'user');
   dependencies = { ...createFakeMediaAdapters(), api, database, createId: randomUUID };
   attachFile = jest.fn(async () => {});

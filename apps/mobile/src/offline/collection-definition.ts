@@ -39,6 +39,11 @@ export interface ChangeDescription {
   text: string;
 }
 
+export interface DescriptionContext {
+  language: Language;
+  getDistrictNames: (districtIds: readonly number[]) => string[];
+}
+
 export interface MutationRules<Item, Change extends Mutation> {
   /** Each endpoint accepts `queuedFields` and returns a `MutationReply`. */
   getEndpoint(change: Change): Endpoint;
@@ -48,9 +53,9 @@ export interface MutationRules<Item, Change extends Mutation> {
    */
   applyMutation(record: Item | null, change: Change, context: MutationContext): Item | null;
   getTitle(record: Item): string;
-  describeMutation(change: Change, language: Language): ChangeDescription;
+  describeMutation(change: Change, context: DescriptionContext): ChangeDescription;
   /** Names the field and formats `losingValue`. Needed when an endpoint reports conflicts. */
-  describeConflict?(conflict: FieldConflict, language: Language): ChangeDescription;
+  describeConflict?(conflict: FieldConflict, context: DescriptionContext): ChangeDescription;
 }
 
 /** What a list needs of a record. It is stored at sync time, so lists never parse whole records. */

@@ -1,17 +1,17 @@
 import { MAX_COMMENT_LENGTH } from '@realtor/domain/comments/comment';
 import { useMutation } from '@tanstack/react-query';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAdapters } from '../adapters/adapters.ts';
 import { BareInput } from './bare-input.tsx';
+import { useCommentDraft } from './comment-draft.tsx';
 import { InlineError } from './field.tsx';
 import { playSuccessHaptic } from './haptics.ts';
 import { IconButton } from './icon-button.tsx';
 import { createStyles } from './theme.ts';
 import { HEIGHTS, SPACING } from './tokens.ts';
-import { useDiscardGuard } from './use-discard-guard.ts';
 import { useErrorText } from './use-error-text.ts';
 
 const MAX_INPUT_HEIGHT = 132;
@@ -21,16 +21,15 @@ interface CommentComposerProps {
   onSubmit: (text: string, commentId: string) => Promise<unknown>;
 }
 
-/** The content of a `BottomBar`. It keeps the text when `onSubmit` rejects, and asks before the screen drops it. */
+/** The content of a `BottomBar`, below a `CommentDraftProvider`. It keeps the text when `onSubmit` rejects. */
 export function CommentComposer({ onSubmit }: CommentComposerProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('comments');
   const { translateError } = useErrorText();
   const { createId } = useAdapters();
-  const [draft, setDraft] = useState('');
+  const { draft, setDraft } = useCommentDraft();
   const text = draft.trim();
   const excessLength = text.length - MAX_COMMENT_LENGTH;
-  useDiscardGuard(text !== '');
 
   const send = useMutation({
     mutationFn: (comment: { id: string; text: string }) => onSubmit(comment.text, comment.id),

@@ -11,7 +11,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 const backend = setUpTestApi();
 
 /** Opens the socket and returns a listener that has been called once, for the connection. */
-async function connect(device: TestDevice, topic = 'news:1') {
+async function openLiveConnection(device: TestDevice, topic = 'news:1') {
   const listener = vi.fn();
   device.offline.live.subscribe(topic, listener);
   device.offline.resume();
@@ -24,7 +24,7 @@ async function connect(device: TestDevice, topic = 'news:1') {
 test('a comment reaches the other phone without a manifest download', async () => {
   const { agent, phone, requestId } = await createAgentWithRequest(backend);
   const otherPhone = await createSyncedDevice(backend, agent);
-  await connect(otherPhone);
+  await openLiveConnection(otherPhone);
 
   await addComment(phone, requestId, 'Live');
 
@@ -35,7 +35,7 @@ test('a comment reaches the other phone without a manifest download', async () =
 test('a transferred request leaves the other phone', async () => {
   const { agent, phone, requestId } = await createAgentWithRequest(backend);
   const otherPhone = await createSyncedDevice(backend, agent);
-  await connect(otherPhone);
+  await openLiveConnection(otherPhone);
 
   await transferRequest(phone, requestId, (await createStaff(backend)).id);
 
@@ -44,7 +44,7 @@ test('a transferred request leaves the other phone', async () => {
 
 test('a topic listener hears its topic', async () => {
   const { phone } = await createAgentWithRequest(backend);
-  const listener = await connect(phone, 'news:7');
+  const listener = await openLiveConnection(phone, 'news:7');
 
   await sql`SELECT pg_notify('topic_changes', 'news:7')`.execute(backend.database);
 
@@ -53,7 +53,7 @@ test('a topic listener hears its topic', async () => {
 
 test('a silent socket is replaced', async () => {
   const { phone } = await createAgentWithRequest(backend);
-  const listener = await connect(phone);
+  const listener = await openLiveConnection(phone);
 
   phone.clock.fireTimers(2 * HEARTBEAT_INTERVAL_MS);
   phone.clock.fireTimers(MAX_RETRY_DELAY_MS);
@@ -88,7 +88,7 @@ test('a socket with an expired token connects after a refresh', async () => {
 
 test('a connected phone learns of a deactivation at once', async () => {
   const { agent, phone } = await createAgentWithRequest(backend);
-  await connect(phone);
+  await openLiveConnection(phone);
 
   await backend.database.updateTable('staff').set({ isActive: false }).where('id', '=', agent.id).execute();
 

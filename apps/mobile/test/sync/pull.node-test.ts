@@ -106,15 +106,23 @@ test('a stopped store does not write a batch that was in flight', async () => {
   expect((await readRequest(phone, requestId))?.notes).toBe('');
 });
 
-test('the phone is offline from a failed request until the next successful pull', async () => {
+test('the phone is offline after a failed request', async () => {
   const { phone } = await createAgentWithRequest(backend);
+  phone.network.interceptor = dropRequest;
 
+  await phone.sync();
+
+  expect(phone.offline.loop.isOffline).toBe(true);
+});
+
+test('the phone is online again after a successful pull', async () => {
+  const { phone } = await createAgentWithRequest(backend);
   phone.network.interceptor = dropRequest;
   await phone.sync();
-  expect(phone.offline.loop.isOffline).toBe(true);
-
   phone.network.interceptor = deliverRequest;
+
   await phone.sync();
+
   expect(phone.offline.loop.isOffline).toBe(false);
 });
 
@@ -154,26 +162,32 @@ async function createPhoneWithOutdatedStaff() {
     collections: [staffCollection],
   });
   await phone.sync();
-  return { phone, newcomer: await createStaff(backend) };
+  return { phone, addedMember: await createStaff(backend) };
 }
 
-test('staff is pulled again only after an hour', async () => {
-  const { phone, newcomer } = await createPhoneWithOutdatedStaff();
+test('staff is not pulled again within an hour', async () => {
+  const { phone, addedMember } = await createPhoneWithOutdatedStaff();
 
   await phone.sync();
-  expect(await listIds(phone, staffCollection)).not.toContain(newcomer.id);
 
+  expect(await listIds(phone, staffCollection)).not.toContain(addedMember.id);
+});
+
+test('staff is pulled again after an hour', async () => {
+  const { phone, addedMember } = await createPhoneWithOutdatedStaff();
   backend.advanceClock(3_600_000);
+
   await phone.sync();
-  expect(await listIds(phone, staffCollection)).toContain(newcomer.id);
+
+  expect(await listIds(phone, staffCollection)).toContain(addedMember.id);
 });
 
 test('pull-to-refresh pulls staff at once', async () => {
-  const { phone, newcomer } = await createPhoneWithOutdatedStaff();
+  const { phone, addedMember } = await createPhoneWithOutdatedStaff();
 
   await phone.offline.loop.refresh();
 
-  expect(await listIds(phone, staffCollection)).toContain(newcomer.id);
+  expect(await listIds(phone, staffCollection)).toContain(addedMember.id);
 });
 
 test('read-only mode reads the cache and makes no request', async () => {

@@ -12,7 +12,7 @@ import { formatPhone } from '@realtor/domain/formats/phone';
 import { formatRoomOptions } from '@realtor/domain/properties/property-formats';
 import { PROPERTY_TYPE_LABELS } from '@realtor/domain/properties/property-labels';
 import type { FieldConflict } from '@realtor/domain/sync/merge-edit';
-import type { ChangeDescription } from '../../offline/collection-definition.ts';
+import type { ChangeDescription, DescriptionContext } from '../../offline/collection-definition.ts';
 import { CHANGE_LABELS, FIELD_LABELS } from './change-labels.ts';
 
 const partialFieldsSchema = storedRequestFieldsSchema.partial();
@@ -22,7 +22,10 @@ function formatOwnDate(isoDate: string, language: Language): string {
 }
 
 /** Returns the label and the displayed value of each field that `fields` holds. A cleared field has empty text. */
-function describeFields(fields: Partial<RequestFields>, language: Language): ChangeDescription[] {
+function describeFields(
+  fields: Partial<RequestFields>,
+  { language, getDistrictNames }: DescriptionContext,
+): ChangeDescription[] {
   const { type, propertyType, clientPhone, budget, rooms, districtIds, followUpAt } = fields;
   const texts = new Map<string, string | null | undefined>(
     Object.entries({
@@ -32,7 +35,7 @@ function describeFields(fields: Partial<RequestFields>, language: Language): Cha
       clientPhone: clientPhone && formatPhone(clientPhone),
       budget: budget ? formatRoubles(budget) : '',
       rooms: rooms && formatRoomOptions(rooms, language),
-      districtIds: districtIds?.length ? String(districtIds.length) : '',
+      districtIds: districtIds && getDistrictNames(districtIds).join(', '),
       followUpAt: followUpAt && `${formatOwnDate(followUpAt, language)}, ${formatTime(followUpAt)}`,
     }),
   );
@@ -45,12 +48,13 @@ function formatLines(descriptions: ChangeDescription[]): string {
   return descriptions.map(({ label, text }) => `${label}: ${text || '—'}`).join('\n');
 }
 
-function formatChangeText(change: RequestChange, language: Language): string {
+function formatChangeText(change: RequestChange, context: DescriptionContext): string {
+  const { language } = context;
   switch (change.kind) {
     case 'create':
-      return formatLines(describeFields(change.input, language).filter(({ text }) => text !== ''));
+      return formatLines(describeFields(change.input, context).filter(({ text }) => text !== ''));
     case 'edit':
-      return formatLines(describeFields(change.input.changes, language));
+      return formatLines(describeFields(change.input.changes, context));
     case 'comment':
       return change.input.text;
     case 'postpone':
@@ -65,20 +69,21 @@ function formatChangeText(change: RequestChange, language: Language): string {
   }
 }
 
-export function describeRequestChange(change: RequestChange, language: Language): ChangeDescription {
-  return { label: CHANGE_LABELS[language][change.kind], text: formatChangeText(change, language) };
+export function describeRequestChange(change: RequestChange, context: DescriptionContext): ChangeDescription {
+  return { label: CHANGE_LABELS[context.language][change.kind], text: formatChangeText(change, context) };
 }
 
 export function describeRequestConflict(
   { field, losingValue }: FieldConflict,
-  language: Language,
+  context: DescriptionContext,
 ): ChangeDescription {
+  const { language } = context;
   const labels = CHANGE_LABELS[language];
   if (field === 'postponedUntil') {
     return typeof losingValue === 'string'
       ? { label: labels.postpone, text: formatOwnDate(losingValue, language) }
       : { label: labels.resume, text: '' };
   }
-  const [description] = describeFields(partialFieldsSchema.assert({ [field]: losingValue }), language);
+  const [description] = describeFields(partialFieldsSchema.assert({ [field]: losingValue }), context);
   return description ?? { label: labels.edit, text: '' };
 }

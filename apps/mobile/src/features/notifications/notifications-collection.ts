@@ -20,6 +20,6 @@ export const notificationsCollection: CollectionDefinition<Notification, Notific
     getEndpoint: () => markNotificationReadEndpoint,
     applyMutation: (notification) => notification && { ...notification, isRead: true },
     getTitle: ({ clientName, actorName, subject }) => clientName ?? actorName ?? subject,
-    describeMutation: (_change, language) => ({ label: MARK_READ_LABELS[language], text: '' }),
+    describeMutation: (_change, { language }) => ({ label: MARK_READ_LABELS[language], text: '' }),
   },
 };

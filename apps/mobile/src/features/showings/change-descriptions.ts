@@ -3,7 +3,7 @@ import type { Language } from '@realtor/domain/formats/language';
 import type { ShowingFields } from '@realtor/domain/showings/endpoints';
 import { formatReminder, SHOWING_OUTCOME_LABELS } from '@realtor/domain/showings/showing-labels';
 import type { FieldConflict } from '@realtor/domain/sync/merge-edit';
-import type { ChangeDescription } from '../../offline/collection-definition.ts';
+import type { ChangeDescription, DescriptionContext } from '../../offline/collection-definition.ts';
 import type { ShowingChange } from './showing-changes.ts';
 
 const CHANGE_LABELS: Record<Language, Record<ShowingChange['kind'], string>> = {
@@ -65,7 +65,10 @@ function listChangeLines(change: ShowingChange, language: Language): (string | u
   }
 }
 
-export function describeShowingChange(change: ShowingChange, language: Language): ChangeDescription {
+export function describeShowingChange(
+  change: ShowingChange,
+  { language }: DescriptionContext,
+): ChangeDescription {
   return {
     label: CHANGE_LABELS[language][change.kind],
     text: listChangeLines(change, language).filter(Boolean).join('\n'),
@@ -74,7 +77,7 @@ export function describeShowingChange(change: ShowingChange, language: Language)
 
 export function describeShowingConflict(
   { field, losingValue }: FieldConflict,
-  language: Language,
+  { language }: DescriptionContext,
 ): ChangeDescription {
   return {
     label: FIELD_LABELS[language][field] ?? CHANGE_LABELS[language].edit,

@@ -45,7 +45,7 @@ test('a pending result does not reopen a showing that another phone cancelled', 
 });
 
 test('the description of a booking holds what the user entered', () => {
-  expect(describeShowingChange(booking, 'en').text).toBe(
+  expect(describeShowingChange(booking, { language: 'en' }).text).toBe(
     'Maria Kuznetsova\n11 January, 14:30\n11 Usacheva St\nSecond entrance',
   );
 });

@@ -20,7 +20,7 @@ export const favouritesCollection: CollectionDefinition<Favourite, null, Favouri
     applyMutation: (record, { input, fullName }) =>
       input.isFavourite ? (record ?? { id: input.id, revision: 0, fullName }) : null,
     getTitle: ({ fullName }) => fullName,
-    describeMutation: ({ input }, language) => ({
+    describeMutation: ({ input }, { language }) => ({
       label: staffMessages[language][input.isFavourite ? 'starred' : 'unstarred'],
       text: '',
     }),

@@ -1,21 +1,27 @@
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DescriptionContext } from '../../offline/collection-definition.ts';
 import type { ConflictReport } from '../../offline/conflict-log.ts';
 import { useOffline } from '../../offline/hooks.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useLanguage } from '../../ui/use-language.ts';
 import { ChangeCard } from './change-card.tsx';
 
 /** Shows the values that a later edit replaced. */
-export function ConflictCard({ report }: { report: ConflictReport }): ReactNode {
+export function ConflictCard({
+  report,
+  context,
+}: {
+  report: ConflictReport;
+  context: DescriptionContext;
+}): ReactNode {
   const { t } = useTranslation('sync');
-  const language = useLanguage();
+
   const offline = useOffline();
   const { definition } = offline.getStoreByName(report.collection);
   const descriptions = report.conflicts.flatMap(
-    (conflict) => definition.mutations?.describeConflict?.(conflict, language) ?? [],
+    (conflict) => definition.mutations?.describeConflict?.(conflict, context) ?? [],
   );
   const lines = descriptions.map(({ label, text }) =>
     descriptions.length > 1 ? `${label}: ${text || '—'}` : text,

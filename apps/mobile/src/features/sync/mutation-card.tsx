@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QueuedMutation } from '../../offline/collection-definition.ts';
+import type { DescriptionContext, QueuedMutation } from '../../offline/collection-definition.ts';
 import { useOffline } from '../../offline/hooks.ts';
 import { getSyncState } from '../../offline/mutation-queue.ts';
 import { SyncMark } from '../../ui/sync-mark.tsx';
@@ -8,22 +8,22 @@ import { Text } from '../../ui/text.tsx';
 import { showErrorToast, showSuccessToast } from '../../ui/toast.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useErrorText } from '../../ui/use-error-text.ts';
-import { useLanguage } from '../../ui/use-language.ts';
 import { type ChangeAction, ChangeCard } from './change-card.tsx';
 
 interface MutationCardProps {
   mutation: QueuedMutation;
   /** True when the mutation waits for a failed create. */
   isBlocked: boolean;
+  context: DescriptionContext;
 }
 
-export function MutationCard({ mutation, isBlocked }: MutationCardProps): ReactNode {
+export function MutationCard({ mutation, isBlocked, context }: MutationCardProps): ReactNode {
   const { t } = useTranslation('sync');
-  const language = useLanguage();
+
   const translateFailure = useFailureText();
   const actions = useMutationActions(mutation, isBlocked);
   const { definition } = useOffline().getStoreByName(mutation.collection);
-  const description = definition.mutations?.describeMutation(mutation.change, language);
+  const description = definition.mutations?.describeMutation(mutation.change, context);
   const { errorCode } = mutation;
 
   return (

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
+import { fillField, pressButton } from '../../../test/screen-actions.ts';
 
 async function submitCredentials(email, password) {
-  await fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  await fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }
 
 test('opens the tabs after a successful sign-in', async () => {

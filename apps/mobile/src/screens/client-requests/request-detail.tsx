@@ -11,9 +11,9 @@ import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useUserScope } from '../../api/user-scope.ts';
 import { FollowUpRow } from '../../features/client-requests/follow-up-row.tsx';
+import { OwnerTiles } from '../../features/client-requests/owner-tiles.tsx';
 import { RequestFacts } from '../../features/client-requests/request-facts.tsx';
 import { RequestHeading, RequestStatusBanner } from '../../features/client-requests/request-heading.tsx';
-import { OwnerTiles } from '../../features/client-requests/owner-tiles.tsx';
 import { useAddComment } from '../../features/client-requests/use-add-comment.ts';
 import { useDistrictNames } from '../../features/districts/use-district-names.ts';
 import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
@@ -28,6 +28,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SyncMark } from '../../ui/sync-mark.tsx';
+import { UnsentComment } from '../../ui/unsent-comment.tsx';
 import { useExternalApps } from '../../ui/use-external-apps.ts';
 import { RequestApplications } from '../mortgages/request-applications.tsx';
 import { ClosedRequestLinks } from './closed-request-links.tsx';
@@ -108,13 +109,15 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
           onReveal={(y) => scrollView.current?.scrollTo({ y })}
         />
       </ScrollContent>
-      {canComment && (
-        // Hidden rather than unmounted, so that a draft survives a look at another tab.
+      {canComment ? (
+        // Hidden rather than unmounted, so that a failed send keeps its error and its comment id on another tab.
         <View style={tab !== 'comments' && styles.hidden}>
           <BottomBar>
             <CommentComposer onSubmit={submitComment} />
           </BottomBar>
         </View>
+      ) : (
+        <UnsentComment />
       )}
       <RequestSheets request={request} openSheet={openSheet} onChange={setOpenSheet} />
     </Screen>

@@ -1,8 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const fillField = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { fillField, pressButton } from '../../../test/screen-actions.ts';
 
 test('missing and malformed fields are reported inline', async () => {
   await renderApp('/requests/new');

@@ -1,9 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../test/render-app.tsx';
+import { fillField, pressButton } from '../../../test/screen-actions.ts';
 import { createTestDevice } from '../../../test/test-device.ts';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const fillField = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Opens Maria Kuznetsova's request, or the screen at `subpath` below it. */
 async function openRequest({ account = 'agent', subpath = '' } = {}) {
@@ -76,4 +74,17 @@ test('a follow-up cannot be set in the past', async () => {
 
   expect(screen.getByText('Pick a time that is still ahead')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test.each([
+  ['closed', "status = 'done', follow_up_at = NULL, follow_up_text = ''"],
+  ['transferred', "owner_id = (SELECT id FROM staff WHERE email = 'colleague@example.com')"],
+])('a comment draft can still be copied after the request is %s', async (_event, assignment) => {
+  const { backend } = await openRequest();
+  await fillField('Add a comment', 'Half a thought');
+
+  await backend.runSql(`UPDATE client_requests SET ${assignment} WHERE client_name = 'Maria Kuznetsova'`);
+
+  await screen.findByRole('button', { name: 'Copy text' });
+  await waitFor(() => expect(screen.getByText('Half a thought')).toBeVisible());
 });

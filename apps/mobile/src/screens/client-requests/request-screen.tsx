@@ -5,36 +5,39 @@ import { getErrorCode } from '../../api/failures.ts';
 import { useRemoteRequest } from '../../features/client-requests/queries.ts';
 import { useRequest } from '../../features/client-requests/use-requests.ts';
 import { useOffline } from '../../offline/hooks.ts';
+import { CommentDraftProvider } from '../../ui/comment-draft.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { Header } from '../../ui/header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
 import { RADII } from '../../ui/tokens.ts';
+import { UnsentComment } from '../../ui/unsent-comment.tsx';
 import { RequestDetail } from './request-detail.tsx';
 
-/** Shows one of the user's own requests from the cache, and any other from the server. */
 export function RequestScreen(): ReactNode {
-  const { t } = useTranslation('clientRequests');
   const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <CommentDraftProvider key={id}>
+      <RequestContent id={id} />
+    </CommentDraftProvider>
+  );
+}
+
+/** Shows one of the user's own requests from the cache, and any other from the server. */
+function RequestContent({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation('clientRequests');
   const { loop } = useOffline();
   const { request, mutations, status } = useRequest(id);
   const remote = useRemoteRequest(request === null && status !== 'loading' ? id : null);
 
   if (request) {
     return (
-      <RequestDetail
-        key={id}
-        request={request}
-        mutations={mutations}
-        isCached
-        onRefresh={() => loop.refresh()}
-      />
+      <RequestDetail request={request} mutations={mutations} isCached onRefresh={() => loop.refresh()} />
     );
   }
   if (remote.data && getErrorCode(remote.error) !== 'not_found') {
     return (
       <RequestDetail
-        key={id}
         request={remote.data}
         mutations={[]}
         isCached={false}
@@ -60,6 +63,7 @@ export function RequestScreen(): ReactNode {
           <SkeletonBlock height={44} radius={RADII.field} />
         </Skeleton>
       )}
+      <UnsentComment />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { getErrorCode } from '../../api/failures.ts';
 import { RequestLinkRow } from '../../features/client-requests/request-link-row.tsx';
 import {
   InternalCommentComposer,
@@ -14,11 +15,13 @@ import { useInternalRequest } from '../../features/internal-requests/queries.ts'
 import { NextActionButtons, WithdrawButton } from '../../features/internal-requests/request-actions.tsx';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
 import { RowGroup } from '../../ui/card.tsx';
+import { CommentDraftProvider } from '../../ui/comment-draft.tsx';
 import { Header } from '../../ui/header.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
+import { UnsentComment } from '../../ui/unsent-comment.tsx';
 
 export function InternalRequestScreen(): ReactNode {
   const { t } = useTranslation('internalRequests');
@@ -34,27 +37,34 @@ export function InternalRequestScreen(): ReactNode {
       >
         {data && <WithdrawButton request={data} />}
       </Header>
-      <QueryContent query={query} offlineMessage={t('offline')} skeleton={<CardListSkeleton cardCount={3} />}>
-        {(request) => (
-          <ScrollContent
-            ref={scrollView}
-            onRefresh={() => query.refetch()}
-            footer={
-              <>
-                <InternalCommentComposer
-                  internalRequestId={id}
-                  onSent={() => requestAnimationFrame(() => scrollView.current?.scrollToEnd())}
-                />
-                <NextActionButtons request={request} />
-              </>
-            }
-          >
-            <InternalRequestSummary request={request} />
-            <SubjectRows request={request} />
-            <InternalComments comments={request.comments} />
-          </ScrollContent>
-        )}
-      </QueryContent>
+      <CommentDraftProvider>
+        <QueryContent
+          query={query}
+          offlineMessage={t('offline')}
+          skeleton={<CardListSkeleton cardCount={3} />}
+        >
+          {(request) => (
+            <ScrollContent
+              ref={scrollView}
+              onRefresh={() => query.refetch()}
+              footer={
+                <>
+                  <InternalCommentComposer
+                    internalRequestId={id}
+                    onSent={() => requestAnimationFrame(() => scrollView.current?.scrollToEnd())}
+                  />
+                  <NextActionButtons request={request} />
+                </>
+              }
+            >
+              <InternalRequestSummary request={request} />
+              <SubjectRows request={request} />
+              <InternalComments comments={request.comments} />
+            </ScrollContent>
+          )}
+        </QueryContent>
+        {getErrorCode(query.error) === 'not_found' && <UnsentComment />}
+      </CommentDraftProvider>
     </Screen>
   );
 }

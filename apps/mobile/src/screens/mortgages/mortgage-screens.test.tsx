@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
+import { pressButton } from '../../../test/screen-actions.ts';
 
 test('shares the quote as text that says it is an estimate', async () => {
   const { adapters } = await renderApp('/mortgage?price=10000000');
-  await fireEvent.press(await screen.findByRole('button', { name: /^Standard.*88.087/ }));
+  await pressButton(/^Standard.*88.087/);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   expect(adapters.shareSheet.shareText).toHaveBeenCalledWith(
     expect.stringMatching(/Monthly payment: 88\s087\s₽\n\nThis is an estimate/),

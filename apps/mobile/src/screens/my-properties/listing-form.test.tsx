@@ -1,20 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, renderApp } from '../../../test/render-app.tsx';
+import { chooseSheetAction, fillField, pressButton } from '../../../test/screen-actions.ts';
 import { CameraPermissionError } from '../../adapters/file-picker.ts';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function chooseSheetAction(name) {
-  // `press` is ignored here: the sheet's host has pointerEvents="none", and only the phone moves its content out.
-  await fireEvent(await screen.findByRole('button', { name }), 'click', { nativeEvent: {} });
-  // On iOS the sheet stays until the system reports the end of its closing animation.
-  const remainingButton = screen.queryByRole('button', { name });
-  if (remainingButton) {
-    await fireEvent(remainingButton, 'dismiss');
-  }
-}
 
 test('hides rooms and floors for land', async () => {
   await renderApp('/properties/new');
@@ -29,8 +16,8 @@ test('names the top floor when the floor is above it', async () => {
   await renderApp('/my-properties');
   await pressButton('Edit 10 Efremova St');
 
-  await fireEvent.changeText(await screen.findByLabelText('Floor'), '19');
-  await fireEvent.changeText(screen.getByLabelText('Floors in building'), '17');
+  await fillField('Floor', '19');
+  await fillField('Floors in building', '17');
   await pressButton('Save');
 
   expect(await screen.findByText('The floor can’t be higher than 17')).toBeVisible();
@@ -38,7 +25,7 @@ test('names the top floor when the floor is above it', async () => {
 
 test('restores what was typed after the app is destroyed', async () => {
   const device = await renderApp('/properties/new');
-  await fireEvent.changeText(await screen.findByLabelText('Address'), '5 Arbat St');
+  await fillField('Address', '5 Arbat St');
 
   await screen.unmount();
   await launchApp(device, '/properties/new');
@@ -62,7 +49,7 @@ test('links to the settings when the camera permission is denied', async () => {
 test('starts blank after the typed values were discarded', async () => {
   await renderApp('/my-properties');
   await pressButton('Add a property');
-  await fireEvent.changeText(await screen.findByLabelText('Address'), '5 Arbat St');
+  await fillField('Address', '5 Arbat St');
 
   await pressButton('Back');
   await pressButton('Add a property');

@@ -5,10 +5,12 @@ import { getErrorCode } from '../../api/failures.ts';
 import { ArticleSkeleton } from '../../features/news/article-body.tsx';
 import { ArticleWithComments } from '../../features/news/article-with-comments.tsx';
 import { useArticle } from '../../features/news/queries.ts';
+import { CommentDraftProvider } from '../../ui/comment-draft.tsx';
 import { NotFoundState } from '../../ui/error-state.tsx';
 import { Header } from '../../ui/header.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { UnsentComment } from '../../ui/unsent-comment.tsx';
 
 export function ArticleScreen(): ReactNode {
   const { t } = useTranslation('news');
@@ -17,13 +19,18 @@ export function ArticleScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('title')} />
-      {getErrorCode(query.error) === 'not_found' ? (
-        <NotFoundState message={t('removed')} />
-      ) : (
-        <QueryContent query={query} skeleton={<ArticleSkeleton />}>
-          {(article) => <ArticleWithComments article={article} refetchArticle={() => query.refetch()} />}
-        </QueryContent>
-      )}
+      <CommentDraftProvider>
+        {getErrorCode(query.error) === 'not_found' ? (
+          <>
+            <NotFoundState message={t('removed')} />
+            <UnsentComment />
+          </>
+        ) : (
+          <QueryContent query={query} skeleton={<ArticleSkeleton />}>
+            {(article) => <ArticleWithComments article={article} refetchArticle={() => query.refetch()} />}
+          </QueryContent>
+        )}
+      </CommentDraftProvider>
     </Screen>
   );
 }

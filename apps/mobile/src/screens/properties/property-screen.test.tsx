@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../../test/render-app.tsx';
+import { pressButton } from '../../../test/screen-actions.ts';
 import { createTestDevice } from '../../../test/test-device.ts';
 
 async function openListing(account, address) {
@@ -39,7 +40,7 @@ test('shares a link that opens without an account', async () => {
     };
   });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   const [link] = (await sharedText).match(/http\S+/);
   expect(await (await globalThis.nodeGlobals.fetch(link)).text()).toContain('10 Efremova St');
@@ -48,7 +49,7 @@ test('shares a link that opens without an account', async () => {
 test("opens a development's grid from one of its listings", async () => {
   await openListing('agent', '11 Usacheva St');
 
-  await fireEvent.press(screen.getByRole('button', { name: /River Park/ }));
+  await pressButton(/River Park/);
 
   expect(await screen.findByRole('button', { name: /^Floor 17, unit 1,/ })).toBeVisible();
 });

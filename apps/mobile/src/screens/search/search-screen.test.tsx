@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
+import { fillField } from '../../../test/screen-actions.ts';
 
 test('explains a minimum above its maximum and disables Find', async () => {
   await renderApp('/');
 
-  await fireEvent.changeText(await screen.findByLabelText('Price, ₽, from'), '18 000 000');
-  await fireEvent.changeText(screen.getByLabelText('Price, ₽, to'), '9 000 000');
+  await fillField('Price, ₽, from', '18 000 000');
+  await fillField('Price, ₽, to', '9 000 000');
 
   expect(screen.getByRole('alert')).toHaveTextContent('“From” is higher than “to”');
   expect(screen.getByRole('button', { name: 'Find' })).toBeDisabled();

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../test/render-app.tsx';
+import { fillField, pressButton } from '../../../test/screen-actions.ts';
 import { createTestDevice } from '../../../test/test-device.ts';
 import { DraftStore } from '../../features/selections/draft-store.ts';
 import { openUserDatabase } from '../../offline/local-database.ts';
@@ -27,10 +28,6 @@ async function openDraft(clientName: string | null) {
   return device;
 }
 
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('asks for a client before sending by e-mail', async () => {
   await openDraft(null);
 
@@ -53,13 +50,21 @@ test('reuses the link when the share sheet was dismissed', async () => {
   await screen.findByRole('button', { name: 'Clear' });
 });
 
-test("links no client to a selection sent to myself, and keeps the client's draft", async () => {
+test('links no client to a selection sent to myself', async () => {
   const { backend } = await openDraft('Kirill Yermakov');
 
   await pressButton('To myself');
 
   await screen.findByText('Selection shared');
   expect(await backend.runSql('SELECT id FROM selections WHERE request_id IS NULL')).toHaveLength(1);
+});
+
+test("keeps the client's draft after a send to myself", async () => {
+  await openDraft('Kirill Yermakov');
+
+  await pressButton('To myself');
+
+  await screen.findByText('Selection shared');
   expect(screen.getByRole('button', REMOVE_BUTTON)).toBeVisible();
 });
 
@@ -76,7 +81,7 @@ test('keeps the draft and says why when there is no connection', async () => {
 test('says by how much a message is too long', async () => {
   await openDraft(null);
 
-  await fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(2003));
+  await fillField('Message', 'a'.repeat(2003));
 
   expect(screen.getByRole('alert')).toHaveTextContent('The message is 3 characters too long.');
 });

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp, renderApp } from '../../../test/render-app.tsx';
+import { pressButton } from '../../../test/screen-actions.ts';
 
-async function turnOn(switchLabel) {
+async function enableSwitch(switchLabel) {
   await fireEvent(await screen.findByLabelText(switchLabel), 'valueChange', true);
 }
 
@@ -13,7 +14,7 @@ function waitForEntries({ adapters }, matcher) {
 test("shows this platform's steps while the system has not enabled caller ID", async () => {
   await renderApp('/settings');
 
-  await turnOn('Identify colleagues');
+  await enableSwitch('Identify colleagues');
 
   expect(
     await screen.findByText(
@@ -25,14 +26,14 @@ test("shows this platform's steps while the system has not enabled caller ID", a
 test('labels an open client with the request', async () => {
   const device = await renderApp('/settings');
 
-  await turnOn('Identify my clients');
+  await enableSwitch('Identify my clients');
 
   await waitForEntries(device, expect.stringContaining('\tMaria Kuznetsova · № 128\n'));
 });
 
 test('brings a staff row changed by plain SQL to the directory and to caller ID at the next launch', async () => {
   const device = await renderApp('/settings');
-  await turnOn('Identify colleagues');
+  await enableSwitch('Identify colleagues');
   await waitForEntries(device, expect.stringContaining('Irina Alekseeva · Mortgage'));
   await screen.unmount();
   await device.backend.runSql(
@@ -47,10 +48,10 @@ test('brings a staff row changed by plain SQL to the directory and to caller ID 
 
 test('empties the list on sign-out', async () => {
   const device = await renderApp('/settings');
-  await turnOn('Identify colleagues');
+  await enableSwitch('Identify colleagues');
   await waitForEntries(device, expect.stringContaining('Irina Alekseeva'));
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   await waitForEntries(device, '');
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, renderApp } from '../../../test/render-app.tsx';
+import { pressButton } from '../../../test/screen-actions.ts';
 import { createTestDevice } from '../../../test/test-device.ts';
 
 const SHOWING_ADDRESS = '10 Efremova St';
@@ -13,10 +14,6 @@ function findReminder({ adapters }, text: string) {
 async function waitForReminder(device, text: string) {
   await waitFor(() => expect(findReminder(device, text)).toBeDefined());
   return findReminder(device, text);
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Launches the app and opens the showing at `SHOWING_ADDRESS` by tapping its reminder. */

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderApp } from '../../../test/render-app.tsx';
+import { fillField, pressButton } from '../../../test/screen-actions.ts';
 
 const COMMENT = 'Wants a second viewing';
 
@@ -13,8 +14,8 @@ async function queueComment() {
   );
   await act(() => device.adapters.network.setOnline(false));
   await act(() => router.push(`/requests/${request.id}`));
-  await fireEvent.changeText(await screen.findByLabelText('Add a comment'), COMMENT);
-  await fireEvent.press(screen.getByRole('button', { name: 'Send comment' }));
+  await fillField('Add a comment', COMMENT);
+  await pressButton('Send comment');
   await fireEvent.press(await screen.findByText('Offline · 1 change waiting'));
   await screen.findByText('Waiting to be sent');
   return device;

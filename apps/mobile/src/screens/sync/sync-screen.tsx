@@ -2,6 +2,7 @@ import { formatDayAndTime } from '@realtor/domain/formats/dates';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../features/auth/session-context.ts';
+import { useDistrictNames } from '../../features/districts/use-district-names.ts';
 import { ConflictCard } from '../../features/sync/conflict-card.tsx';
 import { CONNECTION_ICONS } from '../../features/sync/connection-icons.ts';
 import { MutationCard } from '../../features/sync/mutation-card.tsx';
@@ -77,13 +78,14 @@ function ChangeList({
 
 function ChangeRow({ row }: { row: SyncRow }): ReactNode {
   const { t } = useTranslation('sync');
+  const context = { language: useLanguage(), getDistrictNames: useDistrictNames() };
   switch (row.kind) {
     case 'heading':
       return <SectionTitle title={t(`sections.${row.section}`)} />;
     case 'mutation':
-      return <MutationCard mutation={row.mutation} isBlocked={row.isBlocked} />;
+      return <MutationCard mutation={row.mutation} isBlocked={row.isBlocked} context={context} />;
     case 'conflict':
-      return <ConflictCard report={row.report} />;
+      return <ConflictCard report={row.report} context={context} />;
   }
 }
 

@@ -95,18 +95,18 @@ export async function findViolations(database: Database, simulation: Simulation)
       );
     }
 
-    const rivals = changes.filter(
+    const competingEdits = changes.filter(
       (other) =>
         other !== accepted &&
         other.change.kind === 'edit' &&
         other.change.recordId === accepted.change.recordId,
     );
-    if (hasLost && rivals.every((rival) => rival.stepIndex < accepted.stepIndex)) {
+    if (hasLost && competingEdits.every((edit) => edit.stepIndex < accepted.stepIndex)) {
       violations.push(`Lost to an earlier edit: ${JSON.stringify(accepted)}`);
     }
     const replaced =
       conflict?.winner === 'incoming' &&
-      rivals.find((rival) => getEditedValue(rival) === conflict.losingValue);
+      competingEdits.find((edit) => getEditedValue(edit) === conflict.losingValue);
     if (replaced && replaced.stepIndex > accepted.stepIndex) {
       violations.push(`Replaced a later edit: ${JSON.stringify(accepted)}`);
     }

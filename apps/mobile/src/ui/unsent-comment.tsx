@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BottomBar } from './bottom-bar.tsx';
+import { Button } from './button.tsx';
+import { useCommentDraft } from './comment-draft.tsx';
+import { CopyableText } from './copyable-text.tsx';
+import { Text } from './text.tsx';
+import { SPACING } from './tokens.ts';
+
+const VISIBLE_LINE_COUNT = 4;
+
+/** Replaces a `CommentComposer` that can no longer send, for as long as its draft has text. */
+export function UnsentComment(): ReactNode {
+  const { t } = useTranslation(['comments', 'common']);
+  const { draft, setDraft } = useCommentDraft();
+  if (draft.trim() === '') {
+    return null;
+  }
+  return (
+    <BottomBar>
+      <View style={styles.heading}>
+        <Text role="alert" variant="bodyStrong" style={styles.title}>
+          {t('unsent')}
+        </Text>
+        <Button variant="danger" isCompact label={t('common:delete')} onPress={() => setDraft('')} />
+      </View>
+      <CopyableText text={draft} numberOfLines={VISIBLE_LINE_COUNT} />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+});
