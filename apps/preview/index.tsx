@@ -3,12 +3,14 @@ import './src/preview.css';
 import { AppRoot } from '@realtor/mobile/src/app-root.tsx';
 import { registerRootComponent } from 'expo';
 import { createPreviewAdapters } from './src/create-preview-adapters.ts';
+import { watchLinks } from './src/links.ts';
 import { PhoneFrame, shouldShowPhoneFrame, SystemBars } from './src/phone-frame.tsx';
 
 if (shouldShowPhoneFrame()) {
   registerRootComponent(PhoneFrame);
 } else {
   const adapters = createPreviewAdapters();
+  watchLinks();
   registerRootComponent(() => (
     <>
       <AppRoot adapters={adapters} />

@@ -2,9 +2,7 @@ import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
 
-test('sign-in and password reset', async ({ page, capture, localize, backend, openDevice }) => {
-  const pressButton = (english, russian) =>
-    page.getByRole('button', { name: localize(english, russian), exact: true }).click();
+test('sign-in and password reset', async ({ page, capture, localize, backend, openDevice, pressButton }) => {
   await page.goto('/');
   await expect(page.getByRole('heading')).toBeVisible();
   await capture('01-sign-in');
@@ -32,21 +30,21 @@ test('sign-in and password reset', async ({ page, capture, localize, backend, op
   await capture('06-reset-mail', inbox);
 });
 
-test('More and Settings', async ({ page, capture, localize }) => {
+test('More and Settings', async ({ page, capture, localize, pressButton }) => {
   await signIn(page);
   await page.getByRole('tab', { name: localize('More', 'Ещё') }).click();
   await capture('07-more');
 
-  await page.getByRole('button', { name: localize('Settings', 'Настройки') }).click();
+  await pressButton('Settings', 'Настройки');
   await capture('08-settings');
 
-  await page.getByRole('button', { name: localize('Change password', 'Сменить пароль') }).click();
+  await pressButton(/Change password/, /Сменить пароль/);
   await page.getByRole('textbox').first().fill('demo-password');
   await capture('09-change-password');
   await page.getByRole('textbox').last().fill('another-password');
   await page.keyboard.press('Enter');
   await expect(page.getByText(localize('Password changed', 'Пароль изменён'))).toBeVisible();
-  await page.getByRole('button', { name: localize('Sign out', 'Выйти') }).click();
+  await pressButton('Sign out', 'Выйти');
   await capture('10-sign-out-question');
   await page.keyboard.press('Escape');
 

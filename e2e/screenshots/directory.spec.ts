@@ -23,11 +23,11 @@ test('directory and contact', async ({ page, capture, localize }) => {
   await capture('06-contact-not-found');
 });
 
-test('directory of a new account', async ({ page, capture, localize }) => {
+test('directory of a new account', async ({ page, capture, localize, getButton }) => {
   const restoreNetwork = await dropRequests(page, /sync/);
   await signIn(page, 'new-agent');
   await page.getByRole('tab', { name: localize('Directory', 'Коллеги') }).click();
-  const retryButton = page.getByRole('button', { name: localize('Try again', 'Повторить') });
+  const retryButton = getButton('Try again', 'Повторить');
   await expect(retryButton).toBeVisible();
   await capture('07-not-downloaded');
   await restoreNetwork();
@@ -37,13 +37,13 @@ test('directory of a new account', async ({ page, capture, localize }) => {
   await capture('08-no-favourites');
 });
 
-test('caller ID', async ({ page, capture, localize }) => {
+test('caller ID', async ({ page, capture, localize, pressButton }) => {
   await signIn(page);
   await navigateTo(page, '/settings');
   await page.getByRole('switch', { name: localize('Identify colleagues', 'Определять коллег') }).click();
   await capture('09-caller-id-steps');
 
-  await page.getByRole('button', { name: localize('Open Settings', 'Открыть настройки') }).click();
+  await pressButton('Open Settings', 'Открыть настройки');
   await page.getByRole('button', { name: 'Turn on' }).click();
   await capture('10-caller-id-enabled');
 });

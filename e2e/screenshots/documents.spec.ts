@@ -4,9 +4,7 @@ import { expect, signIn } from '../support/fixtures.ts';
 import { holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
 
-test('documents', async ({ page, capture, localize, backend }) => {
-  const getButton = (english, russian) =>
-    page.getByRole('button', { name: localize(english, russian), exact: true });
+test('documents', async ({ page, capture, localize, backend, getButton, pressButton }) => {
   const addButton = getButton('Add a document', 'Добавить документ');
 
   async function openDocuments(column, value) {
@@ -57,8 +55,8 @@ test('documents', async ({ page, capture, localize, backend }) => {
   await captureAtEnd('06-uploading-and-failed');
   await release();
 
-  await getButton('Delete Agency agreement.pdf', 'Удалить Agency agreement.pdf').click();
+  await pressButton('Delete Agency agreement.pdf', 'Удалить Agency agreement.pdf');
   await capture('07-delete-question');
-  await getButton('Delete', 'Удалить').click();
+  await pressButton('Delete', 'Удалить');
   await expect(page.getByRole('button', { name: /^Agency agreement/ })).toBeHidden();
 });

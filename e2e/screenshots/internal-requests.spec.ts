@@ -1,13 +1,12 @@
 import { chooseFiles, getDemoImagePath } from '../support/choose-files.ts';
+import { UNKNOWN_ID } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
 
 const API_PATH_PATTERN = /^\/internal-requests/;
 
-test("an agent's internal requests", async ({ page, capture, localize }) => {
-  const pressButton = (english, russian = english) =>
-    page.getByRole('button', { name: localize(english, russian) }).click();
+test("an agent's internal requests", async ({ page, capture, localize, getButton, pressButton }) => {
   await signIn(page);
   const releaseRequests = await holdRequests(page, API_PATH_PATTERN);
   await navigateTo(page, '/internal-requests');
@@ -16,11 +15,11 @@ test("an agent's internal requests", async ({ page, capture, localize }) => {
   await expect(page.getByText('8 Mantulinskaya St')).toBeVisible();
   await capture('02-list');
   await page.getByRole('tab', { name: localize('In progress', 'В работе') }).click();
-  await pressButton('inherited');
+  await pressButton(/inherited/);
   await capture('03-legal-check-in-progress');
   await pressButton('Back', 'Назад');
   await page.getByRole('tab', { name: localize('Done', 'Готовы') }).click();
-  await pressButton('10 Efremova St');
+  await pressButton(/10 Efremova St/);
   await capture('04-redraw-done');
   await pressButton('Add to listing', 'Добавить к объекту');
   await expect(page.getByText(localize('Added to the listing', 'Добавлена к объекту'))).toBeVisible();
@@ -31,26 +30,24 @@ test("an agent's internal requests", async ({ page, capture, localize }) => {
   await pressButton('Send to the office', 'Отправить в офис');
   await capture('06-form-invalid');
   await page.getByRole('radio', { name: localize('Plan redraw', 'Планировка') }).click();
-  await pressButton('Property:', 'Объект:');
+  await pressButton(/Property:/, /Объект:/);
   await capture('07-property-picker');
   await page.getByRole('searchbox').fill('nowhere');
   await expect(page.getByText(localize('Nothing found', 'Ничего не найдено'))).toBeVisible();
   await capture('08-property-picker-no-results');
   await page.getByRole('searchbox').fill('alabyana');
-  await pressButton('5 Alabyana St');
+  await pressButton(/5 Alabyana St/);
   await page.getByRole('textbox').fill('Add the balcony');
   await pressButton('Send to the office', 'Отправить в офис');
   await capture('09-redraw-form-no-source');
   await page.getByRole('radio', { name: localize('Plan 1', 'Планировка 1') }).click();
   await capture('10-redraw-form');
   await pressButton('Send to the office', 'Отправить в офис');
-  await expect(page.getByRole('button', { name: localize('Withdraw', 'Отозвать') })).toBeVisible();
+  await expect(getButton('Withdraw', 'Отозвать')).toBeVisible();
   await capture('11-redraw-waiting');
 });
 
-test("a drafter's queue", async ({ page, capture, localize }) => {
-  const pressButton = (english, russian = english) =>
-    page.getByRole('button', { name: localize(english, russian), exact: true }).click();
+test("a drafter's queue", async ({ page, capture, localize, getButton, pressButton }) => {
   await signIn(page, 'drafter');
   await navigateTo(page, '/requests');
   await capture('12-queue');
@@ -65,10 +62,10 @@ test("a drafter's queue", async ({ page, capture, localize }) => {
   const restoreNetwork = await dropRequests(page, /^\/media/);
   await pressButton('Attach the plan', 'Приложить планировку');
   await chooseFiles(
-    page.getByRole('button', { name: localize('Choose from library', 'Выбрать из галереи') }),
+    getButton('Choose from library', 'Выбрать из галереи'),
     getDemoImagePath('plans/plan-3-rooms.png'),
   );
-  await expect(page.getByRole('button', { name: localize('Retry', 'Повторить') })).toBeVisible();
+  await expect(getButton('Retry', 'Повторить')).toBeVisible();
   await capture('16-finish-upload-failed');
   await restoreNetwork();
   await pressButton('Retry', 'Повторить');
@@ -76,8 +73,8 @@ test("a drafter's queue", async ({ page, capture, localize }) => {
   await capture('17-finish');
 });
 
-test('empty and failed states of internal requests', async ({ page, capture, localize }) => {
-  const retryButton = page.getByRole('button', { name: localize('Try again', 'Повторить') });
+test('empty and failed states of internal requests', async ({ page, capture, getButton }) => {
+  const retryButton = getButton('Try again', 'Повторить');
   await signIn(page, 'new-agent');
   let restoreNetwork = await dropRequests(page, API_PATH_PATTERN);
   await navigateTo(page, '/internal-requests');
@@ -90,6 +87,6 @@ test('empty and failed states of internal requests', async ({ page, capture, loc
   await restoreNetwork();
   await retryButton.click();
   await capture('20-list-empty');
-  await navigateTo(page, '/internal-requests/00000000-0000-4000-8000-000000000000');
+  await navigateTo(page, `/internal-requests/${UNKNOWN_ID}`);
   await capture('21-not-found');
 });

@@ -1,12 +1,9 @@
+import { UNKNOWN_ID } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
 
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
-
-test('calculator, program and application form', async ({ page, capture, localize }) => {
-  const pressButton = (english, russian = english) =>
-    page.getByRole('button', { name: localize(english, russian) }).click();
+test('calculator, program and application form', async ({ page, capture, localize, pressButton }) => {
   const downPayment = page.getByRole('textbox', {
     name: localize('Down payment', 'Первый взнос'),
     exact: true,
@@ -22,12 +19,12 @@ test('calculator, program and application form', async ({ page, capture, localiz
   await capture('03-calculator-invalid');
   await downPayment.fill('500000');
   await capture('04-calculator-no-match');
-  await pressButton('Standard 12%');
+  await pressButton(/Standard 12%/);
   await capture('05-program-mismatch');
   await pressButton('Change the terms', 'Изменить условия');
 
   await downPayment.fill('2000000');
-  await pressButton('Standard 12%');
+  await pressButton(/Standard 12%/);
   await page.getByRole('slider').fill('20000');
   await capture('06-program');
   await pressButton('Share', 'Поделиться');
@@ -39,7 +36,7 @@ test('calculator, program and application form', async ({ page, capture, localiz
   await downPayment.fill('1600000');
   await capture('08-application-form-invalid');
   await downPayment.fill('2000000');
-  await pressButton('Client:', 'Клиент:');
+  await pressButton(/Client:/, /Клиент:/);
   await page.getByRole('radio', { name: 'Daria Belova' }).click();
   const restoreNetwork = await dropRequests(page);
   await pressButton('Send to a broker', 'Отправить брокеру');
@@ -81,8 +78,8 @@ test('applications of an agent and of a broker', async ({ page, capture, localiz
   await capture('17-broker-reject-invalid', brokerPage);
 });
 
-test('empty and failed states of mortgages', async ({ page, capture, localize, backend }) => {
-  const retryButton = page.getByRole('button', { name: localize('Try again', 'Повторить') });
+test('empty and failed states of mortgages', async ({ page, capture, backend, getButton }) => {
+  const retryButton = getButton('Try again', 'Повторить');
   await backend.database.deleteFrom('mortgagePrograms').execute();
   let restoreNetwork = await dropRequests(page, /mortgage/);
   await signIn(page, 'new-agent');

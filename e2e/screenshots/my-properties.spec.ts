@@ -1,18 +1,11 @@
 import { chooseFiles, getDemoImagePath } from '../support/choose-files.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
-import { test as base } from '../support/screenshot-fixtures.ts';
-
-const test = base.extend({
-  getButton: ({ page, localize }, provide) =>
-    provide((english, russian) =>
-      page.getByRole('button', { name: localize(english, russian), exact: true }),
-    ),
-});
+import { test } from '../support/screenshot-fixtures.ts';
 
 const UPLOAD_PATH = /^\/media\/properties\/[^.]+\.jpg$/;
 
-test('the list', async ({ page, capture, localize, getButton }) => {
+test('the list', async ({ page, capture, localize, getButton, pressButton }) => {
   await signIn(page);
   const restoreFromDrop = await dropRequests(page, /^\/my-properties/);
   await navigateTo(page, '/my-properties');
@@ -21,13 +14,13 @@ test('the list', async ({ page, capture, localize, getButton }) => {
   await restoreFromDrop();
 
   const restoreFromFailure = await failRequests(page, /^\/my-properties/);
-  await getButton('Try again', 'Повторить').click();
+  await pressButton('Try again', 'Повторить');
   await expect(page.getByText(localize('Couldn’t load this', 'Не удалось загрузить'))).toBeVisible();
   await capture('02-list-error');
   await restoreFromFailure();
 
   const release = await holdRequests(page, /^\/my-properties/);
-  await getButton('Try again', 'Повторить').click();
+  await pressButton('Try again', 'Повторить');
   await capture('03-list-loading');
   await release();
   await expect(page.getByText('10 Efremova St')).toBeVisible();
@@ -41,24 +34,24 @@ test('the list', async ({ page, capture, localize, getButton }) => {
   await capture('06-list-no-results');
 });
 
-test('a new listing', async ({ page, capture, localize, getButton }) => {
+test('a new listing', async ({ page, capture, localize, getButton, pressButton }) => {
   await signIn(page, 'new-agent');
   await navigateTo(page, '/my-properties');
   await expect(page.getByText(localize('No properties yet', 'Объектов пока нет'))).toBeVisible();
   await capture('07-list-empty');
 
-  await getButton('Add a property', 'Добавить объект').click();
+  await pressButton('Add a property', 'Добавить объект');
   await capture('08-new');
-  await getButton('Add photos', 'Добавить фото').click();
+  await pressButton('Add photos', 'Добавить фото');
   await capture('09-photo-source');
 
   await page.context().grantPermissions([]);
-  await getButton('Take a photo', 'Сделать фото').click();
+  await pressButton('Take a photo', 'Сделать фото');
   await expect(page.getByText(localize('Camera access is off', 'Нет доступа к камере'))).toBeVisible();
   await capture('10-camera-denied');
   await page.keyboard.press('Escape');
 
-  await getButton('Publish', 'Опубликовать').click();
+  await pressButton('Publish', 'Опубликовать');
   await page.getByRole('textbox', { name: localize('Metro station', 'Метро') }).scrollIntoViewIfNeeded();
   await capture('11-new-invalid');
 
@@ -69,27 +62,27 @@ test('a new listing', async ({ page, capture, localize, getButton }) => {
   await capture('12-new-restored');
 });
 
-test('editing', async ({ page, capture, localize, getButton, backend }) => {
+test('editing', async ({ page, capture, localize, getButton, backend, pressButton }) => {
   const getField = (english, russian) =>
     page.getByRole('textbox', { name: localize(english, russian), exact: true });
   await signIn(page);
   await navigateTo(page, '/my-properties');
   const releaseProperty = await holdRequests(page, /^\/properties\/[\w-]{36}$/);
-  await getButton('Edit 10 Efremova St', 'Изменить 10 Efremova St').click();
+  await pressButton('Edit 10 Efremova St', 'Изменить 10 Efremova St');
   await capture('13-edit-loading');
   await releaseProperty();
   await expect(getButton('Photo 2', 'Фото 2')).toBeVisible();
   await capture('14-edit');
 
-  await getButton('Photo 2', 'Фото 2').click();
+  await pressButton('Photo 2', 'Фото 2');
   await capture('15-photo-actions');
-  await getButton('Delete', 'Удалить').click();
+  await pressButton('Delete', 'Удалить');
   await expect(page.getByText(localize('Delete this photo?', 'Удалить фото?'))).toBeVisible();
   await capture('16-photo-delete');
-  await getButton('Delete', 'Удалить').click();
+  await pressButton('Delete', 'Удалить');
 
   const restoreUploads = await dropRequests(page, UPLOAD_PATH);
-  await getButton('Add photos', 'Добавить фото').click();
+  await pressButton('Add photos', 'Добавить фото');
   await chooseFiles(
     getButton('Choose from library', 'Выбрать из галереи'),
     getDemoImagePath('photos/building-02.jpg'),
@@ -97,31 +90,31 @@ test('editing', async ({ page, capture, localize, getButton, backend }) => {
   await expect(getButton('Retry', 'Повторить')).toBeVisible();
   await restoreUploads();
   const releaseUploads = await holdRequests(page, /\/media$/);
-  await getButton('Add photos', 'Добавить фото').click();
+  await pressButton('Add photos', 'Добавить фото');
   const photoPaths = ['photos/bedroom-02.jpg', 'photos/kitchen-04.jpg'].map(getDemoImagePath);
   await chooseFiles(getButton('Choose from library', 'Выбрать из галереи'), photoPaths);
   await expect(page.getByText('100%')).toBeVisible();
   await capture('17-edit-uploading');
   await releaseUploads();
 
-  await page.getByRole('button', { name: localize('Floor plans', 'Планировки') }).click();
+  await pressButton(/Floor plans/, /Планировки/);
   await getButton('Add floor plans', 'Добавить планировки').scrollIntoViewIfNeeded();
   await capture('18-edit-plans');
 
   await getField('Floor', 'Этаж').fill('99');
-  await getButton('Save', 'Сохранить').click();
+  await pressButton('Save', 'Сохранить');
   await getField('Description', 'Описание').scrollIntoViewIfNeeded();
   await capture('19-edit-invalid');
 
   await getField('Floor', 'Этаж').fill('3');
   const restoreSaving = await dropRequests(page, /^\/properties\//);
-  await getButton('Save', 'Сохранить').click();
+  await pressButton('Save', 'Сохранить');
   await getField('Access notes', 'Как попасть').scrollIntoViewIfNeeded();
   await expect(page.getByRole('alert')).toHaveCount(2);
   await capture('20-edit-save-failed');
   await restoreSaving();
 
-  await getButton('Save', 'Сохранить').click();
+  await pressButton('Save', 'Сохранить');
   await expect(page.getByText(localize('Images not uploaded', 'Не загружено фото'))).toBeVisible();
   await capture('21-list-failed-upload');
 

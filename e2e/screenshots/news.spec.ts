@@ -34,12 +34,8 @@ test('news list', async ({ page, capture, localize, backend }) => {
   await capture('06-empty');
 });
 
-test('article', async ({ page, capture, localize, backend }) => {
-  const goBack = () =>
-    page
-      .getByRole('button', { name: localize('Back', 'Назад'), exact: true })
-      .last()
-      .click();
+test('article', async ({ page, capture, localize, backend, getButton }) => {
+  const goBack = () => getButton('Back', 'Назад').last().click();
   await signIn(page);
   await navigateTo(page, '/news');
   const releaseRequests = await holdRequests(page, /^\/news\/[\da-f-]{36}$/);
@@ -64,7 +60,7 @@ test('article', async ({ page, capture, localize, backend }) => {
 
   const restoreNetwork = await dropRequests(page, /^\/news/);
   await page.getByRole('textbox').fill('Can you redraw plans of houses too?');
-  const sendButton = page.getByRole('button', { name: localize('Send', 'Отправить') });
+  const sendButton = getButton(/Send/, /Отправить/);
   await sendButton.click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('11-comment-offline');

@@ -2,8 +2,7 @@ import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
 
-test('rating', async ({ page, capture, localize, backend }) => {
-  const retry = () => page.getByRole('button', { name: localize('Try again', 'Повторить') }).click();
+test('rating', async ({ page, capture, localize, backend, pressButton }) => {
   await signIn(page);
   const restoreNetwork = await dropRequests(page, /^\/ratings\/mine/);
   await navigateTo(page, '/rating');
@@ -12,19 +11,19 @@ test('rating', async ({ page, capture, localize, backend }) => {
   await restoreNetwork();
 
   const restoreServer = await failRequests(page, /^\/ratings\/mine/);
-  await retry();
+  await pressButton('Try again', 'Повторить');
   await expect(page.getByText(localize('Couldn’t load', 'Не удалось загрузить'))).toBeVisible();
   await capture('02-rating-error');
   await restoreServer();
 
   const releaseRequests = await holdRequests(page, /^\/ratings/);
-  await retry();
+  await pressButton('Try again', 'Повторить');
   await capture('03-rating-loading');
   await releaseRequests();
   await expect(page.getByText('55 / 100')).toBeVisible();
   await capture('04-rating-yellow');
 
-  await page.getByRole('button', { name: localize('Sort specialists', 'Сортировка') }).click();
+  await pressButton(/Sort specialists/, /Сортировка/);
   await capture('05-rating-sort');
 
   await backend.database.deleteFrom('ratings').where('score', 'in', [42, 58]).execute();
@@ -51,25 +50,24 @@ test('rating of a new agent', async ({ page, capture, localize, backend }) => {
   await capture('09-nobody-rated');
 });
 
-test('feedback', async ({ page, capture, localize, backend, openDevice }) => {
-  const send = () => page.getByRole('button', { name: localize('Send feedback', 'Отправить') }).click();
+test('feedback', async ({ page, capture, localize, backend, openDevice, pressButton }) => {
   await signIn(page);
   await page.getByRole('tab', { name: localize('More', 'Ещё') }).click();
-  await page.getByRole('button', { name: localize('Feedback', 'Обратная связь') }).click();
+  await pressButton(/Feedback/, /Обратная связь/);
   await capture('10-feedback');
 
-  await send();
+  await pressButton(/^Send feedback/, /^Отправить/);
   await capture('11-feedback-invalid');
 
   await page.getByRole('radio').nth(1).click();
   await page.getByRole('textbox').fill('Show search results on a map, so that I can plan a route.');
   const restoreNetwork = await dropRequests(page, /^\/feedback/);
-  await send();
+  await pressButton(/^Send feedback/, /^Отправить/);
   await expect(page.getByText(localize('No connection.', 'Нет связи.'))).toBeVisible();
   await capture('12-feedback-offline');
 
   await restoreNetwork();
-  await send();
+  await pressButton(/^Send feedback/, /^Отправить/);
   await expect(page.getByText(localize('Thank you!', 'Спасибо!'))).toBeVisible();
   await capture('13-feedback-sent');
 

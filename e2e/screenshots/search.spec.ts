@@ -1,21 +1,13 @@
+import { findRequestId, UNKNOWN_ID } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
 import { test as base } from '../support/screenshot-fixtures.ts';
 
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
-
 const test = base.extend({
-  press: ({ page, localize }, provide) =>
-    provide((role, english, russian = english) =>
-      page
-        .getByRole(role, { name: new RegExp(localize(english, russian)) })
-        .first()
-        .click(),
-    ),
   /** Captures the loading, error and offline states of the screen at `url`, whose data comes from `apiPattern`. */
-  captureFailures: ({ page, capture, localize }, provide) =>
+  captureFailures: ({ page, capture, localize, getButton }, provide) =>
     provide(async (name, url, apiPattern) => {
-      const retryButton = page.getByRole('button', { name: localize('Try again', 'Повторить') });
+      const retryButton = getButton('Try again', 'Повторить');
       const stopFailing = await failRequests(page, apiPattern);
       const release = await holdRequests(page, apiPattern);
       await navigateTo(page, url);
@@ -37,17 +29,17 @@ async function findId({ database }, table, column, value) {
     .id;
 }
 
-test('filter and results', async ({ page, capture, press, captureFailures, localize, backend }) => {
+test('filter and results', async ({ page, capture, captureFailures, backend, getButton, pressControl }) => {
   const bounds = page.getByRole('textbox');
   await signIn(page);
-  await press('checkbox', '^2$');
-  await press('checkbox', '^3$');
-  await press('button', '^District', '^Район');
+  await pressControl('checkbox', /^2$/);
+  await pressControl('checkbox', /^3$/);
+  await pressControl('button', /^District/, /^Район/);
   for (const name of ['Khamovniki', 'Danilovsky', 'Dorogomilovo']) {
-    await press('checkbox', name);
+    await pressControl('checkbox', name);
   }
   await capture('02-districts');
-  await press('button', '^Done', '^Готово');
+  await pressControl('button', /^Done/, /^Готово/);
   await bounds.nth(0).fill('19000000');
   await bounds.nth(1).fill('18000000');
   await bounds.nth(2).fill('45');
@@ -58,24 +50,23 @@ test('filter and results', async ({ page, capture, press, captureFailures, local
   await expect(page.getByRole('button', { name: /^(Find|Найти) ·/ })).toBeVisible();
   await capture('01-filter');
 
-  await press('button', '^Find', '^Найти');
+  await pressControl('button', /^Find/, /^Найти/);
   await page.getByRole('checkbox').first().click();
   await capture('04-results');
-  await page
-    .getByRole('button', { name: localize('Photo 1', 'Фото 1') })
+  await getButton(/Photo 1/, /Фото 1/)
     .first()
     .hover();
   await page.mouse.wheel(300, 0);
-  await press('button', '^Sort', '^Сортировка');
+  await pressControl('button', /^Sort/, /^Сортировка/);
   await capture('05-results-sort');
-  await press('radio', 'Lowest', 'дешевле');
-  await press('button', 'Change the filter', 'Изменить фильтр');
-  await press('radio', 'Land', 'Участок');
+  await pressControl('radio', /Lowest/, /дешевле/);
+  await pressControl('button', /Change the filter/, /Изменить фильтр/);
+  await pressControl('radio', /Land/, /Участок/);
   await capture('06-change-filter');
-  await press('button', '^Find', '^Найти');
+  await pressControl('button', /^Find/, /^Найти/);
   await capture('07-results-empty');
 
-  const requestId = await findId(backend, 'clientRequests', 'clientName', 'Maria Kuznetsova');
+  const requestId = await findRequestId(backend, 'Maria Kuznetsova');
   const likedIds = backend.database
     .selectFrom('selectionItems')
     .select('propertyId')
@@ -86,7 +77,7 @@ test('filter and results', async ({ page, capture, press, captureFailures, local
     .where('id', 'in', likedIds)
     .execute();
   await navigateTo(page, `/requests/${requestId}`);
-  await press('button', '^Matches', '^Подб');
+  await pressControl('button', /^Matches/, /^Подб/);
   await page.getByRole('checkbox').first().click();
   await capture('08-results-for-request');
   await captureFailures(
@@ -96,7 +87,7 @@ test('filter and results', async ({ page, capture, press, captureFailures, local
   );
 });
 
-test('lookup and history', async ({ page, capture, press, captureFailures }) => {
+test('lookup and history', async ({ page, capture, captureFailures, pressControl }) => {
   const lookupField = page.getByRole('searchbox');
   await signIn(page);
   await lookupField.fill('ri');
@@ -111,33 +102,33 @@ test('lookup and history', async ({ page, capture, press, captureFailures }) => 
   await capture('13-lookup-no-results');
 
   await captureFailures('14-history', '/history', /^\/search-history$/);
-  await press('button', 'Try again', 'Повторить');
+  await pressControl('button', /Try again/, /Повторить/);
   await capture('15-history');
-  await press('button', 'Clear search history', 'Очистить историю');
-  await press('button', '^Clear$', '^Очистить$');
+  await pressControl('button', /Clear search history/, /Очистить историю/);
+  await pressControl('button', /^Clear$/, /^Очистить$/);
   await capture('16-history-empty');
-  await press('tab', 'Opened', 'Просмотренные');
+  await pressControl('tab', /Opened/, /Просмотренные/);
   await capture('17-opened-empty');
 });
 
-test('property detail', async ({ page, capture, press, captureFailures, backend }) => {
+test('property detail', async ({ page, capture, captureFailures, backend, pressControl }) => {
   const openAddress = async (address) =>
     navigateTo(page, `/properties/${await findId(backend, 'properties', 'address', address)}`);
   await signIn(page);
   await navigateTo(page, '/results?dealType=sale&type=flat&rooms=2&newBuildOnly=true&priceMax=18000000');
-  await press('button', 'Usacheva St ·');
+  await pressControl('button', /Usacheva St ·/);
   await expect(page.getByRole('button', { name: /₽ (a month|в месяц)/ })).toBeVisible();
   await capture('20-detail');
-  await press('button', 'Add to selection', 'В подборку');
-  await press('tab', 'Plans', 'Планировки');
+  await pressControl('button', /Add to selection/, /В подборку/);
+  await pressControl('tab', /Plans/, /Планировки/);
   await capture('21-detail-plan-selected');
-  await press('button', '^Plan 1', '^Планировка 1');
+  await pressControl('button', /^Plan 1/, /^Планировка 1/);
   await capture('22-gallery-plan');
-  await press('tab', 'Photos', 'Фото');
+  await pressControl('tab', /Photos/, /Фото/);
   await capture('23-gallery-photo');
   await page.mouse.dblclick(160, 320, { delay: 30 });
   await capture('24-gallery-zoomed');
-  await press('button', 'Close', 'Закрыть');
+  await pressControl('button', /Close/, /Закрыть/);
   await expect(page).not.toHaveURL(/gallery/);
 
   await openAddress('10 Efremova St');
@@ -162,19 +153,19 @@ test('property detail', async ({ page, capture, press, captureFailures, backend 
 
   await dropRequests(page, /^\/properties/);
   await navigateTo(page, '/history');
-  await press('tab', 'Opened', 'Просмотренные');
+  await pressControl('tab', /Opened/, /Просмотренные/);
   await capture('30-opened');
-  await press('button', 'Efremova');
+  await pressControl('button', /Efremova/);
   await expect(page.getByRole('status')).toBeVisible();
   await capture('31-detail-saved-copy');
 });
 
-test('development', async ({ page, capture, press, captureFailures, backend }) => {
+test('development', async ({ page, capture, captureFailures, backend, pressControl }) => {
   const getUrl = async (name) => `/developments/${await findId(backend, 'developments', 'name', name)}`;
   await signIn(page);
   await navigateTo(page, await getUrl('River Park'));
   await capture('40-development');
-  await press('radio', '^2$');
+  await pressControl('radio', /^2$/);
   await capture('41-development-two-rooms');
 
   await navigateTo(page, await getUrl('Presnya Towers'));
@@ -183,13 +174,13 @@ test('development', async ({ page, capture, press, captureFailures, backend }) =
   await page.waitForTimeout(300);
   await page.mouse.wheel(500, 0);
   await capture('42-development-large');
-  await press('button', 'Available$', 'Свободно$');
+  await pressControl('button', /Available$/, /Свободно$/);
   await capture('43-unit-without-listing');
-  await press('button', '^Close', '^Закрыть');
+  await pressControl('button', /^Close/, /^Закрыть/);
 
   await backend.database.deleteFrom('units').execute();
   await captureFailures('44-development', await getUrl('Foundry Quarter'), /^\/developments\//);
-  await press('button', 'Try again', 'Повторить');
+  await pressControl('button', /Try again/, /Повторить/);
   await capture('45-development-without-units');
   await navigateTo(page, `/developments/${UNKNOWN_ID}`);
   await capture('46-development-not-found');

@@ -1,8 +1,8 @@
 import { emailSelectionEndpoint, revokeSelectionEndpoint } from '@realtor/domain/selections/endpoints';
 import { STAFF_COLUMNS } from '@realtor/server/src/features/staff/staff-columns';
 import { createSelection } from '@realtor/server/test/factories/selections';
+import { findRequestId } from '../support/demo-records.ts';
 import { test } from '../support/screenshot-fixtures.ts';
-import { findRequestId } from '../support/selections.ts';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 

@@ -1,11 +1,10 @@
+import { findRequestId } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
-import { findRequestId, pressSelectionBar, selectListings } from '../support/selections.ts';
+import { pressSelectionBar, selectListings } from '../support/selections.ts';
 
-test('Send selection', async ({ page, backend, capture, localize }) => {
-  const pressButton = (english, russian) =>
-    page.getByRole('button', { name: localize(english, russian) }).click();
+test('Send selection', async ({ page, backend, capture, localize, getButton, pressButton }) => {
   const sendByEmail = () => pressButton('Send to client by e-mail', 'Отправить по почте');
   await signIn(page);
   await navigateTo(page, '/selection');
@@ -45,7 +44,7 @@ test('Send selection', async ({ page, backend, capture, localize }) => {
     .getByRole('textbox', { name: localize('Client’s e-mail', 'Эл. почта клиента') })
     .fill('maria@example.com');
   await pressButton('Save and send', 'Сохранить и отправить');
-  await expect(page.getByRole('button', { name: localize('To myself', 'Себе') })).toBeDisabled();
+  await expect(getButton('To myself', 'Себе')).toBeDisabled();
   await capture('06-sending');
 
   await releaseRequests();
@@ -55,7 +54,7 @@ test('Send selection', async ({ page, backend, capture, localize }) => {
   await capture('07-sent');
 });
 
-test("a request's selections", async ({ page, backend, capture, localize }) => {
+test("a request's selections", async ({ page, backend, capture, localize, pressButton }) => {
   async function openTab(clientName) {
     await page.goto(`/requests/${await findRequestId(backend, clientName)}?tab=selections`);
     await page
@@ -70,14 +69,14 @@ test("a request's selections", async ({ page, backend, capture, localize }) => {
   await openTab('Kirill Yermakov');
   await capture('10-tab-empty');
 
-  await page.getByRole('button', { name: localize('Find listings', 'Подобрать объекты') }).click();
+  await pressButton('Find listings', 'Подобрать объекты');
   await selectListings(page, 2);
   await openTab('Kirill Yermakov');
   await capture('11-tab-draft');
 });
 
-test('Sent selections', async ({ page, backend, capture, localize }) => {
-  const retryButton = page.getByRole('button', { name: localize('Try again', 'Повторить') });
+test('Sent selections', async ({ page, backend, capture, localize, getButton }) => {
+  const retryButton = getButton('Try again', 'Повторить');
   await signIn(page);
   const stopFailing = await failRequests(page, /^\/selections$/);
   await navigateTo(page, '/selections');

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { TestBackend } from '@realtor/server/test/test-backend';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
@@ -25,11 +24,7 @@ function findShowing(
     .executeTakeFirstOrThrow();
 }
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-test('the list, a showing and its result', async ({ page, backend, capture, localize }) => {
+test('the list, a showing and its result', async ({ page, backend, capture, localize, pressButton }) => {
   const nextShowing = await findShowing(backend, 'Elena Volkova');
   await page.clock.install({ time: Date.parse(nextShowing.startsAt) - 62 * MINUTE_MS });
   await signIn(page);
@@ -48,26 +43,26 @@ test('the list, a showing and its result', async ({ page, backend, capture, loca
   await navigateTo(page, `/showings/${nextShowing.id}`);
   await expect(page.getByRole('button', { name: /^(Showing|Показ) ·/ })).toBeHidden();
   await capture('04-colleague-listing');
-  await pressButton(page, localize('Share confirmation', 'Отправить подтверждение'));
+  await pressButton('Share confirmation', 'Отправить подтверждение');
   await capture('05-confirmation');
   await page.keyboard.press('Escape');
   await navigateTo(page, `/showings/${ownListingShowing.id}`);
   await capture('06-own-listing');
-  await pressButton(page, localize('Cancel', 'Отменить'));
+  await pressButton('Cancel', 'Отменить');
   await capture('07-cancel-question');
   await page.keyboard.press('Escape');
   await navigateTo(page, `/requests/${ownListingShowing.requestId}?tab=showings`);
   await capture('08-request-tab');
 
   await navigateTo(page, `/showings/${(await findShowing(backend, 'Daria Belova')).id}`);
-  await pressButton(page, localize('Record result', 'Записать результат'));
+  await pressButton('Record result', 'Записать результат');
   await page.getByRole('radio').first().click();
   await page.getByRole('textbox').fill('Wants to come back with her mother on Saturday.');
   await capture('09-result');
   await dropRequests(page, /showings/);
-  await pressButton(page, localize('Save result', 'Сохранить результат'));
+  await pressButton('Save result', 'Сохранить результат');
   await capture('10-follow-up-offer');
-  await pressButton(page, localize('Not now', 'Не сейчас'));
+  await pressButton('Not now', 'Не сейчас');
   await capture('11-done-pending');
   await navigateTo(page, `/showings/${nextShowing.id}/result`);
   await capture('12-result-too-early');
@@ -75,15 +70,15 @@ test('the list, a showing and its result', async ({ page, backend, capture, loca
   await capture('13-not-found');
 });
 
-test('the form', async ({ page, backend, capture, localize }) => {
+test('the form', async ({ page, backend, capture, localize, pressButton }) => {
   const showing = await findShowing(backend, 'Maria Kuznetsova');
   await signIn(page);
   await page.goto('/showings/new');
   await pickShowingStart(page, new Date(Date.now() - 60 * MINUTE_MS));
-  await pressButton(page, localize('Book showing', 'Назначить показ'));
+  await pressButton('Book showing', 'Назначить показ');
   await capture('14-form-invalid');
 
-  await pressButton(page, /^(Property|Объект)/);
+  await pressButton(/^(Property|Объект)/);
   await expect(page.getByRole('button', { name: /^10 Efremova St/ })).toBeVisible();
   await capture('15-picker');
   await page.getByRole('searchbox').fill('zzz');
@@ -95,11 +90,11 @@ test('the form', async ({ page, backend, capture, localize }) => {
   await capture('17-picker-offline');
   await restoreNetwork();
   await page.getByRole('searchbox').fill('stromynka');
-  await pressButton(page, /^2 Stromynka St/);
+  await pressButton(/^2 Stromynka St/);
   await pickShowingStart(page, new Date(Date.now() + 20 * MINUTE_MS));
   await page.getByText(/reminder time has passed|напоминания уже прошло/).scrollIntoViewIfNeeded();
   await capture('18-form-reminder-passed');
-  await pressButton(page, localize('Book showing', 'Назначить показ'));
+  await pressButton('Book showing', 'Назначить показ');
   await expect(page.getByText(localize('Showing booked', 'Показ назначен'))).toBeVisible();
 
   await page.goto(`/showings/new?requestId=${showing.requestId}&propertyId=${showing.propertyId}`);

@@ -1,18 +1,10 @@
+import { findRequestId, transferToColleague, updateRequest } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests } from '../support/network-faults.ts';
-import {
-  addComment,
-  editNotes,
-  enterReadOnlyMode,
-  findRequestId,
-  waitUntilSynced,
-} from '../support/offline-actions.ts';
+import { addComment, editNotes, enterReadOnlyMode, waitUntilSynced } from '../support/offline-actions.ts';
 import { test } from '../support/screenshot-fixtures.ts';
 
-test('pending, failed and conflicting changes', async ({ page, backend, capture, localize }) => {
-  const getButton = (english, russian) => page.getByRole('button', { name: localize(english, russian) });
-  const updateRequest = (id, values) =>
-    backend.database.updateTable('clientRequests').set(values).where('id', '=', id).execute();
+test('pending, failed and conflicting changes', async ({ page, backend, capture, localize, pressButton }) => {
   const mariaId = await findRequestId(backend, 'Maria Kuznetsova');
   const pyotrId = await findRequestId(backend, 'Pyotr Lebedev');
   await signIn(page);
@@ -27,15 +19,11 @@ test('pending, failed and conflicting changes', async ({ page, backend, capture,
   await editNotes(page, mariaId, 'Needs a lift and a school within walking distance.');
   await navigateTo(page, '/requests');
   await capture('03-offline-banner');
-  await getButton('2 changes waiting', '2 изменения в очереди').click();
+  await pressButton(/2 changes waiting/, /2 изменения в очереди/);
   await capture('04-pending');
 
-  const colleagueId = backend.database
-    .selectFrom('staff')
-    .select('id')
-    .where('email', '=', 'colleague@example.com');
-  await updateRequest(pyotrId, { ownerId: colleagueId });
-  await updateRequest(mariaId, { notes: 'Not the ground floor. Can view after 18:00.' });
+  await transferToColleague(backend, pyotrId);
+  await updateRequest(backend, mariaId, { notes: 'Not the ground floor. Can view after 18:00.' });
   await page.context().setOffline(false);
   const toast = page.getByText(localize('The later edit was kept', 'Сохранена более поздняя'));
   await expect(toast).toBeVisible();
@@ -43,14 +31,20 @@ test('pending, failed and conflicting changes', async ({ page, backend, capture,
   await expect(toast).toBeHidden();
   await capture('06-failed-and-conflict');
 
-  await getButton('Discard', 'Удалить').click();
+  await pressButton('Discard', 'Удалить');
   await capture('07-discard-question');
   await page.keyboard.press('Escape');
-  await getButton('Back', 'Назад').click();
+  await pressButton('Back', 'Назад');
   await capture('08-failed-banner');
 });
 
-test('a refused request with a change that waits for it', async ({ page, capture, localize }) => {
+test('a refused request with a change that waits for it', async ({
+  page,
+  capture,
+  localize,
+  getButton,
+  pressButton,
+}) => {
   await signIn(page);
   await waitUntilSynced(page);
   await failRequests(page, /^\/requests$/);
@@ -59,29 +53,26 @@ test('a refused request with a change that waits for it', async ({ page, capture
     .getByRole('textbox', { name: localize('Client name', 'Имя клиента') })
     .fill('Konstantin Preobrazhensky-Ivanov');
   await page.getByRole('textbox', { name: localize('Phone', 'Телефон') }).fill('8 912 345-67-89');
-  await page.getByRole('button', { name: localize('Create request', 'Создать заявку') }).click();
+  await pressButton('Create request', 'Создать заявку');
   await addComment(page, 'Call back on Friday.');
   await navigateTo(page, '/sync');
   await capture('09-server-error');
 
   await expect(page.getByText(localize('Needs your attention', 'Требуют внимания'))).toBeVisible();
   await capture('10-failed-create');
-  await page
-    .getByRole('button', { name: localize('Discard', 'Удалить') })
-    .last()
-    .scrollIntoViewIfNeeded();
+  await getButton('Discard', 'Удалить').last().scrollIntoViewIfNeeded();
   await capture('11-blocked-change');
 });
 
-test('a failing pull', async ({ page, capture, localize }) => {
+test('a failing pull', async ({ page, capture, pressButton }) => {
   await signIn(page);
   await waitUntilSynced(page);
   await failRequests(page, /manifest$/);
-  await page.getByRole('button', { name: localize('Sync now', 'Синхронизировать') }).click();
+  await pressButton('Sync now', 'Синхронизировать');
   await capture('12-pull-error');
 });
 
-test('read-only mode', async ({ page, backend, capture, localize }) => {
+test('read-only mode', async ({ page, backend, capture, localize, pressButton }) => {
   await signIn(page);
   await waitUntilSynced(page);
   await dropRequests(page, /\/comments$/);
@@ -90,6 +81,6 @@ test('read-only mode', async ({ page, backend, capture, localize }) => {
   await enterReadOnlyMode(page, backend);
   await page.getByRole('tab', { name: localize('Requests', 'Заявки') }).click();
   await capture('13-read-only-banner');
-  await page.getByRole('button', { name: localize('Read-only', 'Только просмотр') }).click();
+  await pressButton(/Read-only/, /Только просмотр/);
   await capture('14-read-only');
 });

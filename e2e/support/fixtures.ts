@@ -1,4 +1,4 @@
-import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
 import { DEMO_PASSWORD, type DemoAccountName, getDemoEmail } from '@realtor/server/dev/demo/accounts';
 import { TestBackend } from '@realtor/server/test/test-backend';
 
@@ -65,19 +65,22 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-/** Signs in through the form, in either language, and waits for the tab bar. */
-export async function signIn(page: Page, account: DemoAccountName = 'agent'): Promise<void> {
-  await page.goto('/sign-in');
+/** Fills in and submits the sign-in form that `page` shows, without reloading the app. */
+export async function submitSignInForm(page: Page, account: DemoAccountName): Promise<void> {
   await page.getByRole('textbox', { name: /^(E-mail|Эл\. почта)$/ }).fill(getDemoEmail(account));
   await page.getByRole('textbox', { name: /^(Password|Пароль)$/ }).fill(DEMO_PASSWORD);
   await page.getByRole('button', { name: /^(Sign in|Войти)$/ }).click();
+}
+
+/** Signs in through the form, in either language, and waits for the tab bar. */
+export async function signIn(page: Page, account: DemoAccountName = 'agent'): Promise<void> {
+  await page.goto('/sign-in');
+  await submitSignInForm(page, account);
   await expect(page.getByRole('tab', { name: /^(More|Ещё)$/ })).toBeVisible();
 }
 
-/** Opens `path` as a link inside the running app would, without reloading it. */
+/** Closes the pushed screens and opens `path`, without restarting the app or its session. */
 export async function navigateTo(page: Page, path: string): Promise<void> {
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
+  await page.evaluate((link) => postMessage({ link }), path);
+  await page.waitForURL(({ pathname }) => pathname === path.split('?')[0]);
 }

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { DEMO_PASSWORD, type DemoAccountName, getDemoEmail } from '@realtor/server/dev/demo/accounts';
 import type { TestBackend } from '@realtor/server/test/test-backend';
-import { expect, navigateTo } from './fixtures.ts';
+import { expect, navigateTo, submitSignInForm } from './fixtures.ts';
 
 // Each function works in either language.
 
@@ -9,11 +8,6 @@ import { expect, navigateTo } from './fixtures.ts';
 export async function waitUntilSynced(page: Page): Promise<void> {
   await navigateTo(page, '/sync');
   await expect(page.getByText(/^(Last synced|Обновлено):/)).toBeVisible();
-}
-
-export async function findRequestId(backend: TestBackend, clientName: string): Promise<string> {
-  const query = backend.database.selectFrom('clientRequests').where('clientName', '=', clientName);
-  return (await query.select('id').executeTakeFirstOrThrow()).id;
 }
 
 /** Comments on the request that `page` shows. */
@@ -31,13 +25,6 @@ export async function editNotes(page: Page, requestId: string, notes: string): P
   await input.fill(notes);
   await page.getByRole('button', { name: /^(Save|Сохранить)$/ }).click();
   await expect(input).toBeHidden();
-}
-
-/** Fills in and submits the sign-in form that `page` shows, without reloading the app. */
-export async function submitSignInForm(page: Page, account: DemoAccountName): Promise<void> {
-  await page.getByRole('textbox', { name: /^(E-mail|Эл\. почта)$/ }).fill(getDemoEmail(account));
-  await page.getByRole('textbox', { name: /^(Password|Пароль)$/ }).fill(DEMO_PASSWORD);
-  await page.getByRole('button', { name: /^(Sign in|Войти)$/ }).click();
 }
 
 /** Ends the session on the server, and opens the cache after a sign-in that cannot reach it. */

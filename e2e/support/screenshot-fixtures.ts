@@ -1,14 +1,22 @@
 import { basename, join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { SCREENSHOT_DIRECTORY } from './contact-sheets.ts';
-import { test as base, expect } from './fixtures.ts';
+import { expect, test as base } from './fixtures.ts';
+import { getButton, pressButton } from './locators.ts';
 
 const SETTLE_DURATION_MS = 400;
 
+type Name = string | RegExp;
+
 interface ScreenshotFixtures {
   /** Picks the text of the current variant's language, for locators. */
-  localize: (english: string, russian: string) => string;
+  localize: <Text>(english: Text, russian: Text) => Text;
+  /** A string must be the whole accessible name. `russian` defaults to `english`, for demo data. */
+  getButton: (english: Name, russian?: Name) => Locator;
+  pressButton: (english: Name, russian?: Name) => Promise<void>;
+  /** Presses the first control of `role` with the name. */
+  pressControl: (role: Parameters<Page['getByRole']>[0], english: Name, russian?: Name) => Promise<void>;
   /** Saves `screenshots/<variant>/<spec file>/<name>.png`, and in the first variant checks accessibility. */
   capture: (name: string, otherPage?: Page) => Promise<void>;
 }
@@ -35,6 +43,17 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 export const test = base.extend<ScreenshotFixtures>({
   localize: ({ locale }, provide) => provide((english, russian) => (locale === 'ru-RU' ? russian : english)),
+  getButton: ({ page, localize }, provide) =>
+    provide((english, russian = english) => getButton(page, localize(english, russian))),
+  pressButton: ({ page, localize }, provide) =>
+    provide((english, russian = english) => pressButton(page, localize(english, russian))),
+  pressControl: ({ page, localize }, provide) =>
+    provide((role, english, russian = english) =>
+      page
+        .getByRole(role, { name: localize(english, russian), exact: true })
+        .first()
+        .click(),
+    ),
   capture: ({ page }, provide, { project, file }) =>
     provide(async (name, otherPage = page) => {
       await waitForImages(otherPage);

@@ -1,14 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { TestBackend } from '@realtor/server/test/test-backend';
-
-export async function findRequestId(backend: TestBackend, clientName: string): Promise<string> {
-  const { id } = await backend.database
-    .selectFrom('clientRequests')
-    .select('id')
-    .where('clientName', '=', clientName)
-    .executeTakeFirstOrThrow();
-  return id;
-}
 
 /** Ticks the first `count` unticked listings of Results, with one tap each. */
 export async function selectListings(page: Page, count: number): Promise<void> {

@@ -1,4 +1,5 @@
 import { expect, signIn, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/locators.ts';
 
 test('stays signed in after a restart', async ({ page }) => {
   await signIn(page);
@@ -11,13 +12,13 @@ test('stays signed in after a restart', async ({ page }) => {
 test('sets a password with the e-mailed code', async ({ page, backend }) => {
   await page.goto('/');
   await page.getByRole('textbox', { name: 'E-mail' }).fill('pavel.gromov@example.com');
-  await page.getByRole('button', { name: 'Forgot password?' }).click();
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await pressButton(page, 'Forgot password?');
+  await pressButton(page, 'Send code');
   const [code] = (await backend.smtp.waitForMail('pavel.gromov@example.com')).text.match(/\d{6}/);
 
   await page.getByRole('textbox', { name: 'Code from the e-mail' }).fill(code);
   await page.getByRole('textbox', { name: 'New password' }).fill('a-new-password');
-  await page.getByRole('button', { name: 'Save and sign in' }).click();
+  await pressButton(page, 'Save and sign in');
 
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(page.getByText('Pavel Gromov')).toBeVisible();
@@ -28,9 +29,9 @@ test('keeps the chosen language after sign-out and a restart', async ({ page }) 
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('tab', { name: 'Русский' }).click();
-  await page.getByRole('button', { name: 'Выйти' }).click();
+  await pressButton(page, 'Выйти');
   const signOutResponse = page.waitForResponse('**/auth/sign-out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Выйти' }).click();
+  await pressButton(page.getByRole('dialog'), 'Выйти');
   await signOutResponse;
 
   await page.reload();
@@ -44,8 +45,8 @@ test('asks before unsaved edits are dropped', async ({ page }) => {
   await page.getByRole('button', { name: 'Change password' }).click();
   await page.getByRole('textbox', { name: 'New password' }).fill('unsaved');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page.getByRole('dialog'), 'Discard');
 
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });

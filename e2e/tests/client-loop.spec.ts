@@ -1,4 +1,5 @@
 import { expect, signIn, test } from '../support/fixtures.ts';
+import { getButton, getVisibleText, pressButton } from '../support/locators.ts';
 import { extractLink, pressSelectionBar, selectListings } from '../support/selections.ts';
 
 const TWO_DAYS_MS = 2 * 24 * 3_600_000;
@@ -8,28 +9,26 @@ test('a request goes from matches to an e-mail, a Like, a showing, its result an
   backend,
   browser,
 }) => {
-  const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
-  const getVisibleText = (text) => page.getByText(text, { exact: true }).filter({ visible: true });
   const clientPage = await browser.newPage({ javaScriptEnabled: false });
   await page.clock.install();
   await signIn(page, 'new-agent');
 
   await test.step('create the request', async () => {
     await page.getByRole('tab', { name: 'Requests' }).click();
-    await pressButton('New request');
+    await pressButton(page, 'New request');
     await page.getByRole('textbox', { name: 'Client name' }).fill('Vera Panina');
     await page.getByRole('textbox', { name: 'Phone' }).fill('8 (912) 345-67-89');
     await page.getByRole('textbox', { name: 'E-mail' }).fill('vera@example.com');
     await page.getByRole('textbox', { name: 'Budget, up to' }).fill('18000000');
-    await pressButton('Create request');
+    await pressButton(page, 'Create request');
   });
 
   await test.step('e-mail three matches', async () => {
-    await pressButton('Matches');
+    await pressButton(page, 'Matches');
     await selectListings(page, 3);
     await pressSelectionBar(page);
-    await pressButton('Send to client by e-mail');
-    await expect(getVisibleText('Sent by e-mail')).toBeVisible();
+    await pressButton(page, 'Send to client by e-mail');
+    await expect(getVisibleText(page, 'Sent by e-mail')).toBeVisible();
   });
 
   await test.step('the client likes a listing, without JavaScript', async () => {
@@ -40,33 +39,33 @@ test('a request goes from matches to an e-mail, a Like, a showing, its result an
   });
 
   await test.step("the reaction and an update reach the agent's phone", async () => {
-    await expect(getVisibleText('Liked')).toBeVisible();
-    await pressButton('Back');
-    await pressButton('Updates, 1 unread');
-    await pressButton(/Vera Panina liked a listing/);
+    await expect(getVisibleText(page, 'Liked')).toBeVisible();
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Updates, 1 unread');
+    await pressButton(page, /Vera Panina liked a listing/);
   });
 
   await test.step('book the showing', async () => {
-    await pressButton('Book a showing');
-    await pressButton('Book showing');
-    await expect(page.getByRole('button', { name: 'Share confirmation' })).toBeVisible();
+    await pressButton(page, 'Book a showing');
+    await pressButton(page, 'Book showing');
+    await expect(getButton(page, 'Share confirmation')).toBeVisible();
   });
 
   await test.step('record the result', async () => {
     backend.advanceClock(TWO_DAYS_MS);
     await page.clock.fastForward(TWO_DAYS_MS);
-    await pressButton('Record result');
+    await pressButton(page, 'Record result');
     await page.getByRole('radio', { name: 'Offer made' }).click();
-    await pressButton('Save result');
-    await pressButton('Not now');
-    await pressButton('Back');
+    await pressButton(page, 'Save result');
+    await pressButton(page, 'Not now');
+    await pressButton(page, 'Back');
   });
 
   await test.step('close the deal', async () => {
-    await pressButton('More actions');
-    await pressButton('Mark as done');
+    await pressButton(page, 'More actions');
+    await pressButton(page, 'Mark as done');
     await expect(page.getByRole('heading', { name: 'Mark the request as done?' })).toBeVisible();
-    await pressButton('Mark as done');
+    await pressButton(page, 'Mark as done');
   });
 
   const deal = backend.database

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
+import { getButton, pressButton } from '../support/locators.ts';
 
 async function openFromMore(page: Page, name: RegExp): Promise<void> {
   await page.getByRole('tab', { name: 'More' }).click();
@@ -8,7 +9,7 @@ async function openFromMore(page: Page, name: RegExp): Promise<void> {
 
 async function openLatestArticle(page: Page): Promise<void> {
   await openFromMore(page, /^News/);
-  await page.getByRole('button', { name: /^River Park raises/ }).click();
+  await pressButton(page, /^River Park raises/);
   await expect(page.getByRole('heading', { name: '3 comments' })).toBeVisible();
 }
 
@@ -25,12 +26,10 @@ test('specialists can be sorted', async ({ page }) => {
   await signIn(page);
   await navigateTo(page, '/rating');
 
-  await page.getByRole('button', { name: /^Sort specialists/ }).click();
+  await pressButton(page, /^Sort specialists/);
   await page.getByRole('radio', { name: 'Lowest score first' }).click();
 
-  await expect(page.getByRole('button', { name: /light$/ }).first()).toHaveAccessibleName(
-    '13 Timur Karimov 27 Red light',
-  );
+  await expect(getButton(page, /light$/).first()).toHaveAccessibleName('13 Timur Karimov 27 Red light');
 });
 
 test('a comment appears live for a colleague who is reading the article', async ({ page, openDevice }) => {
@@ -41,7 +40,7 @@ test('a comment appears live for a colleague who is reading the article', async 
   await openLatestArticle(page);
 
   await page.getByRole('textbox').fill('Are penthouses included?');
-  await page.getByRole('button', { name: /^Send/ }).click();
+  await pressButton(page, /^Send/);
 
   await expect(colleaguePage.getByText('Are penthouses included?')).toBeVisible();
 });
@@ -50,7 +49,7 @@ test('an article that has been read is no longer new', async ({ page }) => {
   await signIn(page);
   await openLatestArticle(page);
 
-  await page.getByRole('button', { name: 'Back' }).last().click();
+  await getButton(page, 'Back').last().click();
 
   await expect(page.getByText('New', { exact: true })).toHaveCount(1);
 });
@@ -61,8 +60,8 @@ test('news can be searched', async ({ page }) => {
 
   await page.getByRole('searchbox', { name: 'Search news' }).fill('deposit legal');
 
-  await expect(page.getByRole('button', { name: /^River Park raises/ })).toBeHidden();
-  await expect(page.getByRole('button', { name: /^Check the seller’s documents/ })).toBeVisible();
+  await expect(getButton(page, /^River Park raises/)).toBeHidden();
+  await expect(getButton(page, /^Check the seller’s documents/)).toBeVisible();
 });
 
 test('feedback reaches the product team with the app version', async ({ page, backend }) => {
@@ -71,7 +70,7 @@ test('feedback reaches the product team with the app version', async ({ page, ba
 
   await page.getByRole('radio', { name: 'An idea' }).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Show listings on a map');
-  await page.getByRole('button', { name: 'Send feedback' }).click();
+  await pressButton(page, 'Send feedback');
 
   expect(await backend.smtp.waitForMail('product@example.com')).toMatchObject({
     subject: 'Idea from Anna Petrova',

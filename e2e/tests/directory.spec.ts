@@ -1,4 +1,5 @@
 import { expect, signIn, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/locators.ts';
 
 async function openDirectory(page, account) {
   await signIn(page, account);
@@ -48,7 +49,7 @@ test('finds a colleague offline by part of a national number, and calls them', a
 
   await page.getByRole('searchbox', { name: 'Name, department' }).fill('8 912 345');
   await page.getByRole('button', { name: 'Yulia Titova' }).click();
-  await page.getByRole('button', { name: 'Call' }).click();
+  await pressButton(page, 'Call');
 
   await expect(page.getByRole('dialog')).toContainText('tel:+79123456789');
 });

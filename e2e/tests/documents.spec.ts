@@ -1,15 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { createPdf } from '@realtor/server/test/factories/uploads';
 import { chooseFiles } from '../support/choose-files.ts';
+import { findRequestId } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
+import { getButton, pressButton } from '../support/locators.ts';
 import { dropRequests } from '../support/network-faults.ts';
 
 test.beforeEach(async ({ page, backend }) => {
-  const { id } = await backend.database
-    .selectFrom('clientRequests')
-    .select('id')
-    .where('clientName', '=', 'Maria Kuznetsova')
-    .executeTakeFirstOrThrow();
+  const id = await findRequestId(backend, 'Maria Kuznetsova');
   await signIn(page);
   await navigateTo(page, `/requests/${id}?tab=documents`);
 });
@@ -22,8 +20,8 @@ async function openDocument(page, name) {
 
 test('an uploaded document opens with the same name and content', async ({ page }) => {
   const file = { name: 'Договор №5.pdf', mimeType: 'application/pdf', buffer: createPdf(300_000) };
-  await page.getByRole('button', { name: 'Add a document' }).click();
-  await chooseFiles(page.getByRole('button', { name: 'Choose a file' }), file);
+  await pressButton(page, 'Add a document');
+  await chooseFiles(getButton(page, 'Choose a file'), file);
 
   const download = await openDocument(page, file.name);
 
@@ -31,14 +29,23 @@ test('an uploaded document opens with the same name and content', async ({ page 
   expect((await readFile(await download.path())).equals(file.buffer)).toBe(true);
 });
 
-test('an opened document opens again offline, until sign-out erases it', async ({ page }) => {
+test('an opened document opens again offline', async ({ page }) => {
   await openDocument(page, 'Agency agreement');
   await dropRequests(page);
 
-  expect((await openDocument(page, 'Agency agreement')).suggestedFilename()).toBe('Agency agreement.pdf');
+  const download = await openDocument(page, 'Agency agreement');
+
+  expect(download.suggestedFilename()).toBe('Agency agreement.pdf');
+});
+
+test('sign-out erases an opened document', async ({ page }) => {
+  const listCaches = () => page.evaluate(() => caches.keys());
+  await openDocument(page, 'Agency agreement');
+  expect(await listCaches()).not.toEqual([]);
 
   await navigateTo(page, '/settings');
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect.poll(() => page.evaluate(() => caches.keys())).toEqual([]);
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+
+  await expect.poll(listCaches).toEqual([]);
 });

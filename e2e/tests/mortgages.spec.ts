@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/locators.ts';
 import { dropRequests, holdRequests } from '../support/network-faults.ts';
 
 async function openCalculator(page: Page) {
@@ -23,8 +24,8 @@ async function fillApplicationForm(page: Page) {
   await openCalculator(page);
   await enterTerms(page);
   await getStandardProgram(page).click();
-  await page.getByRole('button', { name: 'Apply' }).click();
-  await page.getByRole('button', { name: /^Client:/ }).click();
+  await pressButton(page, 'Apply');
+  await pressButton(page, /^Client:/);
   await page.getByRole('radio', { name: 'Daria Belova' }).click();
 }
 
@@ -64,16 +65,16 @@ test("a broker approves an application, and the agent's open screen shows it", a
   openDevice,
 }) => {
   await fillApplicationForm(page);
-  await page.getByRole('button', { name: 'Send to a broker' }).click();
+  await pressButton(page, 'Send to a broker');
   await expect(page.getByText('Waiting for a broker')).toBeVisible();
 
   const brokerPage = await openDevice();
   await signIn(brokerPage, 'broker');
   await brokerPage.getByRole('tab', { name: 'Requests' }).click();
   await brokerPage.getByRole('button', { name: 'Daria Belova' }).click();
-  await brokerPage.getByRole('button', { name: 'Approve', exact: true }).click();
+  await pressButton(brokerPage, 'Approve');
   await brokerPage.getByRole('textbox', { name: 'Note' }).fill('Valid for 90 days');
-  await brokerPage.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+  await pressButton(brokerPage.getByRole('dialog'), 'Approve');
 
   await expect(page.getByText('Approved by Irina Alekseeva')).toBeVisible();
   await expect(page.getByText('Valid for 90 days')).toBeVisible();
@@ -85,7 +86,7 @@ test('an application at an outdated rate is refused, and the form shows the new 
 }) => {
   await fillApplicationForm(page);
   const releaseRequests = await holdRequests(page, /^\/mortgage-applications$/);
-  await page.getByRole('button', { name: 'Send to a broker' }).click();
+  await pressButton(page, 'Send to a broker');
 
   await backend.database.updateTable('mortgagePrograms').set({ rate: 14 }).execute();
   await releaseRequests();

@@ -3,20 +3,17 @@ import { createRotatedPhotoWithGps } from '@realtor/server/test/factories/upload
 import sharp from 'sharp';
 import { chooseFiles, getDemoImagePath } from '../support/choose-files.ts';
 import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
+import { getButton, pressButton } from '../support/locators.ts';
 import { dropRequests } from '../support/network-faults.ts';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openEditor(page, address) {
   await signIn(page);
   await navigateTo(page, '/my-properties');
-  await getButton(page, `Edit ${address}`).click();
+  await pressButton(page, `Edit ${address}`);
 }
 
 async function addPhotos(page, files) {
-  await getButton(page, 'Add photos').click();
+  await pressButton(page, 'Add photos');
   await chooseFiles(getButton(page, 'Choose from library'), files);
 }
 
@@ -55,8 +52,8 @@ test('acceptance check 10: a 6000 px photo is stored at 2048 px and can be set a
   expect(await sharp(photoPaths.at(-1)).metadata()).toMatchObject({ width: 2048, height: 1365 });
 
   await expect(page.getByRole('progressbar')).toBeHidden();
-  await getButton(page, `Photo ${photoPaths.length}`).click();
-  await getButton(page, 'Set as main').click();
+  await pressButton(page, `Photo ${photoPaths.length}`);
+  await pressButton(page, 'Set as main');
 
   await expect.poll(async () => (await listPhotoPaths(backend, '10 Efremova St'))[0]).toBe(photoPaths.at(-1));
 });
@@ -79,7 +76,7 @@ test('a failed upload stays in the grid until Retry sends it', async ({ page, ba
   await expect(page.getByText('Upload failed')).toBeVisible();
 
   await restoreNetwork();
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
 
   await expect(getButton(page, 'Photo 1, Main')).toBeVisible();
   expect(await listPhotoPaths(backend, '9 Mytnaya St')).toHaveLength(1);
@@ -107,15 +104,15 @@ test('a colleague finds a new listing with its photos in Search', async ({ page,
   await signIn(page, 'new-agent');
   await navigateTo(page, '/my-properties');
   await expect(page.getByText('No properties yet')).toBeVisible();
-  await getButton(page, 'Add a property').click();
+  await pressButton(page, 'Add a property');
   await addPhotos(page, ['photos/living-room-01.jpg', 'photos/kitchen-01.jpg'].map(getDemoImagePath));
   const fields = { Price: '2 942 775 500 ₽', Rooms: '2', Area: '54,3', Address: '77 Testovaya St' };
   for (const [name, text] of Object.entries(fields)) {
     await page.getByRole('textbox', { name, exact: true }).fill(text);
   }
-  await getButton(page, 'District: Choose').click();
+  await pressButton(page, 'District: Choose');
   await page.getByRole('radio', { name: 'Arbat' }).click();
-  await getButton(page, 'Publish').click();
+  await pressButton(page, 'Publish');
   await expect(page.getByText('2 of 20 · hold to reorder')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Edit property' })).toBeVisible();
   await expect(page.getByText(/^(Waiting|\d+%)$/)).toHaveCount(0);
@@ -140,7 +137,7 @@ test('a listing made from a sell request is linked to it', async ({ page, backen
   await expect(page.getByRole('textbox', { name: 'Address', exact: true })).toHaveValue(address);
 
   await page.getByRole('textbox', { name: 'Area', exact: true }).fill('82.6');
-  await getButton(page, 'Publish').click();
+  await pressButton(page, 'Publish');
 
   await expect(page.getByText('Listing published')).toBeVisible();
   const { propertyId } = await requestQuery.executeTakeFirstOrThrow();

@@ -1,18 +1,10 @@
-import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
+import { findRequestId, transferToColleague, updateRequest } from '../support/demo-records.ts';
+import { expect, navigateTo, signIn, submitSignInForm, test } from '../support/fixtures.ts';
+import { getButton, getVisibleText, pressButton } from '../support/locators.ts';
 import { dropRequests, holdRequests } from '../support/network-faults.ts';
-import {
-  addComment,
-  editNotes,
-  enterReadOnlyMode,
-  findRequestId,
-  submitSignInForm,
-  waitUntilSynced,
-} from '../support/offline-actions.ts';
+import { addComment, editNotes, enterReadOnlyMode, waitUntilSynced } from '../support/offline-actions.ts';
 
 const COMMENT = 'Liked the courtyard. Wants a second viewing.';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getVisibleText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function openSyncedRequest(page, backend) {
   const requestId = await findRequestId(backend, 'Maria Kuznetsova');
@@ -68,7 +60,7 @@ test("a cold start with the API's origin blocked shows requests, comments and sh
   await page.getByRole('tab', { name: 'Showings' }).click();
   await expect(getVisibleText(page, '11 Usacheva St').first()).toBeVisible();
   await page.getByRole('tab', { name: 'Requests' }).click();
-  await page.getByRole('button', { name: /^Maria Kuznetsova.*№/ }).click();
+  await pressButton(page, /^Maria Kuznetsova.*№/);
   await expect(page.getByText(syncedComment.text)).toBeVisible();
   await expect(page.getByText(`YouPending${COMMENT}`)).toBeVisible();
 });
@@ -81,25 +73,17 @@ test('a comment on a request that was transferred meanwhile can be copied and di
   const requestId = await openSyncedRequest(page, backend);
   await page.context().setOffline(true);
   await addComment(page, COMMENT);
-  await getButton(page, 'Offline · 1 change waiting').click();
-  const colleagueId = backend.database
-    .selectFrom('staff')
-    .select('id')
-    .where('email', '=', 'colleague@example.com');
-  await backend.database
-    .updateTable('clientRequests')
-    .set({ ownerId: colleagueId })
-    .where('id', '=', requestId)
-    .execute();
+  await pressButton(page, 'Offline · 1 change waiting');
+  await transferToColleague(backend, requestId);
 
   await page.context().setOffline(false);
 
   await expect(page.getByText('This was handed to a colleague or removed')).toBeVisible();
-  await getButton(page, 'Copy text').click();
+  await pressButton(page, 'Copy text');
   await expect(page.getByText('Text copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(COMMENT);
-  await getButton(page, 'Discard').click();
-  await getButton(page.getByRole('dialog'), 'Discard').click();
+  await pressButton(page, 'Discard');
+  await pressButton(page.getByRole('dialog'), 'Discard');
   await expect(page.getByText('Everything is synced')).toBeVisible();
 });
 
@@ -132,8 +116,8 @@ test('an ended session reads the cache while the backend is unreachable, and kee
 
   await page.getByRole('tab', { name: 'Requests' }).click();
   await expect(page.getByRole('tab', { name: 'Active 12' })).toBeVisible();
-  await getButton(page, 'Read-only mode · 1 change waiting').click();
-  await getButton(page, 'Sign in').click();
+  await pressButton(page, 'Read-only mode · 1 change waiting');
+  await pressButton(page, 'Sign in');
   await restoreComments();
   await page.context().setOffline(false);
   await submitSignInForm(page, 'agent');
@@ -149,17 +133,13 @@ test('after a sign-out in the middle of a pull, the next user sees and sends not
   await addComment(page, COMMENT);
   const releaseBatch = await holdRequests(page, /client-requests\/batch$/);
   const heldBatch = page.waitForRequest(/client-requests\/batch$/);
-  await backend.database
-    .updateTable('clientRequests')
-    .set({ notes: 'Changed' })
-    .where('id', '=', requestId)
-    .execute();
+  await updateRequest(backend, requestId, { notes: 'Changed' });
   await heldBatch;
 
   await navigateTo(page, '/settings');
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'Sign out');
   await expect(page.getByText('1 change has not been sent and will be lost.')).toBeVisible();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await pressButton(page.getByRole('dialog'), 'Sign out');
   await restoreComments();
   await submitSignInForm(page, 'new-agent');
   await page.getByRole('tab', { name: 'Requests' }).click();

@@ -1,9 +1,10 @@
+import { deactivateColleague } from '../support/demo-records.ts';
 import { expect, signIn, test } from '../support/fixtures.ts';
+import { getButton, pressButton } from '../support/locators.ts';
 import { dropRequests } from '../support/network-faults.ts';
 
 const DAY_MS = 86_400_000;
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getCard = (page, clientName) => page.getByRole('button', { name: new RegExp(`^${clientName}.*№`) });
 const openGroup = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 
@@ -23,27 +24,27 @@ async function openRequest(page, clientName) {
 }
 
 async function pickMenuAction(page, name) {
-  await getButton(page, 'More actions').click();
-  await getButton(page, name).click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, name);
 }
 
 test('acceptance check 1: the first request of an empty account is active with number 1', async ({
   page,
 }) => {
   await openRequestsTab(page, 'new-agent');
-  await getButton(page, 'Create a request').click();
+  await pressButton(page, 'Create a request');
 
   await page.getByRole('textbox', { name: 'Client name' }).fill('Ilya Smirnov');
   await page.getByRole('textbox', { name: 'Phone' }).fill('8 (912) 345-67-89');
-  await getButton(page, 'Create request').click();
+  await pressButton(page, 'Create request');
   await expect(page.getByRole('heading', { name: 'Request № 1' })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('tab', { name: 'Active 1', selected: true })).toBeVisible();
   await expect(getCard(page, 'Ilya Smirnov')).toContainText(/№\s1Buy/);
 
   await test.step('the next form is blank', async () => {
-    await getButton(page, 'New request').click();
+    await pressButton(page, 'New request');
     await expect(page.getByRole('textbox', { name: 'Client name' })).toHaveValue('');
   });
 });
@@ -51,16 +52,16 @@ test('acceptance check 1: the first request of an empty account is active with n
 test('acceptance check 2: postponing refuses yesterday and accepts tomorrow', async ({ page }) => {
   await openRequest(page, 'Maria Kuznetsova');
   await pickMenuAction(page, 'Postpone');
-  await getButton(page, 'Postpone until: Choose').click();
+  await pressButton(page, 'Postpone until: Choose');
   const dateInput = page.getByRole('textbox', { name: 'Postpone until' });
 
   await dateInput.fill(formatDateInDays(-1));
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(page.getByText('Pick today or a later date')).toBeVisible();
 
   await dateInput.fill(formatDateInDays(1));
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('tab', { name: 'Active 11' })).toBeVisible();
   await openGroup(page, 'Postponed');
@@ -73,8 +74,8 @@ test('acceptance check 3: refusing needs a reason, and closes the request for ed
   await expect(getButton(page, 'Save')).toBeDisabled();
 
   await page.getByRole('radio', { name: 'Went to another agency' }).click();
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
   await openGroup(page, 'Closed');
   await expect(getCard(page, 'Maria Kuznetsova')).toContainText('Refused · Went to another agency');
   await getCard(page, 'Maria Kuznetsova').click();
@@ -96,7 +97,7 @@ test("acceptance check 4: a transferred request moves to the colleague's list", 
   await pickMenuAction(page, 'Transfer');
   await page.getByRole('searchbox', { name: 'Name or department' }).fill('olga');
   await page.getByRole('radio', { name: 'Olga Sokolova' }).click();
-  await getButton(page, 'Transfer to Olga Sokolova').click();
+  await pressButton(page, 'Transfer to Olga Sokolova');
 
   await expect(page.getByRole('tab', { name: 'Active 11' })).toBeVisible();
   await expect(getCard(page, 'Maria Kuznetsova')).toBeHidden();
@@ -105,19 +106,15 @@ test("acceptance check 4: a transferred request moves to the colleague's list", 
 });
 
 test("a manager transfers a departed agent's request", async ({ page, backend }) => {
-  await backend.database
-    .updateTable('staff')
-    .set({ isActive: false })
-    .where('email', '=', 'colleague@example.com')
-    .execute();
+  await deactivateColleague(backend);
   await openRequestsTab(page, 'manager');
-  await getButton(page, 'Clients').click();
+  await pressButton(page, 'Clients');
   await page.getByRole('checkbox', { name: 'Former staff' }).click();
   await getCard(page, 'Svetlana Gracheva').click();
 
-  await getButton(page, 'Transfer').click();
+  await pressButton(page, 'Transfer');
   await page.getByRole('radio', { name: 'Anna Petrova' }).click();
-  await getButton(page, 'Transfer to Anna Petrova').click();
+  await pressButton(page, 'Transfer to Anna Petrova');
 
   await expect(page.getByText('Transferred from Olga Sokolova to Anna Petrova')).toBeVisible();
 });
@@ -139,15 +136,13 @@ test('a follow-up that was set offline appears under Today on its day', async ({
   await dropRequests(page);
   await pickMenuAction(page, 'Set a follow-up');
   await page.getByRole('textbox', { name: 'Next step' }).fill('Ask about the school');
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('button', { name: /^Ask about the school.*Tomorrow, 10:00/ })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Save');
+  await expect(getButton(page, /^Ask about the school.*Tomorrow, 10:00/)).toBeVisible();
+  await pressButton(page, 'Back');
 
   await page.clock.fastForward(DAY_MS);
 
-  await expect(
-    page.getByRole('button', { name: /^Ask about the school.*Today, 10:00.*Maria/ }),
-  ).toBeVisible();
+  await expect(getButton(page, /^Ask about the school.*Today, 10:00.*Maria/)).toBeVisible();
 });
 
 test('a resumed request can be marked as done', async ({ page }) => {

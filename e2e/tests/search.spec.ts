@@ -1,4 +1,6 @@
+import { findRequestId } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
+import { getButton, pressButton } from '../support/locators.ts';
 import { dropRequests } from '../support/network-faults.ts';
 
 function countActiveFlatsForSale({ database }, rooms) {
@@ -21,8 +23,8 @@ test('acceptance check 7: rerunning a search from History returns the same count
   await page.getByRole('button', { name: `Find · ${expectedCount}` }).click();
   await expect(resultsHeading).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'History' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'History');
   await page.getByRole('button', { name: new RegExp(`2 rooms.*${expectedCount} properties`) }).click();
 
   await expect(resultsHeading).toBeVisible();
@@ -33,26 +35,26 @@ test('an agent searches, opens a listing and its development, and shares a link 
   openDevice,
 }) => {
   await signIn(page, 'new-agent');
-  await page.getByRole('button', { name: /^District/ }).click();
+  await pressButton(page, /^District/);
   await page.getByRole('searchbox', { name: 'District name' }).fill('KHAM');
   await page.getByRole('checkbox', { name: 'Khamovniki' }).click();
   await page.getByRole('button', { name: 'Done · 1' }).click();
   await page.getByRole('switch', { name: 'New-build only' }).click();
-  await page.getByRole('button', { name: /^Find/ }).click();
+  await pressButton(page, /^Find/);
 
   await page
     .getByRole('button', { name: /11 Usacheva St/ })
     .first()
     .click();
-  await page.getByRole('button', { name: /River Park/ }).click();
+  await pressButton(page, /River Park/);
   await page
     .getByRole('button', { name: /^Floor .* Available, / })
     .first()
     .click();
   const price = await page.getByRole('heading', { name: /₽/ }).textContent();
-  await page.getByRole('button', { name: 'Add to selection' }).click();
+  await pressButton(page, 'Add to selection');
   await page.getByRole('button', { name: 'Selection (1)' }).click();
-  await page.getByRole('button', { name: /messenger/i }).click();
+  await pressButton(page, /messenger/i);
   const [link] = (await page.getByRole('dialog').innerText()).match(/http\S+/);
 
   const clientPage = await openDevice();
@@ -66,7 +68,7 @@ test('scrolling the results shows no listing twice when one is added meanwhile',
 }) => {
   await signIn(page);
   await navigateTo(page, '/results?dealType=sale&type=flat');
-  const cards = page.getByRole('button', { name: /₽\/m²/ });
+  const cards = getButton(page, /₽\/m²/);
   await expect(cards.first()).toBeVisible();
   await backend.database
     .updateTable('properties')
@@ -91,11 +93,11 @@ test('scrolling the results shows no listing twice when one is added meanwhile',
 test('a listing that was opened once opens again after a restart with no connection', async ({ page }) => {
   await signIn(page);
   await page.getByRole('searchbox').fill('10 efremova');
-  await page.getByRole('button', { name: /10 Efremova St/ }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'History' }).click();
+  await pressButton(page, /10 Efremova St/);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'History');
   await page.getByRole('tab', { name: 'Opened listings' }).click();
-  const savedListing = page.getByRole('button', { name: /10 Efremova St/ });
+  const savedListing = getButton(page, /10 Efremova St/);
   await expect(savedListing).toBeVisible();
 
   await dropRequests(page);
@@ -111,21 +113,17 @@ test("changing the filter of a request's matches keeps that request, and Back re
   page,
   backend,
 }) => {
-  const request = await backend.database
-    .selectFrom('clientRequests')
-    .select('id')
-    .where('clientName', '=', 'Maria Kuznetsova')
-    .executeTakeFirstOrThrow();
+  const requestId = await findRequestId(backend, 'Maria Kuznetsova');
   await signIn(page);
-  await navigateTo(page, `/requests/${request.id}`);
-  await page.getByRole('button', { name: /match/i }).first().click();
+  await navigateTo(page, `/requests/${requestId}`);
+  await getButton(page, /match/i).first().click();
 
   await page.getByRole('button', { name: 'Change the filter' }).click();
   await page.getByRole('checkbox', { name: '3', exact: true }).click();
-  await page.getByRole('button', { name: /^Find/ }).click();
+  await pressButton(page, /^Find/);
 
-  await expect(page.getByRole('button', { name: '2 rooms', exact: true })).toBeVisible();
+  await expect(getButton(page, '2 rooms')).toBeVisible();
   await expect(page.getByText('For Maria Kuznetsova').first()).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page).toHaveURL(new RegExp(`/requests/${request.id}`));
+  await pressButton(page, 'Back');
+  await expect(page).toHaveURL(new RegExp(`/requests/${requestId}`));
 });

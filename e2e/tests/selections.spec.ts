@@ -1,14 +1,12 @@
+import { findRequestId } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
-import { extractLink, findRequestId, pressSelectionBar, selectListings } from '../support/selections.ts';
+import { getButton, pressButton } from '../support/locators.ts';
+import { extractLink, pressSelectionBar, selectListings } from '../support/selections.ts';
 
 const MARIA_EMAIL = 'maria.kuznetsova@example.com';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function getDraftRows(page) {
-  return page.getByRole('button', { name: /^Remove from selection/ });
+  return getButton(page, /^Remove from selection/);
 }
 
 async function openRequest(page, backend, clientName) {
@@ -64,7 +62,7 @@ test('a draft that was moved to a client survives a restart', async ({ page }) =
 
   await expect(getDraftRows(page)).toHaveCount(2);
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Two to start with');
-  await expect(page.getByRole('button', { name: /^Client: Maria Kuznetsova/ })).toBeVisible();
+  await expect(getButton(page, /^Client: Maria Kuznetsova/)).toBeVisible();
 });
 
 test("a draft joins a client's existing draft after a question", async ({ page, backend }) => {

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from '../support/fixtures.ts';
+import { getButton, pressButton } from '../support/locators.ts';
 import { dropRequests } from '../support/network-faults.ts';
 import { pickShowingStart } from '../support/showing-form.ts';
 
 const MINUTE_MS = 60_000;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Puts the page's clock on a whole minute, and returns a function that gives the time some minutes after it. */
 async function installClock(page: Page) {
@@ -18,7 +15,7 @@ async function installClock(page: Page) {
 
 async function openNewShowing(page: Page) {
   await page.getByRole('tab', { name: 'Showings' }).click();
-  await getButton(page, 'New showing').click();
+  await pressButton(page, 'New showing');
 }
 
 test('acceptance check 8: a showing 70 minutes ahead reminds 10 minutes later', async ({ page }) => {
@@ -29,9 +26,9 @@ test('acceptance check 8: a showing 70 minutes ahead reminds 10 minutes later', 
   await page.getByRole('textbox', { name: 'Address' }).fill('8 Lesnaya St');
   await pickShowingStart(page, getTimeAfter(70));
   await expect(page.getByRole('radio', { name: '1 h' })).toBeChecked();
-  await getButton(page, 'Book showing').click();
+  await pressButton(page, 'Book showing');
   await expect(getButton(page, 'Share confirmation')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await page.clock.pauseAt(getTimeAfter(9.9));
   await page.clock.runFor(5000);
@@ -57,22 +54,22 @@ test('a showing and its result that were saved offline survive a restart and rea
   const restoreNetwork = await dropRequests(page);
 
   await openNewShowing(page);
-  await getButton(page, /^Client/).click();
+  await pressButton(page, /^Client/);
   await page.getByRole('radio', { name: /Kirill Yermakov/ }).click();
-  await getButton(page, /^Property/).click();
+  await pressButton(page, /^Property/);
   await page.getByRole('searchbox', { name: 'Address, number or metro' }).fill('efremova 10');
-  await getButton(page, /^10 Efremova St/).click();
+  await pressButton(page, /^10 Efremova St/);
   await pickShowingStart(page, getTimeAfter(20));
-  await getButton(page, 'Book showing').click();
+  await pressButton(page, 'Book showing');
   await expect(getButton(page, 'Call Seller')).toBeVisible();
 
   await page.clock.fastForward(30 * MINUTE_MS);
   backend.advanceClock(30 * MINUTE_MS);
-  await getButton(page, 'Record result').click();
+  await pressButton(page, 'Record result');
   await page.getByRole('radio', { name: 'Offer made' }).click();
   await page.getByRole('textbox', { name: 'Comment' }).fill('Offers 14.5M');
-  await getButton(page, 'Save result').click();
-  await getButton(page, 'Not now').click();
+  await pressButton(page, 'Save result');
+  await pressButton(page, 'Not now');
   await page.reload();
   await expect(page.getByText('Offers 14.5M')).toBeVisible();
   await expect(page.getByText('Pending')).toBeVisible();
@@ -91,8 +88,8 @@ test('a showing and its result that were saved offline survive a restart and rea
 test("a colleague's comment arrives live as an update that opens its request", async ({ page, backend }) => {
   await signIn(page);
   await page.getByRole('tab', { name: 'Requests' }).click();
-  await getButton(page, /^Updates, \d+ unread/).click();
-  await getButton(page, 'Mark all as read').click();
+  await pressButton(page, /^Updates, \d+ unread/);
+  await pressButton(page, 'Mark all as read');
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(0);
 
   const { database } = backend;
@@ -105,21 +102,21 @@ test("a colleague's comment arrives live as an update that opens its request", a
     })
     .execute();
 
-  await getButton(page, /Bring two copies of the agreement.*Unread/).click();
+  await pressButton(page, /Bring two copies of the agreement.*Unread/);
   await expect(page.getByRole('heading', { name: /127/ })).toBeVisible();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(getButton(page, 'Updates')).toBeVisible();
 });
 
 test('a recorded result offers a follow-up on its request', async ({ page }) => {
   await signIn(page);
   await page.getByRole('tab', { name: 'Showings' }).click();
-  await getButton(page, 'Record result').click();
+  await pressButton(page, 'Record result');
   await page.getByRole('radio', { name: 'Liked', exact: true }).click();
-  await getButton(page, 'Save result').click();
+  await pressButton(page, 'Save result');
 
-  await getButton(page, 'Set a follow-up').click();
+  await pressButton(page, 'Set a follow-up');
 
   await expect(page).toHaveURL(/\/requests\/.+\/follow-up$/);
   await expect(page.getByText('In 3 days')).toBeVisible();
