@@ -13,7 +13,7 @@ test('acceptance check 11: the Favourites filter shows only starred contacts', a
   await page.getByRole('checkbox', { name: 'Favourite: Irina Alekseeva' }).click();
   await page.getByRole('radio', { name: 'Favourites' }).click();
 
-  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expect(page.getByRole('checkbox', { name: /^Favourite:/ })).toHaveCount(1);
   await expect(page.getByRole('checkbox', { name: 'Favourite: Irina Alekseeva' })).toBeChecked();
 });
 
