@@ -127,6 +127,12 @@ test('other requests and their forms', async ({ page, capture, openRequest, loca
   await capture('24-form-edit');
   await openRequest('Leonid Yudin');
   await capture('25-detail-closed');
+  await openRequest('Andrei Voronin');
+  await pressControl('button', /^More actions/, /^Другие действия/);
+  await pressControl('button', /^Mark as done/, /сделк/);
+  await page.getByRole('dialog', { name: /\?$/ }).getByRole('button').last().click();
+  await expect(page.getByText(/still scheduled|назначенный показ/)).toBeVisible();
+  await capture('25-detail-closed-with-showing');
   await openRequest('Leonid Yudin', '/edit');
   await capture('26-form-closed');
 
