@@ -9,15 +9,16 @@ function serializeRequest(request: FastifyRequest): object {
 
 /** Omits the message of errors from PostgreSQL and SMTP, which can quote row values and addresses. */
 function serializeError(error: unknown): object {
+  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
+  // pg-boss reports a worker's error as a plain copy of its fields.
   if (!(error instanceof Error)) {
-    return { type: typeof error };
+    return { type: typeof error, code };
   }
   const frames = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
   if (error instanceof pg.DatabaseError) {
-    const { code, table, column, constraint, routine } = error;
+    const { table, column, constraint, routine } = error;
     return { type: 'DatabaseError', code, table, column, constraint, routine, frames };
   }
-  const code = 'code' in error ? error.code : undefined;
   return { type: error.name, code, message: 'responseCode' in error ? undefined : error.message, frames };
 }
 
