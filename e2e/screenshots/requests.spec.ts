@@ -1,4 +1,9 @@
-import { deactivateColleague, findRequestId } from '../support/demo-records.ts';
+import {
+  deactivateColleague,
+  findRequestId,
+  transferToColleague,
+  updateRequest,
+} from '../support/demo-records.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
 import { test as base } from '../support/screenshot-fixtures.ts';
@@ -101,7 +106,7 @@ test('request detail and its sheets', async ({ page, capture, openRequest, press
   await pressControl('button', /^Transfer/, /^Передать/);
   await page.getByRole('radio', { name: 'Alina Frolova' }).click();
   await capture('18-transfer');
-  await press('Back', 'Назад');
+  await pressControl('button', /^Back/, /^Назад/);
 
   await pressControl('tab', /^Selections/, /^Подборки/);
   await capture('19-detail-selections');
@@ -173,4 +178,21 @@ test("a manager's view", async ({ page, capture, backend, localize, getButton, p
   await retryButton.click();
   await expect(page.getByText(localize('need a connection', 'нужна связь'))).toBeVisible();
   await capture('35-agency-offline');
+});
+
+test('a comment that can no longer be sent', async ({ page, capture, backend, getButton, localize }) => {
+  const requestId = await findRequestId(backend, 'Maria Kuznetsova');
+  await signIn(page);
+  await navigateTo(page, `/requests/${requestId}`);
+  await page
+    .getByRole('textbox', { name: localize('Add a comment', 'Добавить комментарий') })
+    .fill('She can view on Saturday after 14:00, and asks whether the parking space is included.');
+
+  await updateRequest(backend, requestId, { status: 'done' });
+  await expect(getButton('Copy text', 'Копировать текст')).toBeVisible();
+  await capture('36-unsent-comment-closed');
+
+  await transferToColleague(backend, requestId);
+  await expect(getButton('Go back', 'Вернуться')).toBeVisible();
+  await capture('37-unsent-comment-transferred');
 });

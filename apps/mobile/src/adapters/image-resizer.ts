@@ -1,4 +1,4 @@
-export interface ResizeOptions {
+interface ResizeOptions {
   maxSidePx: number;
   contentType: 'image/jpeg' | 'image/png';
   /** From 0 to 1. PNG ignores it. */

@@ -44,7 +44,7 @@ export interface DescriptionContext {
   getDistrictNames: (districtIds: readonly number[]) => string[];
 }
 
-export interface MutationRules<Item, Change extends Mutation> {
+interface MutationRules<Item, Change extends Mutation> {
   /** Each endpoint accepts `queuedFields` and returns a `MutationReply`. */
   getEndpoint(change: Change): Endpoint;
   /**

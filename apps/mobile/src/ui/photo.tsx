@@ -14,19 +14,21 @@ interface PhotoProps {
   size?: 'card' | 'full';
   thumbhash?: string | null;
   contentFit?: 'cover' | 'contain';
-  /** Leave out for a photo that only decorates a labelled row. */
-  label?: string;
+
   /** Must give the photo its dimensions. */
   style: StyleProp<ViewStyle>;
 }
 
-/** Fades in from its thumbhash. A placeholder shows when there is no photo or it cannot be loaded. */
+/**
+ * Decorative: its parent carries the label. It fades in from its thumbhash.
+ * A placeholder shows when there is no photo or it cannot be loaded.
+ */
 export function Photo({
   image,
   size = 'card',
   thumbhash,
   contentFit = 'cover',
-  label = '',
+
   style,
 }: PhotoProps): ReactNode {
   const styles = useStyles();
@@ -41,7 +43,7 @@ export function Photo({
           placeholderContentFit={contentFit}
           contentFit={contentFit}
           transition={FADE_DURATION_MS}
-          accessibilityLabel={label}
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       )}

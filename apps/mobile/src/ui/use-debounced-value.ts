@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 
-/** Returns `value` once it has kept its identity for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs = 250): Value {
+const DEBOUNCE_DELAY_MS = 250;
+
+/** Returns `value` once it has kept its identity for `DEBOUNCE_DELAY_MS`. */
+export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
   return debouncedValue;
 }

@@ -1,4 +1,5 @@
 import type { SqliteDatabase, SqlValue } from '../../src/adapters/sqlite.ts';
+import { SerialExecutor } from '../../src/offline/serial-executor.ts';
 
 interface SynchronousEngine {
   execute: (statement: string, parameters: SqlValue[]) => unknown[];
@@ -8,7 +9,7 @@ interface SynchronousEngine {
 
 /** Gives a synchronous SQLite engine the transaction queue that op-sqlite has on the phone. */
 export function createSerialDatabase({ execute, persist }: SynchronousEngine): SqliteDatabase {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const executor = new SerialExecutor();
   let isClosed = false;
 
   async function query<Row>(statement: string, parameters: SqlValue[] = []): Promise<Row[]> {
@@ -19,16 +20,10 @@ export function createSerialDatabase({ execute, persist }: SynchronousEngine): S
     return execute(statement, parameters) as Row[];
   }
 
-  function enqueue(run: () => Promise<void>): Promise<void> {
-    const result = queueTail.then(run);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
-
   return {
     query,
     transaction: (run) =>
-      enqueue(async () => {
+      executor.run(async () => {
         await query('BEGIN');
         try {
           await run({ query });
@@ -40,7 +35,7 @@ export function createSerialDatabase({ execute, persist }: SynchronousEngine): S
         await persist?.();
       }),
     close: () =>
-      enqueue(async () => {
+      executor.run(async () => {
         isClosed = true;
       }),
   };

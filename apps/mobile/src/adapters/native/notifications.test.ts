@@ -21,10 +21,18 @@ function createResponse(url: string) {
 
 beforeEach(() => jest.resetAllMocks());
 
-test('schedules a date trigger on the high-importance channel', async () => {
+test('creates a high-importance channel', async () => {
+  await createNativeNotifications().configureChannel('Reminders');
+
+  expect(library.setNotificationChannelAsync).toHaveBeenCalledWith('reminders', {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+});
+
+test('schedules a date trigger on the reminders channel', async () => {
   const dueAt = new Date('2027-01-11T10:10:00Z');
 
-  await createNativeNotifications().configureChannel('Reminders');
   await createNativeNotifications().scheduleReminder({
     id: 'first',
     dueAt,
@@ -33,10 +41,6 @@ test('schedules a date trigger on the high-importance channel', async () => {
     url: '/showings/1',
   });
 
-  expect(library.setNotificationChannelAsync).toHaveBeenCalledWith('reminders', {
-    name: 'Reminders',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'first',
     content: { title: 'Title', body: 'Body', data: { url: '/showings/1' }, sound: 'default' },

@@ -5,6 +5,7 @@ import { createContext } from 'react';
 import type { Adapters } from '../../adapters/adapters.ts';
 import type { SqliteDatabase } from '../../adapters/sqlite.ts';
 import { deleteValue, readValue, writeValue } from '../../offline/key-values.ts';
+import { SerialExecutor } from '../../offline/serial-executor.ts';
 import { useRequiredContext } from '../../required-context.ts';
 
 const HASH_KEY = 'caller-id-hash';
@@ -18,7 +19,7 @@ export class CallerIdStore {
   hasFailed = false;
   readonly #adapters: Pick<Adapters, 'callerId' | 'hashText'>;
   readonly #deviceDatabase: SqliteDatabase;
-  #queueTail = Promise.resolve();
+  readonly #executor = new SerialExecutor();
 
   constructor(adapters: Pick<Adapters, 'callerId' | 'hashText'>, deviceDatabase: SqliteDatabase) {
     this.#adapters = adapters;
@@ -28,13 +29,12 @@ export class CallerIdStore {
 
   /** Never rejects: a failure sets `hasFailed`. */
   replaceCallers(callers: readonly Caller[]): Promise<void> {
-    this.#queueTail = this.#queueTail
-      .then(() => this.#replaceIfChanged(serializeCallerIdEntries(callers)))
+    return this.#executor
+      .run(() => this.#replaceIfChanged(serializeCallerIdEntries(callers)))
       .then(
         () => this.#setHasFailed(false),
         () => this.#setHasFailed(true),
       );
-    return this.#queueTail;
   }
 
   async #replaceIfChanged(entries: string): Promise<void> {

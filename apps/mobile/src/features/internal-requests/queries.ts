@@ -10,7 +10,11 @@ import {
   type InternalRequestHeader,
   type InternalRequestStatus,
 } from '@realtor/domain/internal-requests/internal-request';
+import { listMyPropertiesEndpoint } from '@realtor/domain/my-properties/endpoints';
+import type { PropertyCard } from '@realtor/domain/properties/property';
+import { lookUpPropertiesEndpoint } from '@realtor/domain/search/endpoints';
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { PROPERTIES_KEY } from '../../api/query-keys.ts';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useLiveTopic } from '../../offline/hooks.ts';
@@ -59,4 +63,20 @@ export function useInternalRequestCounts(): Record<InternalRequestStatus, number
 export function useActiveInternalRequestCount(): number | undefined {
   const counts = useInternalRequestCounts();
   return counts && counts.open + counts.in_progress;
+}
+
+/** Lists the user's own listings, or with a `query` every matching listing unless `isOwnOnly`. */
+export function usePropertyOptions(
+  query: string,
+  isOwnOnly: boolean,
+): UseInfiniteQueryResult<Page<PropertyCard>> {
+  const { api } = useUserScope();
+  return usePagedQuery<Page<PropertyCard>>({
+    queryKey: [...PROPERTIES_KEY, 'internal-request-options', isOwnOnly, query],
+    fetchPage: (offset) =>
+      isOwnOnly || query === ''
+        ? api.call(listMyPropertiesEndpoint, { query, offset })
+        : api.call(lookUpPropertiesEndpoint, { query, offset }),
+    keepsPreviousData: true,
+  });
 }

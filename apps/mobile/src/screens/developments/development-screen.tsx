@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DevelopmentCard } from '../../features/developments/development-summary.tsx';
+import { DevelopmentCard } from '../../features/developments/development-card.tsx';
 import { useDevelopment, useDevelopmentProperties } from '../../features/developments/queries.ts';
 import { UnitBrowser } from '../../features/developments/unit-browser.tsx';
 import { PropertyRow } from '../../features/properties/property-row.tsx';

@@ -11,8 +11,9 @@ import {
   InternalComments,
 } from '../../features/internal-requests/internal-comments.tsx';
 import { InternalRequestSummary } from '../../features/internal-requests/internal-request-summary.tsx';
+import { NextActionButtons } from '../../features/internal-requests/next-action-buttons.tsx';
 import { useInternalRequest } from '../../features/internal-requests/queries.ts';
-import { NextActionButtons, WithdrawButton } from '../../features/internal-requests/request-actions.tsx';
+import { WithdrawButton } from '../../features/internal-requests/withdraw-button.tsx';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { CommentDraftProvider } from '../../ui/comment-draft.tsx';

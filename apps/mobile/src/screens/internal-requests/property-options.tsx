@@ -1,13 +1,7 @@
-import type { Page } from '@realtor/domain/api/pagination';
-import { listMyPropertiesEndpoint } from '@realtor/domain/my-properties/endpoints';
-import type { PropertyCard } from '@realtor/domain/properties/property';
-import { lookUpPropertiesEndpoint } from '@realtor/domain/search/endpoints';
 import Building from 'lucide-react-native/icons/building';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PROPERTIES_KEY } from '../../api/query-keys.ts';
-import { usePagedQuery } from '../../api/use-paged-query.ts';
-import { useUserScope } from '../../api/user-scope.ts';
+import { usePropertyOptions } from '../../features/internal-requests/queries.ts';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NoResultsState } from '../../ui/no-results-state.tsx';
@@ -26,17 +20,11 @@ export function PropertyOptions({
   onPick: (id: string) => void;
 }): ReactNode {
   const { t } = useTranslation('internalRequests');
-  const { api } = useUserScope();
+
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
-  const listings = usePagedQuery<Page<PropertyCard>>({
-    queryKey: [...PROPERTIES_KEY, 'internal-request-options', isOwnOnly, query],
-    fetchPage: (offset) =>
-      isOwnOnly || query === ''
-        ? api.call(listMyPropertiesEndpoint, { query, offset })
-        : api.call(lookUpPropertiesEndpoint, { query, offset }),
-    keepsPreviousData: true,
-  });
+
+  const listings = usePropertyOptions(query, isOwnOnly);
   const emptyState =
     query === '' ? (
       <EmptyState

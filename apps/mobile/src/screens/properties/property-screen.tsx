@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getErrorCode } from '../../api/failures.ts';
-import { DevelopmentRow } from '../../features/developments/development-summary.tsx';
+import { DevelopmentRow } from '../../features/developments/development-row.tsx';
 import { LowestPaymentRow } from '../../features/mortgages/lowest-payment-row.tsx';
 import { DETAIL_HEADER_HEIGHT, DetailHeader } from '../../features/properties/detail-header.tsx';
 import { DetailHeading } from '../../features/properties/detail-heading.tsx';

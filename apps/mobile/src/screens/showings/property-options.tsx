@@ -1,12 +1,9 @@
-import { lookUpPropertiesEndpoint } from '@realtor/domain/search/endpoints';
 import { createChoiceFromCard, type PropertyChoice } from '@realtor/domain/showings/property-choice';
-import { useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PROPERTIES_KEY } from '../../api/query-keys.ts';
-import { useUserScope } from '../../api/user-scope.ts';
+import { usePropertyLookup } from '../../features/showings/queries.ts';
 import { ShowingPropertyRow } from '../../features/showings/showing-property-row.tsx';
 import { useIsOffline } from '../../offline/hooks.ts';
 import { Banner } from '../../ui/banner.tsx';
@@ -19,8 +16,6 @@ import { CardListSkeleton } from '../../ui/skeleton.tsx';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { searchChoices, useKnownProperties } from './use-known-properties.ts';
 
-const LOOKUP_RESULT_COUNT = 50;
-
 interface PropertyOptionsProps {
   requestId: string | null;
   /** Null means that the showing has just an address. */
@@ -30,15 +25,11 @@ interface PropertyOptionsProps {
 /** Lists matching listings from the phone at once, and adds the server's when they arrive. */
 export function PropertyOptions({ requestId, onChoose }: PropertyOptionsProps): ReactNode {
   const { t } = useTranslation('showings');
-  const { api } = useUserScope();
+
   const isOffline = useIsOffline();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
-  const lookup = useQuery({
-    queryKey: [...PROPERTIES_KEY, 'showing-lookup', query],
-    queryFn: () => api.call(lookUpPropertiesEndpoint, { query, limit: LOOKUP_RESULT_COUNT }),
-    enabled: query !== '' && !isOffline,
-  });
+  const lookup = usePropertyLookup(query, query !== '' && !isOffline);
   const knownChoices = searchChoices(useKnownProperties(requestId), query);
   const knownIds = new Set(knownChoices.map(({ id }) => id));
   const foundCards = lookup.data?.items.filter(({ id }) => !knownIds.has(id)) ?? [];

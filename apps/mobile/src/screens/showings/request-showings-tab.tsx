@@ -1,8 +1,5 @@
-import { MAX_PAGE_SIZE } from '@realtor/domain/api/pagination';
 import type { ClientRequest } from '@realtor/domain/client-requests/client-request';
-import { listRequestShowingsEndpoint } from '@realtor/domain/showings/endpoints';
 import { selectCompleted, selectNeedingResult, selectUpcoming } from '@realtor/domain/showings/schedule';
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -10,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
+import { useRemoteShowings } from '../../features/showings/queries.ts';
 import { ShowingCard } from '../../features/showings/showing-card.tsx';
 import { useShowings } from '../../features/showings/use-showings.ts';
 import { Button } from '../../ui/button.tsx';
@@ -30,22 +28,22 @@ export function RequestShowingsTab({
   isReadOnly: boolean;
 }): ReactNode {
   const { t } = useTranslation('showings');
-  const { user, api } = useUserScope();
+  const { user } = useUserScope();
   const now = useNow();
   const cache = useShowings();
   const isOwner = request.owner.id === user.id;
-  const serverList = useQuery({
-    queryKey: ['showings', request.id],
-    queryFn: () => api.call(listRequestShowingsEndpoint, { requestId: request.id, limit: MAX_PAGE_SIZE }),
-    enabled: !isOwner || request.events.some(({ kind }) => kind === 'transferred'),
-  });
+  const serverList = useRemoteShowings(
+    request.id,
+    !isOwner || request.events.some(({ kind }) => kind === 'transferred'),
+  );
   const ownShowings = cache.showings.filter(({ requestId }) => requestId === request.id);
   const ownIds = new Set(ownShowings.map(({ id }) => id));
   const otherShowings = serverList.data?.items.filter(
     ({ id, ownerId }) => ownerId !== user.id && !ownIds.has(id),
   );
   const showings = [...ownShowings, ...(otherShowings ?? [])];
-  const book = (): void => router.push({ pathname: '/showings/new', params: { requestId: request.id } });
+  const openNewShowing = (): void =>
+    router.push({ pathname: '/showings/new', params: { requestId: request.id } });
 
   if (showings.length > 0) {
     return (
@@ -57,7 +55,9 @@ export function RequestShowingsTab({
         ].map((showing) => (
           <ShowingCard key={showing.id} showing={showing} now={now} context="request" />
         ))}
-        {!isReadOnly && <Button variant="secondary" icon={CalendarPlus} label={t('book')} onPress={book} />}
+        {!isReadOnly && (
+          <Button variant="secondary" icon={CalendarPlus} label={t('book')} onPress={openNewShowing} />
+        )}
       </View>
     );
   }
@@ -72,7 +72,7 @@ export function RequestShowingsTab({
       icon={CalendarDays}
       title={t('empty.request.title')}
       message={t('empty.request.message')}
-      action={isReadOnly ? undefined : { label: t('book'), onPress: book }}
+      action={isReadOnly ? undefined : { label: t('book'), onPress: openNewShowing }}
     />
   );
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { Photo } from '../../ui/photo.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/tokens.ts';
@@ -25,7 +24,7 @@ export function DevelopmentCard({ development }: { development: DevelopmentSumma
   ].filter(Boolean);
   return (
     <Card style={styles.card}>
-      <Photo image={photo} style={styles.cardPhoto} />
+      <Photo image={photo} style={styles.photo} />
       <View style={styles.texts}>
         <Text variant="headline">{availableCount === 0 ? t('noneAvailable') : availability}</Text>
         <Text variant="caption" color="textSecondary">
@@ -41,30 +40,9 @@ export function DevelopmentCard({ development }: { development: DevelopmentSumma
   );
 }
 
-/** The link from a listing to its development. */
-export function DevelopmentRow({
-  development,
-  onPress,
-}: {
-  development: DevelopmentSummary;
-  onPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation('developments');
-  const { name, photo, completion, availableCount } = development;
-  const availability = availableCount === 0 ? t('noneAvailable') : t('available', { count: availableCount });
-  return (
-    <ListRow
-      leading={<Photo image={photo} style={styles.rowPhoto} />}
-      title={name}
-      subtitle={completion ? `${completion} · ${availability}` : availability}
-      onPress={onPress}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  cardPhoto: { width: 72, height: 72, borderRadius: RADII.field },
-  rowPhoto: { width: 40, height: 40, borderRadius: 10 },
+  photo: { width: 72, height: 72, borderRadius: RADII.field },
+
   texts: { flex: 1, gap: 2 },
 });
