@@ -45,3 +45,12 @@ test("with nothing planned, the client's reactions are shown", () => {
 test('without a selection either, the last activity is shown', () => {
   expect(getNextStep({ ...request, latestSelection: null }, [], now).kind).toBe('idle');
 });
+
+test('a postponement comes before a showing without a result', () => {
+  const postponedRequest = { ...request, status: 'postponed', postponedUntil: '2027-01-20' } as const;
+
+  expect(getNextStep(postponedRequest, [createShowing('2027-01-10T17:00:00Z')], now)).toEqual({
+    kind: 'postponed',
+    until: '2027-01-20',
+  });
+});

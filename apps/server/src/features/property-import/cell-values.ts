@@ -33,6 +33,7 @@ const STUDIO_NAMES = ['studio', 'студия'];
 const EMPTY_CELL_PATTERN = /^(|[-–—]|#?n\/a|null|nan)$/i;
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b\ufeff]/g;
 const ROUBLE_PATTERN = /[\s₽]|руб\.?|р\.|RU[BR]/gi;
+const AREA_UNIT_PATTERN = /\s*([mм][2²]|кв\.?\s*м\.?|sq\.?\s*m\.?)$/i;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 const DOT_GROUPED_PATTERN = /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
 
@@ -44,6 +45,11 @@ export function cleanCell(text = ''): string {
     .replace(/\s+/g, ' ')
     .trim();
   return EMPTY_CELL_PATTERN.test(cleanText) ? '' : cleanText;
+}
+
+/** Like `cleanCell`, and also drops a trailing unit that means square metres. */
+export function cleanAreaCell(text = ''): string {
+  return cleanCell(text).replace(AREA_UNIT_PATTERN, '');
 }
 
 function findKeyByName(namesByKey: Record<string, string[]>, text: string): string {

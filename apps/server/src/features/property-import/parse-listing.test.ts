@@ -36,6 +36,9 @@ test.each([
   ['54.3', 54.3],
   ['1 200', 1200],
   ['1,200.5', 1200.5],
+  ['54,3 м²', 54.3],
+  ['54.3 m2', 54.3],
+  ['54 кв. м', 54],
 ])('reads the area %s', (area, expected) => {
   expect(parseCells({ area })).toMatchObject({ fields: { area: expected } });
 });
@@ -50,6 +53,8 @@ test.each(['-', 'N/A', 'NULL'])('reads %s as an empty cell', (development) => {
 
 test.each([
   [{ area: '1,200' }, 'area "1,200" is ambiguous'],
+  [{ area: '1,200 m²' }, 'area "1,200" is ambiguous'],
+  [{ area: '12 соток' }, 'area must be a number, not "12 соток"'],
   [{ price: '1,25E+07' }, 'price must be written in full, without an exponent'],
   [{ price: '$100' }, 'price must be a number, not "$100"'],
   [{ price: '0' }, 'price must be from 1 to 999999999999, not "0"'],

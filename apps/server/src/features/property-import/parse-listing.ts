@@ -5,6 +5,7 @@ import {
 import { createRequiredTextSchema, createTextSchema } from '@realtor/domain/validation/field-schemas';
 import { type ArkErrors, type } from 'arktype';
 import {
+  cleanAreaCell,
   cleanCell,
   isAmbiguousNumber,
   parseDealType,
@@ -46,7 +47,7 @@ function convertCells(cells: Cells): Record<keyof ParsedListing['fields'], unkno
     address: cleanCell(cells.address),
     price: parseNumberCell(cleanCell(cells.price)),
     rooms: parseRoomsCell(cleanCell(cells.rooms)),
-    area: parseNumberCell(cleanCell(cells.area)),
+    area: parseNumberCell(cleanAreaCell(cells.area)),
     floor: parseNumberCell(cleanCell(cells.floor)),
     floorsTotal: parseNumberCell(cleanCell(cells.floors_total)),
     development: cleanCell(cells.development),
@@ -75,7 +76,7 @@ function describeIssues({ issues }: ArkErrors, cells: Cells): string {
 
 /** Applies the rules of the listing form to a record of either file format. */
 export function parseListing(record: SourceRecord): ParsedListing | Rejection {
-  const areaText = cleanCell(record.cells.area);
+  const areaText = cleanAreaCell(record.cells.area);
   if (isAmbiguousNumber(areaText)) {
     const advice = 'write it without a thousands separator and with at most two decimals';
     return new Rejection(record.line, `area ${quoteValue(areaText)} is ambiguous: ${advice}`);
