@@ -80,6 +80,14 @@ function selectAllMatches(filter: PropertyFilter, { sortOrder }: PageRequest): R
     WHERE ${createFilterIndexCondition(filter)} OFFSET 0`;
 }
 
+/**
+ * Repeats the room filter as a range. An ordered scan checks a range inside the index, but `= ANY` only on the
+ * rows that it returns, which is several times slower when it skips many, as for studios by falling area.
+ */
+function createRoomRangeCondition({ rooms }: PropertyFilter): RawBuilder<unknown> {
+  return rooms ? sql`room_option BETWEEN ${Math.min(...rooms)} AND ${Math.max(...rooms)}` : sql`TRUE`;
+}
+
 /** Selects the leading matches of each deal type and property type from a sort index. */
 function selectLeadingMatches(filter: PropertyFilter, page: PageRequest): RawBuilder<unknown> {
   const { column, direction } = SORT_KEYS[page.sortOrder];
@@ -89,7 +97,8 @@ function selectLeadingMatches(filter: PropertyFilter, page: PageRequest): RawBui
       unnest(${listPropertyTypes(filter)}) AS listed_type,
       LATERAL (
         SELECT id, ${column} FROM properties
-        WHERE deal_type = listed_deal_type AND type = listed_type AND ${createFieldCondition(filter)}
+        WHERE deal_type = listed_deal_type AND type = listed_type
+          AND ${createRoomRangeCondition(filter)} AND ${createFieldCondition(filter)}
         ORDER BY ${column} ${direction}, id ${direction} LIMIT ${page.offset + page.limit}
       ) AS leading_matches`;
 }
