@@ -37,7 +37,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     RETURN array_remove(string_to_array(translate(search_text, ',.-/("«' || chr(160), '        '), ' '), '');
 
     -- The high cost keeps the planner from calling it on every row instead of using the index.
-    CREATE FUNCTION list_word_prefixes(search_text text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 10000
+    -- That cost would also start parallel workers, which take longer than the scan, so they are ruled out.
+    CREATE FUNCTION list_word_prefixes(search_text text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL UNSAFE COST 10000
     RETURN ARRAY(
       SELECT left(word, generate_series(1, length(word))) FROM unnest(split_words(search_text)) AS word);
 

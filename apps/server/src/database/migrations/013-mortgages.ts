@@ -50,6 +50,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON mortgage_applications (request_id, created_at);
     CREATE INDEX ON mortgage_applications (status, created_at, id);
+    -- Deduplication makes this index a fraction of the size of the one above, and faster to count.
+    CREATE INDEX ON mortgage_applications (status);
     CREATE INDEX ON mortgage_applications (request_owner_id, status, created_at, id);
     CREATE INDEX ON mortgage_applications (program_id);
     CREATE TRIGGER renew_request_revision AFTER INSERT OR UPDATE OR DELETE ON mortgage_applications
