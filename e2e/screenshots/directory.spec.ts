@@ -13,9 +13,9 @@ test('directory and contact', async ({ page, capture, localize }) => {
 
   await page.getByRole('radio', { name: localize('Favourites', 'Избранные') }).click();
   await capture('03-favourites');
-  await page.getByRole('searchbox').fill('zzz');
+  await page.getByRole('searchbox').last().fill('zzz');
   await capture('04-no-results');
-  await page.getByRole('searchbox').fill('');
+  await page.getByRole('searchbox').last().fill('');
 
   await page.getByRole('button', { name: 'Vera Baranova' }).click();
   await capture('05-contact');

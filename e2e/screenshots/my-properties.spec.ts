@@ -115,7 +115,7 @@ test('editing', async ({ page, capture, localize, getButton, backend, pressButto
   await restoreSaving();
 
   await pressButton('Save', 'Сохранить');
-  await expect(page.getByText(localize('Images not uploaded', 'Не загружено фото'))).toBeVisible();
+  await expect(page.getByText(localize('1 image not uploaded', '1 фото не загружено'))).toBeVisible();
   await capture('21-list-failed-upload');
 
   const newBuild = await backend.database

@@ -19,7 +19,7 @@ test('pending, failed and conflicting changes', async ({ page, backend, capture,
   await editNotes(page, mariaId, 'Needs a lift and a school within walking distance.');
   await navigateTo(page, '/requests');
   await capture('03-offline-banner');
-  await pressButton(/2 changes waiting/, /2 изменения в очереди/);
+  await pressButton(/2 changes waiting/, /2 в очереди/);
   await capture('04-pending');
 
   await transferToColleague(backend, pyotrId);

@@ -22,6 +22,11 @@ body > div[style*='safe-area-inset-top'] {
   padding-bottom: 24px !important;
 }
 
+/* A phone's sheet stays clear of the home indicator. */
+[data-expo-ui-bottom-sheet-panel] {
+  padding-bottom: 24px !important;
+}
+
 .desk {
   display: grid;
   flex: 1;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { joinPhraseWords } from './join-phrase-words.ts';
 import { Text } from './text.tsx';
 import { SPACING } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
@@ -41,10 +42,10 @@ export function RowTitles({
 }): ReactNode {
   return (
     <View style={styles.titles}>
-      <Text variant={variant}>{title}</Text>
+      <Text variant={variant}>{joinPhraseWords(title)}</Text>
       {subtitle ? (
         <Text variant="caption" color="textSecondary">
-          {subtitle}
+          {joinPhraseWords(subtitle)}
         </Text>
       ) : null}
     </View>

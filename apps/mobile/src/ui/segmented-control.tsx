@@ -67,9 +67,9 @@ const useStyles = createStyles((colors) => ({
     minHeight: HEIGHTS.touchTarget - 2 * INSET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.field - INSET,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
-  label: { fontSize: 14 },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
+  label: { fontSize: 14, letterSpacing: -0.1 },
 }));

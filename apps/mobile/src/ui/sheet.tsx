@@ -45,7 +45,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, isTall, children }: Sh
     >
       <HasTabBarContext value={false}>
         <View style={isTall ? styles.tall : [styles.fitted, { maxHeight: height * MAX_FITTED_HEIGHT_RATIO }]}>
-          <View style={[styles.titles, isTall && styles.margins]}>
+          <View style={[styles.titles, isTall && styles.tallTitles]}>
             <Text role="heading" variant="title">
               {title}
             </Text>
@@ -66,7 +66,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   fitted: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  tall: { flex: 1, gap: SPACING.md },
+  tall: { flex: 1 },
   titles: { gap: 2 },
-  margins: { paddingHorizontal: SPACING.lg },
+  tallTitles: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

@@ -2,6 +2,8 @@ export const LIGHT_COLORS = {
   background: '#F5F5F2',
   surface: '#FFFFFF',
   surfaceMuted: '#ECECE8',
+  /** Lighter than `surfaceMuted` in both themes, for what lies on it. */
+  surfaceRaised: '#FFFFFF',
   border: '#E2E2DD',
   text: '#14161A',
   textSecondary: '#5C626E',
@@ -23,6 +25,7 @@ export const DARK_COLORS: Colors = {
   background: '#0E1013',
   surface: '#1A1D22',
   surfaceMuted: '#262A31',
+  surfaceRaised: '#414753',
   border: '#2C3038',
   text: '#F2F3F5',
   textSecondary: '#A0A6B2',
@@ -45,6 +48,7 @@ export const PHOTO_COLORS = {
   light: '#FFFFFF',
   dark: '#14161A',
   scrim: 'rgba(20, 22, 26, 0.66)',
+  lightScrim: 'rgba(20, 22, 26, 0.22)',
   backdrop: '#000000',
 };
 

@@ -1,9 +1,19 @@
 import type { Selectable } from 'kysely';
+import { DateTime } from 'luxon';
 import type { ClientRequests } from '../../src/database/generated-types.ts';
 import type { DemoContext } from './demo-context.ts';
 
+const WORKING_DAY = { firstHour: 9, hourCount: 11 };
+
+/** Returns a past time within working hours. Each 24 of `hourCount` span one working day, so order is kept. */
 export function getTimeHoursAgo({ now }: DemoContext, hourCount: number): string {
-  return new Date(now.getTime() - hourCount * 3_600_000).toISOString();
+  const dayStart = DateTime.fromJSDate(now).startOf('day').set({ hour: WORKING_DAY.firstHour });
+  const elapsedHours = DateTime.fromJSDate(now).diff(dayStart).as('hours');
+  const elapsedFraction = Math.min(Math.max(elapsedHours / WORKING_DAY.hourCount, 0), 1);
+  const dayOffset = elapsedFraction - hourCount / 24;
+  const days = Math.floor(dayOffset);
+  const minutes = Math.floor((dayOffset - days) * WORKING_DAY.hourCount * 60);
+  return dayStart.plus({ days, minutes }).toJSDate().toISOString();
 }
 
 /** Returns the open request of the demo client with this name. */

@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
 import type { DemoContext } from './demo-context.ts';
+import { getTimeHoursAgo } from './lookups.ts';
+
+const UNREAD_HOUR_COUNT = 6;
 
 /**
  * The earlier steps insert records in their final state, so the triggers miss some events and date the
  * others now. This step writes each user's list from the records' own times.
  */
-export async function seedNotifications({ database, now }: DemoContext): Promise<void> {
+export async function seedNotifications(context: DemoContext): Promise<void> {
+  const { database } = context;
   await sql`
     DELETE FROM notifications;
 
@@ -58,6 +62,6 @@ export async function seedNotifications({ database, now }: DemoContext): Promise
   await database
     .updateTable('notifications')
     .set({ isRead: true })
-    .where('createdAt', '<', sql<string>`${now}::timestamptz - interval '6 hours'`)
+    .where('createdAt', '<', getTimeHoursAgo(context, UNREAD_HOUR_COUNT))
     .execute();
 }

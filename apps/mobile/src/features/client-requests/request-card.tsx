@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/card.tsx';
 import { IconText } from '../../ui/icon-text.tsx';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Text } from '../../ui/text.tsx';
 import { SPACING, TONES } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -40,7 +41,7 @@ export function RequestCard({ request, districtNames, statusLine }: RequestCardP
         <Badge label={REQUEST_TYPE_LABELS[language][request.type]} />
       </View>
       <Text color="textSecondary" numberOfLines={2}>
-        {formatRequestCriteria(request, districtNames, language)}
+        {joinPhraseWords(formatRequestCriteria(request, districtNames, language))}
       </Text>
       <IconText
         icon={statusLine.icon}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card.tsx';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Photo } from '../../ui/photo.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/tokens.ts';
@@ -32,7 +33,7 @@ export function DevelopmentCard({ development }: { development: DevelopmentSumma
         </Text>
         {building.length > 0 && (
           <Text variant="caption" color="textSecondary">
-            {building.join(' · ')}
+            {joinPhraseWords(building.join(' · '))}
           </Text>
         )}
       </View>

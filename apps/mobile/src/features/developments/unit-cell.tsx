@@ -50,7 +50,7 @@ export function UnitCell({ unit, onPress }: { unit: Unit; onPress: (unit: Unit) 
         </Text>
         {status === 'reserved' && <Icon icon={Clock} size={12} color={foreground} />}
       </View>
-      <Text color={foreground} numberOfLines={1} style={styles.secondLine}>
+      <Text color={foreground} numberOfLines={1} adjustsFontSizeToFit style={styles.secondLine}>
         {secondLine}
       </Text>
     </Touchable>
@@ -58,7 +58,7 @@ export function UnitCell({ unit, onPress }: { unit: Unit; onPress: (unit: Unit) 
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, justifyContent: 'center', paddingLeft: 6, borderRadius: 10 },
+  cell: { flex: 1, justifyContent: 'center', paddingLeft: 5, borderRadius: 10 },
   firstLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingRight: 6 },
-  secondLine: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15 },
+  secondLine: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15, letterSpacing: -0.3 },
 });

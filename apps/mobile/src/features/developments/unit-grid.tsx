@@ -11,17 +11,16 @@ import Animated, {
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { MAX_FONT_SCALE, RADII, SPACING } from '../../ui/tokens.ts';
-import { useLanguage } from '../../ui/use-language.ts';
 import { useRefreshControl } from '../../ui/use-refresh-control.tsx';
 import { UnitCell } from './unit-cell.tsx';
 
-const FLOOR_COLUMN_WIDTH = 36;
+const FLOOR_COLUMN_WIDTH = 32;
 const CELL_GAP = 5;
 const CELL_HEIGHT = 46;
 /** Fewer than the list's default, because a row can hold 20 cells. */
 const OFFSCREEN_ROW_COUNT = 3;
-/** With the gap. Russian prices and statuses are longer. */
-const MIN_COLUMN_WIDTHS = { en: 62, ru: 72 };
+/** Includes the gap. Five columns fit a 390 pt screen. */
+const MIN_COLUMN_WIDTH = 63;
 
 interface UnitGridProps {
   grid: Grid;
@@ -37,7 +36,7 @@ export function UnitGrid({ grid, isUnitShown, onUnitPress, onRefresh }: UnitGrid
   const [viewportWidth, setViewportWidth] = useState(0);
   const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const fixedWidth = FLOOR_COLUMN_WIDTH + SPACING.sm;
-  const minWidth = fixedWidth + grid.columnCount * MIN_COLUMN_WIDTHS[useLanguage()] * fontScale;
+  const minWidth = fixedWidth + grid.columnCount * MIN_COLUMN_WIDTH * fontScale;
   const refreshControl = useRefreshControl(onRefresh);
 
   const scrollX = useSharedValue(0);

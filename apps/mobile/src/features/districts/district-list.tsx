@@ -1,7 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useEntries } from '../../offline/hooks.ts';
 import { searchEntries } from '../../offline/list-entries.ts';
 import { CacheContent } from '../../ui/cache-content.tsx';
@@ -9,8 +8,8 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { List } from '../../ui/list.tsx';
 import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { OptionRow } from '../../ui/option-row.tsx';
+import { Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
-import { SPACING } from '../../ui/tokens.ts';
 import { districtsCollection } from './districts-collection.ts';
 
 interface DistrictListProps {
@@ -42,7 +41,9 @@ export function DistrictList({ role, selectedIds, onPress }: DistrictListProps):
   }
   return (
     <>
-      <SearchField placeholder={t('search')} value={query} onChange={setQuery} style={styles.search} />
+      <Toolbar>
+        <SearchField placeholder={t('search')} value={query} onChange={setQuery} />
+      </Toolbar>
       <List
         data={districts}
         isGrouped
@@ -60,5 +61,3 @@ export function DistrictList({ role, selectedIds, onPress }: DistrictListProps):
     </>
   );
 }
-
-const styles = StyleSheet.create({ search: { marginHorizontal: SPACING.lg } });

@@ -9,6 +9,7 @@ import { useUserScope } from '../../api/user-scope.ts';
 import { Card } from '../../ui/card.tsx';
 import { CommentCount } from '../../ui/comment-count.tsx';
 import { IconText } from '../../ui/icon-text.tsx';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -44,7 +45,7 @@ export function InternalRequestCard({
       </View>
       <Text numberOfLines={2}>{request.text}</Text>
       <Text variant="caption" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
+        {joinPhraseWords(details.filter(Boolean).join(' · '))}
       </Text>
       <View style={[styles.line, styles.progress]}>
         <IconText icon={progress.icon} text={progress.text} color={progress.tone} style={styles.stretched} />

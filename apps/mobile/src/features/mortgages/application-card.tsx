@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
 import { Card } from '../../ui/card.tsx';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -35,7 +36,7 @@ export function ApplicationCard({
       <Text>{loanSummary}</Text>
       <Text color="textSecondary">{`${programName} · ${bank}`}</Text>
       <Text variant="caption" color="textSecondary">
-        {`${origin} · ${formatDayAndTime(createdAt, now, language)}`}
+        {joinPhraseWords(`${origin} · ${formatDayAndTime(createdAt, now, language)}`)}
       </Text>
     </Card>
   );

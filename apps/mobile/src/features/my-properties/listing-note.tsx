@@ -25,7 +25,7 @@ export const ListingNote = observer(function ListingNote({
       <IconText
         icon={CircleAlert}
         color="danger"
-        text={t('notes.failed', { imageCount: failedCount })}
+        text={t('notes.failed', { count: failedCount })}
         style={styles.note}
       />
     );
@@ -35,7 +35,7 @@ export const ListingNote = observer(function ListingNote({
       <IconText
         icon={Upload}
         color="accent"
-        text={t('notes.uploading', { imageCount: uploads.length })}
+        text={t('notes.uploading', { count: uploads.length })}
         style={styles.note}
       />
     );

@@ -2,9 +2,11 @@ import type { PropertyCard } from '@realtor/domain/properties/property';
 import { formatPrice, formatPropertySummary } from '@realtor/domain/properties/property-formats';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Photo } from '../../ui/photo.tsx';
 import { PropertyStatusBadge } from '../../ui/property-status-badge.tsx';
 import { RowFrame } from '../../ui/row-frame.tsx';
+import { RowListSkeleton } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -29,13 +31,17 @@ export function PropertyRow({ property, onPress, action }: PropertyRowProps): Re
           <Text variant="headline">{formatPrice(property, language)}</Text>
           {property.status !== 'active' && <PropertyStatusBadge property={property} />}
         </View>
-        <Text variant="caption">{formatPropertySummary(property, language)}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {property.address} · {property.districtName}
+        <Text variant="caption">{joinPhraseWords(formatPropertySummary(property, language))}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {joinPhraseWords(`${property.address} · ${property.districtName}`)}
         </Text>
       </View>
     </RowFrame>
   );
+}
+
+export function PropertyRowsSkeleton(): ReactNode {
+  return <RowListSkeleton leadingSize={PHOTO_SIZE} />;
 }
 
 const styles = StyleSheet.create({

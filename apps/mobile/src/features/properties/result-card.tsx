@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
@@ -18,6 +19,7 @@ import { CardPhotos } from './card-photos.tsx';
 import { PhotoLabel } from './photo-label.tsx';
 
 const PHOTO_ASPECT_RATIO = 7 / 4;
+const MAX_LOCATION_PHRASE_LENGTH = 30;
 
 interface ResultCardProps {
   property: PropertyCard;
@@ -32,6 +34,7 @@ export function ResultCard({ property, onPress, badge, action }: ResultCardProps
   const styles = useStyles();
   const { t } = useTranslation('properties');
   const language = useLanguage();
+  const location = `${property.address} · ${formatMetro(property, language) ?? property.districtName}`;
   return (
     <View style={styles.card}>
       <View style={styles.photos}>
@@ -52,9 +55,9 @@ export function ResultCard({ property, onPress, badge, action }: ResultCardProps
             </Text>
           )}
         </View>
-        <Text variant="bodyMedium">{formatPropertySummary(property, language)}</Text>
+        <Text variant="bodyMedium">{joinPhraseWords(formatPropertySummary(property, language))}</Text>
         <Text color="textSecondary" numberOfLines={2}>
-          {property.address} · {formatMetro(property, language) ?? property.districtName}
+          {joinPhraseWords(location, MAX_LOCATION_PHRASE_LENGTH)}
         </Text>
       </Touchable>
     </View>

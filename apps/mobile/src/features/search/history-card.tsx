@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/card.tsx';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -23,12 +24,11 @@ export function HistoryCard({ entry, districtNames, onPress }: HistoryCardProps)
   const language = useLanguage();
   const now = useNow();
   const { filter, resultCount, createdAt } = entry;
+  const conditions = formatFilterConditions(filter, districtNames, language).join(' · ');
   return (
     <Card onPress={onPress}>
       <Text variant="headline">{formatFilterTitle(filter, language)}</Text>
-      <Text>
-        {formatFilterConditions(filter, districtNames, language).join(' · ') || t('history.noConditions')}
-      </Text>
+      <Text>{joinPhraseWords(conditions) || t('history.noConditions')}</Text>
       <View style={styles.footer}>
         <Text variant="caption" color="textSecondary" style={styles.time}>
           {formatDayAndTime(createdAt, now, language)}

@@ -51,7 +51,9 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.round,
     borderWidth: 2,
     borderColor: PHOTO_COLORS.light,
-    backgroundColor: PHOTO_COLORS.scrim,
+    backgroundColor: PHOTO_COLORS.lightScrim,
+    // Keeps the white ring visible on a white wall.
+    boxShadow: `0 0 3px ${PHOTO_COLORS.scrim}`,
   },
   selected: { backgroundColor: colors.accent },
 }));

@@ -9,6 +9,7 @@ import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { OptionRow } from '../../ui/option-row.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
+import { RowListSkeleton } from '../../ui/skeleton.tsx';
 import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 
 interface AgentOptionsProps {
@@ -32,7 +33,7 @@ export function AgentOptions({ selectedId, excludedId, onSelect }: AgentOptionsP
         <SearchField placeholder={t('transfer.search')} value={query} onChange={setQuery} />
       </Toolbar>
       {agents.length === 0 ? (
-        <CacheContent status={status}>
+        <CacheContent status={status} skeleton={<RowListSkeleton />}>
           <NoResultsState />
         </CacheContent>
       ) : (
@@ -43,7 +44,7 @@ export function AgentOptions({ selectedId, excludedId, onSelect }: AgentOptionsP
           renderItem={({ item }) => (
             <OptionRow
               label={item.fullName}
-              subtitle={`${item.department} · ${item.position}`}
+              subtitle={`${item.position} · ${item.department}`}
               leading={<Avatar fullName={item.fullName} avatarUrl={item.avatarUrl} size={ROW_LEADING_SIZE} />}
               isSelected={item.id === selectedId}
               onPress={() => onSelect(item)}

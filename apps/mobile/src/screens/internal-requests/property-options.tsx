@@ -2,14 +2,13 @@ import Building from 'lucide-react-native/icons/building';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePropertyOptions } from '../../features/internal-requests/queries.ts';
-import { PropertyRow } from '../../features/properties/property-row.tsx';
+import { PropertyRow, PropertyRowsSkeleton } from '../../features/properties/property-row.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
-import { CardListSkeleton } from '../../ui/skeleton.tsx';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 
 export function PropertyOptions({
@@ -42,7 +41,7 @@ export function PropertyOptions({
       <Toolbar>
         <SearchField placeholder={t('picker.search')} value={text} onChange={setText} />
       </Toolbar>
-      <QueryContent query={listings} skeleton={<CardListSkeleton />}>
+      <QueryContent query={listings} skeleton={<PropertyRowsSkeleton />}>
         {({ items }) =>
           items.length === 0 ? (
             emptyState

@@ -15,6 +15,7 @@ import { Header } from '../../ui/header.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { List } from '../../ui/list.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
+import { RowListSkeleton } from '../../ui/skeleton.tsx';
 import { useNow } from '../../ui/use-now.ts';
 
 export function UpdatesScreen(): ReactNode {
@@ -55,7 +56,7 @@ export function UpdatesScreen(): ReactNode {
         />
       )}
       {notifications.length === 0 && (
-        <CacheContent status={status} offlineMessage={t('neverDownloaded')}>
+        <CacheContent status={status} skeleton={<RowListSkeleton />} offlineMessage={t('neverDownloaded')}>
           <EmptyState
             icon={Bell}
             title={t('empty.title')}

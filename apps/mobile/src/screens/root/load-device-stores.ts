@@ -18,6 +18,8 @@ export interface DeviceStores {
 
 /** Loads all that the first screen needs. None of it uses the network. */
 export async function loadDeviceStores(adapters: Adapters): Promise<DeviceStores> {
+  // Fonts load first, because the crash screen needs them when a later step fails.
+  await loadAsync({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold });
   const deviceDatabase = await openDeviceDatabase(adapters.sqlite);
   const callerId = new CallerIdStore(adapters, deviceDatabase);
   const session = new SessionStore({
@@ -25,10 +27,6 @@ export async function loadDeviceStores(adapters: Adapters): Promise<DeviceStores
     deviceDatabase,
     eraseDeviceData: () => eraseDeviceData(adapters, callerId),
   });
-  const [preferences] = await Promise.all([
-    loadPreferences(deviceDatabase),
-    session.restore(),
-    loadAsync({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold }),
-  ]);
+  const [preferences] = await Promise.all([loadPreferences(deviceDatabase), session.restore()]);
   return { session, preferences, callerId };
 }

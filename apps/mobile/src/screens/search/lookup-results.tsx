@@ -10,7 +10,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PropertyRow } from '../../features/properties/property-row.tsx';
+import { PropertyRow, PropertyRowsSkeleton } from '../../features/properties/property-row.tsx';
 import { useLookup } from '../../features/search/queries.ts';
 import { RowGroup } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -20,7 +20,6 @@ import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Section, SectionTitle } from '../../ui/section.tsx';
-import { CardListSkeleton } from '../../ui/skeleton.tsx';
 import { ROW_LEADING_SIZE, SPACING } from '../../ui/tokens.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 
@@ -36,7 +35,7 @@ function LookupMatches({ query }: { query: string }): ReactNode {
   const { t } = useTranslation('search');
   const lookup = useLookup(useDebouncedValue(query));
   return (
-    <QueryContent query={lookup} skeleton={<CardListSkeleton />} offlineMessage={t('lookup.offline')}>
+    <QueryContent query={lookup} skeleton={<PropertyRowsSkeleton />} offlineMessage={t('lookup.offline')}>
       {({ totalCount, developments }) =>
         totalCount + developments.length === 0 ? (
           <NoResultsState />

@@ -12,7 +12,7 @@ import { List } from '../../ui/list.tsx';
 import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
-import { CardListSkeleton } from '../../ui/skeleton.tsx';
+import { RowListSkeleton } from '../../ui/skeleton.tsx';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { searchChoices, useKnownProperties } from './use-known-properties.ts';
 
@@ -37,7 +37,7 @@ export function PropertyOptions({ requestId, onChoose }: PropertyOptionsProps): 
 
   function renderEmptyState(): ReactNode {
     if (lookup.isFetching) {
-      return <CardListSkeleton />;
+      return <RowListSkeleton />;
     }
     const action = { label: t('picker.useAddress'), onPress: () => onChoose(null) };
     return query === '' ? (

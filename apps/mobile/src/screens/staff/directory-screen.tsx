@@ -12,6 +12,7 @@ import { TabHeader } from '../../ui/header.tsx';
 import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { Screen, Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
+import { RowListSkeleton } from '../../ui/skeleton.tsx';
 
 export function DirectoryScreen(): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
@@ -60,7 +61,7 @@ function DirectoryContent({ query, filter, onShowEveryone }: DirectoryContentPro
     return <DirectoryList entries={visibleEntries} />;
   }
   return (
-    <CacheContent status={status}>
+    <CacheContent status={status} skeleton={<RowListSkeleton />}>
       {filter === 'favourites' && query === '' ? (
         <EmptyState
           icon={Star}
