@@ -16,6 +16,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A desktop browser reports no insets, so the element on which the safe-area library measures them gets a phone's. */
 body > div[style*='safe-area-inset-top'] {
   padding-top: 48px !important;

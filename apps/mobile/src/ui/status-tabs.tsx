@@ -10,6 +10,8 @@ interface StatusTabsProps<Status extends string> {
   counts: Record<Status, number> | undefined;
   value: Status;
   onChange: (status: Status) => void;
+  /** Controls above the tabs. */
+  children?: ReactNode;
 }
 
 /** The toolbar of a list with one tab for each status, labelled with its count. */
@@ -19,6 +21,7 @@ export function StatusTabs<Status extends string>({
   counts,
   value,
   onChange,
+  children,
 }: StatusTabsProps<Status>): ReactNode {
   const options = statuses.map((status) => ({
     value: status,
@@ -26,6 +29,7 @@ export function StatusTabs<Status extends string>({
   }));
   return (
     <Toolbar>
+      {children}
       <SegmentedControl options={options} value={value} onChange={onChange} />
     </Toolbar>
   );

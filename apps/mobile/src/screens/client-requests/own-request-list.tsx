@@ -14,7 +14,6 @@ import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
 import { useOffline } from '../../offline/hooks.ts';
 import { CacheContent } from '../../ui/cache-content.tsx';
 import { List } from '../../ui/list.tsx';
-import { Toolbar } from '../../ui/screen.tsx';
 import { StatusTabs } from '../../ui/status-tabs.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { OwnRequestCard } from './own-request-card.tsx';
@@ -57,7 +56,13 @@ export function OwnRequestList(): ReactNode {
 
   return (
     <>
-      <Toolbar>
+      <StatusTabs
+        statuses={STATUS_GROUPS}
+        getLabel={(option) => t(`list.groups.${option}`)}
+        counts={status === 'ready' ? counts : undefined}
+        value={group}
+        onChange={setGroup}
+      >
         <OfflineBanner />
         {hasRequests && (
           <RequestSearchBar
@@ -67,14 +72,7 @@ export function OwnRequestList(): ReactNode {
             onFilterChange={setFilter}
           />
         )}
-      </Toolbar>
-      <StatusTabs
-        statuses={STATUS_GROUPS}
-        getLabel={(option) => t(`list.groups.${option}`)}
-        counts={status === 'ready' ? counts : undefined}
-        value={group}
-        onChange={setGroup}
-      />
+      </StatusTabs>
       {groups[group].length === 0 ? (
         <CacheContent status={status} offlineMessage={t('list.notDownloaded')}>
           {renderEmptyState()}

@@ -92,6 +92,7 @@ function Results({
           items.length === 0 ? (
             <EmptyState
               icon={SearchX}
+              tone="neutral"
               title={t('results.emptyTitle')}
               message={t('results.emptyMessage')}
               action={{ label: t('filter.change'), onPress: openFilter }}
