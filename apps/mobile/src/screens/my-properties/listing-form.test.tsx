@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, renderApp } from '../../../test/render-app.tsx';
 import { chooseSheetAction, fillField, pressButton } from '../../../test/screen-actions.ts';
+import { createTestDevice } from '../../../test/test-device.ts';
 import { CameraPermissionError } from '../../adapters/file-picker.ts';
 
 test('hides rooms and floors for land', async () => {
@@ -55,4 +56,20 @@ test('starts blank after the typed values were discarded', async () => {
   await pressButton('Add a property');
 
   expect(await screen.findByLabelText('Address')).toHaveDisplayValue('');
+});
+
+test('keeps the typed values when the request is transferred under the form', async () => {
+  const device = await createTestDevice('agent');
+  const [{ id }] = await device.backend.runSql(
+    "SELECT id FROM client_requests WHERE client_name = 'Pyotr Lebedev'",
+  );
+  await launchApp(device, `/properties/new?requestId=${id}`);
+  await fillField('Address', '5 Arbat St');
+
+  await device.backend.runSql(
+    `UPDATE client_requests SET owner_id = (SELECT id FROM staff WHERE email = 'colleague@example.com') WHERE id = '${id}'`,
+  );
+  await waitFor(() => expect(screen.queryByText(/Pyotr Lebedev/)).toBeNull());
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('5 Arbat St');
 });

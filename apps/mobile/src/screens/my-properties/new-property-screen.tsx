@@ -4,7 +4,7 @@ import type { Listing } from '@realtor/domain/my-properties/listing';
 import { BLANK_LISTING_VALUES, getRequestValues } from '@realtor/domain/my-properties/listing-form';
 import type { PropertyDetail } from '@realtor/domain/properties/property-detail';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserScope } from '../../api/user-scope.ts';
 import { useRequest } from '../../features/client-requests/use-requests.ts';
@@ -25,15 +25,20 @@ export function NewPropertyScreen(): ReactNode {
   const offline = useOffline();
   const { request, status } = useRequest(requestId ?? null);
   const draftQuery = useListingDraft({ requestId });
+  // When the request is transferred under the open form, the form stays and saves a listing without it.
+  const [hasSeenRequest, setHasSeenRequest] = useState(false);
+  if (request && !hasSeenRequest) {
+    setHasSeenRequest(true);
+  }
 
   function createListing(id: string, listing: Listing): Promise<PropertyDetail> {
     const create = (): Promise<PropertyDetail> =>
-      api.call(createPropertyEndpoint, { ...listing, id, requestId });
-    return requestId ? offline.writeOnline(clientRequestsContract, requestId, create) : create();
+      api.call(createPropertyEndpoint, { ...listing, id, requestId: request?.id });
+    return request ? offline.writeOnline(clientRequestsContract, request.id, create) : create();
   }
 
   function renderContent(): ReactNode {
-    if (requestId && !request) {
+    if (requestId && !hasSeenRequest) {
       return (
         <CacheContent status={status} skeleton={<ListingFormSkeleton />}>
           <NotFoundState />

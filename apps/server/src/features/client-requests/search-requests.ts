@@ -5,6 +5,7 @@ import { STATUSES_BY_GROUP } from '@realtor/domain/client-requests/status-groups
 import { parseContactQuery } from '@realtor/domain/formats/contact-query';
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/generated-types.ts';
 import { containsSearchWords } from '../../database/text-search.ts';
@@ -57,7 +58,7 @@ export async function searchRequests(
     .orderBy('id', 'desc')
     .limit(search.limit)
     .offset(search.offset);
-  const [items, { totalCount }] = await Promise.all([
+  const [items, totalCount] = await Promise.all([
     selectRequestHeaders(database)
       .select(
         sql<boolean>`(SELECT is_active FROM staff WHERE id = client_requests.owner_id)`.as('isOwnerActive'),
@@ -66,7 +67,7 @@ export async function searchRequests(
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
       .execute(),
-    matches.select(({ fn }) => fn.countAll<number>().as('totalCount')).executeTakeFirstOrThrow(),
+    countRows(matches),
   ]);
   return { items, totalCount };
 }
