@@ -174,7 +174,7 @@ test('development', async ({ page, capture, captureFailures, backend, pressContr
   await page.waitForTimeout(300);
   await page.mouse.wheel(500, 0);
   await capture('42-development-large');
-  await pressControl('button', /Available$/, /Свободно$/);
+  await pressControl('button', /Available$/, /Своб\.$/);
   await capture('43-unit-without-listing');
   await pressControl('button', /^Close/, /^Закрыть/);
 

@@ -46,7 +46,7 @@ const en = {
     more: 'More',
   },
   errors: {
-    unexpected: 'Something went wrong. Try again in a moment.',
+    unexpected: 'Something went wrong. Try again soon.',
     no_connection: 'No connection. Try again when you have a signal.',
     service_unavailable: 'The server is unavailable. Try again in a moment.',
     session_ended: 'Sign in again to do this.',
@@ -105,7 +105,7 @@ const ru = {
   },
   tabs: { search: 'Поиск', requests: 'Заявки', showings: 'Показы', directory: 'Коллеги', more: 'Ещё' },
   errors: {
-    unexpected: 'Что-то пошло не так. Повторите чуть позже.',
+    unexpected: 'Что-то пошло не так. Повторите позже.',
     no_connection: 'Нет связи. Повторите, когда появится сеть.',
     service_unavailable: 'Сервер недоступен. Повторите чуть позже.',
     session_ended: 'Для этого нужно войти заново.',

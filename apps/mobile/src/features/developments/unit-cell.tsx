@@ -29,7 +29,7 @@ export function UnitCell({ unit, onPress }: { unit: Unit; onPress: (unit: Unit) 
   const statusLabel = t(`status.${status}`);
   const shortRooms = rooms === 0 ? t('shortStudio') : t('shortRooms', { rooms });
   const firstLine = rooms === null ? `№ ${unitNo}` : shortRooms;
-  const secondLine = price === null ? statusLabel : formatCompactNumber(price, language);
+  const secondLine = price === null ? t(`shortStatus.${status}`) : formatCompactNumber(price, language);
   // Voice control needs the visible text in the label, so the unabbreviated values go in the hint.
   const labelParts = [
     t('unit', { floor, unitNo }),

@@ -16,7 +16,7 @@ const en = {
 };
 
 const ru = {
-  searchPlaceholder: 'Имя, отдел, должность, телефон',
+  searchPlaceholder: 'Имя, отдел или телефон',
   all: 'Все',
   favourites: 'Избранные',
   favouriteLabel: 'В избранном: {{fullName}}',
