@@ -6,8 +6,11 @@ import type { Database } from './database.ts';
 import { withDatabase } from './with-database.ts';
 
 function createMigrator(database: Database): Migrator {
-  const migrationFolder = path.join(import.meta.dirname, 'migrations');
-  return new Migrator({ db: database, provider: new FileMigrationProvider({ fs, path, migrationFolder }) });
+  const migrationDirectory = path.join(import.meta.dirname, 'migrations');
+  return new Migrator({
+    db: database,
+    provider: new FileMigrationProvider({ fs, path, migrationFolder: migrationDirectory }),
+  });
 }
 
 /** Applies pending migrations in one transaction, updates the job queue's schema, and returns the applied names. */
