@@ -182,7 +182,7 @@ export const ru = {
   },
   history: {
     created: 'Создана',
-    createdBy: 'Создал(а) {{name}}',
+    createdBy: 'Автор: {{name}}',
     transferred: 'Передана: {{from}} → {{to}}',
     transferredToYou: 'Передана: {{from}} → вам',
     resumed: 'Возвращена в работу',
