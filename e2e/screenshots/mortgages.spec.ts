@@ -87,7 +87,8 @@ test('empty and failed states of mortgages', async ({ page, capture, backend, ge
   await expect(retryButton).toBeVisible();
   await capture('18-calculator-never-downloaded');
   await restoreNetwork();
-  await retryButton.click();
+  // The sync loop retries by itself, so a click on the retry button would race with it.
+  await expect(getButton('Check again', 'Проверить снова')).toBeVisible({ timeout: 60_000 });
   await capture('19-calculator-no-programs');
   await navigateTo(page, `/mortgage/programs/${UNKNOWN_ID}?price=10000000`);
   await capture('20-program-not-found');

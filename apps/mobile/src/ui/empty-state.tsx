@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from './button.tsx';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
@@ -15,23 +15,27 @@ export interface EmptyStateProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** Takes the place of content that is empty, not found or failed, and says what to do next. */
+/** Takes the place of content that is empty, not found or failed, and says what to do next. Scrolls if too tall. */
 export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   return (
-    <View style={styles.state}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <View style={[styles.circle, { backgroundColor: colors[background] }]}>
         <Icon icon={icon} size={36} color={foreground} />
       </View>
-      <Text role="heading" variant="title" style={styles.centered}>
+      <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary" style={styles.centered}>
+      <Text color="textSecondary" style={styles.message}>
         {message}
       </Text>
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -41,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
   circle: {
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     borderRadius: RADII.round,
   },
-  centered: { textAlign: 'center' },
+  title: { textAlign: 'center' },
+  message: { maxWidth: 326, textAlign: 'center' },
   action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
 });

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon.tsx';
+import { joinPhraseWords } from './join-phrase-words.ts';
 import { RowFrame, RowTitles } from './row-frame.tsx';
 import { Text } from './text.tsx';
 import { HEIGHTS, SPACING } from './tokens.ts';
@@ -41,7 +42,7 @@ export function ValueRow({ label, value }: { label: string; value: string }): Re
         {label}
       </Text>
       <Text variant="bodyMedium" selectable style={styles.value}>
-        {value}
+        {joinPhraseWords(value)}
       </Text>
     </View>
   );

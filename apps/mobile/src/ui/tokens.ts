@@ -83,7 +83,7 @@ export const TYPOGRAPHY = {
   badge: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const RADII = { card: 16, button: 14, field: 12, badge: 7, sheet: 28, round: 999 };
 

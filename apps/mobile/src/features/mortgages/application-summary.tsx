@@ -8,7 +8,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../ui/card.tsx';
-import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { ValueRow } from '../../ui/list-row.tsx';
 import { OutcomeCard } from '../../ui/outcome-card.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -34,10 +33,7 @@ export function ApplicationSummary({ application }: { application: ApplicationDe
       />
       <QuoteCard loan={createLoan(application, application.rate)} />
       <RowGroup>
-        <ValueRow
-          label={t('detail.program')}
-          value={joinPhraseWords(`${application.programName} · ${application.bank}`)}
-        />
+        <ValueRow label={t('detail.program')} value={`${application.programName} · ${application.bank}`} />
         <ValueRow label={t('fields.price')} value={formatRoubles(price)} />
         <ValueRow
           label={t('fields.downPayment')}

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner.tsx';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { CONNECTION_ICONS } from './connection-icons.ts';
 import { useSyncStatus } from './use-sync-status.ts';
 
@@ -17,7 +18,7 @@ export function OfflineBanner(): ReactNode {
 
   if (failedCount > 0 && connectionState !== 'readOnly') {
     const text = t('failedCount', { count: failedCount });
-    return <Banner icon={CircleAlert} tone="danger" text={text} onPress={openSyncScreen} />;
+    return <Banner icon={CircleAlert} tone="danger" text={joinPhraseWords(text)} onPress={openSyncScreen} />;
   }
   if (connectionState === 'online') {
     return null;

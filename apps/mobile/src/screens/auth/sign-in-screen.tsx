@@ -17,6 +17,9 @@ import { createStyles } from '../../ui/theme.ts';
 import { RADII, SPACING } from '../../ui/tokens.ts';
 
 const PHOTO_HEIGHT_RATIO = 0.42;
+/** The photo shrinks on a short screen to leave this height for the form. */
+const MIN_FORM_HEIGHT = 460;
+const MIN_PHOTO_HEIGHT = 120;
 /** Keeps the password field and the button above the keyboard while the e-mail field has focus. */
 const KEYBOARD_CLEARANCE = 170;
 
@@ -25,6 +28,8 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const session = useSession();
   const { height } = useWindowDimensions();
+  const spareHeight = Math.max(height - MIN_FORM_HEIGHT, MIN_PHOTO_HEIGHT);
+  const photoHeight = Math.min(height * PHOTO_HEIGHT_RATIO, spareHeight);
   const bottomInset = useBottomInset();
   return (
     <Screen isEdgeToEdge>
@@ -33,7 +38,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
-        <Image source={buildingPhoto} accessibilityLabel="" style={{ height: height * PHOTO_HEIGHT_RATIO }} />
+        <Image source={buildingPhoto} accessibilityLabel="" style={{ height: photoHeight }} />
         <View style={[styles.panel, { paddingBottom: bottomInset + SPACING.lg }]}>
           <View>
             <Text role="heading" variant="largeTitle">

@@ -39,7 +39,7 @@ export const DEMO_INTERNAL_REQUESTS: DemoInternalRequest[] = [
       [47, 'drafter', 'Is the wall between the kitchen and the hall load-bearing?'],
       [46, 'agent', 'No, it is a partition.'],
     ],
-    result: { hoursAgo: 3, note: 'Redrawn to scale. The total is 59.2 m².', plan: 'plan-2-rooms.png' },
+    result: { hoursAgo: 3, note: 'Redrawn to scale. The total is 59.2\u00a0m².', plan: 'plan-2-rooms.png' },
   },
   {
     kind: 'legal_check',
