@@ -23,7 +23,12 @@ export default defineConfig({
     timezoneId: TIME_ZONE,
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic'],
+      // Without a UTF-8 locale, Chromium drops the non-ASCII name of a download.
+      env: { ...process.env, LC_ALL: 'C.UTF-8' },
+    },
   },
   projects: [
     { name: 'tests', testDir: 'tests' },

@@ -70,6 +70,7 @@ test('a showing and its result that were saved offline survive a restart and rea
   await page.getByRole('textbox', { name: 'Comment' }).fill('Offers 14.5M');
   await pressButton(page, 'Save result');
   await pressButton(page, 'Not now');
+  await expect(page).toHaveURL(/\/showings\/[^/]+$/);
   await page.reload();
   await expect(page.getByText('Offers 14.5M')).toBeVisible();
   await expect(page.getByText('Pending')).toBeVisible();
