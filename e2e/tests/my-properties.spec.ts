@@ -26,6 +26,18 @@ async function uploadPhoto(page, buffer) {
   return (await upload).postDataBuffer();
 }
 
+/** The sortable grid ignores touches until it has measured its cells and positioned them absolutely. */
+async function waitUntilDraggable(tile) {
+  function isInAbsoluteCell(element) {
+    let cell = element;
+    while (cell && getComputedStyle(cell).position !== 'absolute') {
+      cell = cell.parentElement;
+    }
+    return cell?.offsetWidth === element.offsetWidth;
+  }
+  await expect.poll(() => tile.evaluate(isInAbsoluteCell)).toBe(true);
+}
+
 /** Returns the paths of a listing's stored photos, the main one first. */
 async function listPhotoPaths({ database, dependencies }, address) {
   const photos = await database
@@ -86,6 +98,7 @@ test('dragging a photo changes the order', async ({ page, backend }) => {
   const [first, second, third, ...others] = await listPhotoPaths(backend, '10 Efremova St');
   await openEditor(page, '10 Efremova St');
   const source = getButton(page, 'Photo 3');
+  await waitUntilDraggable(source);
   await source.hover();
   const { width } = await source.boundingBox();
   const destination = await getButton(page, 'Photo 1, Main').boundingBox();
