@@ -26,16 +26,18 @@ async function uploadPhoto(page, buffer) {
   return (await upload).postDataBuffer();
 }
 
-/** The sortable grid ignores touches until it has measured its cells and positioned them absolutely. */
-async function waitUntilDraggable(tile) {
-  function isInAbsoluteCell(element) {
-    let cell = element;
-    while (cell && getComputedStyle(cell).position !== 'absolute') {
-      cell = cell.parentElement;
-    }
-    return cell?.offsetWidth === element.offsetWidth;
-  }
-  await expect.poll(() => tile.evaluate(isInAbsoluteCell)).toBe(true);
+/** Presses `tile` until it grows. The grid can ignore a press that starts just after it appears. */
+async function holdUntilLifted(page, tile, restingWidth) {
+  await expect(async () => {
+    // Releasing away from the tile ends an ignored press without a tap.
+    await page.mouse.move(0, 0);
+    await page.mouse.up();
+    await tile.hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await tile.boundingBox()).width, { timeout: 3000 })
+      .toBeGreaterThan(restingWidth);
+  }).toPass({ timeout: 20_000 });
 }
 
 /** Returns the paths of a listing's stored photos, the main one first. */
@@ -98,13 +100,11 @@ test('dragging a photo changes the order', async ({ page, backend }) => {
   const [first, second, third, ...others] = await listPhotoPaths(backend, '10 Efremova St');
   await openEditor(page, '10 Efremova St');
   const source = getButton(page, 'Photo 3');
-  await waitUntilDraggable(source);
   await source.hover();
   const { width } = await source.boundingBox();
   const destination = await getButton(page, 'Photo 1, Main').boundingBox();
 
-  await page.mouse.down();
-  await expect.poll(async () => (await source.boundingBox()).width).toBeGreaterThan(width);
+  await holdUntilLifted(page, source, width);
   await page.mouse.move(destination.x + width / 2, destination.y + width / 2, { steps: 20 });
   await page.mouse.up();
 
