@@ -29,9 +29,10 @@ async function uploadPhoto(page, buffer) {
 /** Presses `tile` until it grows. The grid can ignore a press that starts just after it appears. */
 async function holdUntilLifted(page, tile, restingWidth) {
   await expect(async () => {
-    // Releasing away from the tile ends an ignored press without a tap.
+    // Ends an ignored press, and closes the tile's menu if the release opened it.
     await page.mouse.move(0, 0);
     await page.mouse.up();
+    await page.keyboard.press('Escape');
     await tile.hover();
     await page.mouse.down();
     await expect
