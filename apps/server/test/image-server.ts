@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { onTestFinished } from 'vitest';
-import { getListeningPort } from './free-port.ts';
+import { getListeningPort } from './ports.ts';
 
 /** Serves HTTP on loopback until the current test ends, and records the requested paths. */
 export async function startImageServer(respond: RequestListener) {

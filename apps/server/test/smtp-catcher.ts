@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { getListeningPort } from './free-port.ts';
+import { getListeningPort } from './ports.ts';
 
 /** A real SMTP server on loopback that keeps what it accepts. */
 export class SmtpCatcher {

@@ -9,7 +9,7 @@ import { createDependencies, type Dependencies } from '../src/dependencies.ts';
 import { startSession } from '../src/features/auth/sessions.ts';
 import { createLogger } from '../src/logger.ts';
 import type { BackendTemplate } from './backend-template.ts';
-import { findFreePort } from './free-port.ts';
+import { reservePort } from './ports.ts';
 import { SmtpCatcher } from './smtp-catcher.ts';
 import { cloneDatabase } from './throwaway-databases.ts';
 
@@ -57,7 +57,7 @@ export class TestBackend {
   async start(template: BackendTemplate, launchServer = launchInProcess): Promise<void> {
     const databaseUrl = await cloneDatabase(template.databaseUrl);
     const smtpUrl = await this.smtp.start();
-    const port = await findFreePort();
+    const port = await reservePort();
     const configuration = {
       databaseUrl,
       smtpUrl,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, inject, test } from 'vitest';
 import { replaceDatabaseName } from '../../dev/databases.ts';
-import { findFreePort } from '../../test/free-port.ts';
+import { reservePort } from '../../test/ports.ts';
 import { isTransientFailure } from './transient-failures.ts';
 import { withDatabase } from './with-database.ts';
 
@@ -12,7 +12,7 @@ function getQueryError(databaseUrl, query = 'SELECT 1') {
 }
 
 test('a refused connection is transient', async () => {
-  const error = await getQueryError(`postgres://localhost:${await findFreePort()}/realtor`);
+  const error = await getQueryError(`postgres://localhost:${await reservePort()}/realtor`);
 
   expect(isTransientFailure(error)).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
-import { getListeningPort } from '../free-port.ts';
+import { getListeningPort } from '../ports.ts';
 
 /** A loopback proxy that makes the service behind it fail for the server under test alone. */
 export class TcpProxy {
