@@ -74,6 +74,54 @@ test('keeps the status, the owner and the columns that the file does not have', 
   expect(await readListings()).toMatchObject([{ ...edits, price: 90 }]);
 });
 
+test('keeps an edited price when the same file is imported again', async () => {
+  const lines = [CSV_HEADER, createRow('A1', { price: 100 })];
+  await importLines(lines);
+  await api.database.updateTable('properties').set({ price: 95 }).execute();
+
+  await importLines(lines);
+
+  expect(await readListings()).toMatchObject([{ price: 95 }]);
+});
+
+test('replaces an edited price when the price in the file changes', async () => {
+  await importLines([CSV_HEADER, createRow('A1', { price: 100 })]);
+  await api.database.updateTable('properties').set({ price: 95 }).execute();
+
+  await importLines([CSV_HEADER, createRow('A1', { price: 90 })]);
+
+  expect(await readListings()).toMatchObject([{ price: 90 }]);
+});
+
+test('keeps an edited description when only the price in the file changes', async () => {
+  await importLines([`${CSV_HEADER},description`, `${createRow('A1', { price: 100 })},Quiet`]);
+  await api.database.updateTable('properties').set({ description: 'Quiet and bright' }).execute();
+
+  await importLines([`${CSV_HEADER},description`, `${createRow('A1', { price: 90 })},Quiet`]);
+
+  expect(await readListings()).toMatchObject([{ description: 'Quiet and bright', price: 90 }]);
+});
+
+test('keeps an edit made after the file caught up with an earlier one', async () => {
+  await importLines([CSV_HEADER, createRow('A1', { price: 100 })]);
+  await api.database.updateTable('properties').set({ price: 95 }).execute();
+  await importLines([CSV_HEADER, createRow('A1', { price: 95 })]);
+  await api.database.updateTable('properties').set({ price: 80 }).execute();
+
+  await importLines([CSV_HEADER, createRow('A1', { price: 95 })]);
+
+  expect(await readListings()).toMatchObject([{ price: 80 }]);
+});
+
+test('replaces an edited floor when the number of floors in the file changes', async () => {
+  await importLines([CSV_HEADER, 'A1,sale,flat,Арбат,8 Main St,100,2,64,7,17']);
+  await api.database.updateTable('properties').set({ floor: 15 }).execute();
+
+  await importLines([CSV_HEADER, 'A1,sale,flat,Арбат,8 Main St,100,2,64,7,9']);
+
+  expect(await readListings()).toMatchObject([{ floor: 7, floorsTotal: 9 }]);
+});
+
 test('keeps the walking time when the file names no metro station', async () => {
   await importLines([`${CSV_HEADER},metro_station,metro_walk_minutes`, `${createRow('A1')},Sokol,5`]);
 

@@ -3,7 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { enqueueImages } from './images/image-queue.ts';
+import { readImportedRows, storeImportedRows } from './imported-rows.ts';
 import type { ValidListing } from './listing-validator.ts';
+import { applyFileChanges, fillAbsentColumns } from './merge-rows.ts';
 import { storeCompletion, storeDevelopments, storeDistricts } from './named-records.ts';
 import {
   insertPropertyRows,
@@ -18,24 +20,16 @@ export interface WriteCounts {
   unchangedCount: number;
 }
 
-/** Keeps the stored value of each optional column that the file does not have, and the stored owner. */
-function mergeWithStoredRow(
-  row: PropertyRow,
-  storedRow: PropertyRow,
-  { cells, ownerId }: ValidListing,
-): PropertyRow {
-  const keepsWalkMinutes =
-    cells.metro_station === undefined ||
-    (cells.metro_walk_minutes === undefined && row.metroStation === storedRow.metroStation);
-  return {
-    ...row,
-    id: storedRow.id,
-    ownerId: ownerId ?? storedRow.ownerId,
-    developmentId: cells.development === undefined ? storedRow.developmentId : row.developmentId,
-    description: cells.description === undefined ? storedRow.description : row.description,
-    metroStation: cells.metro_station === undefined ? storedRow.metroStation : row.metroStation,
-    metroWalkMinutes: keepsWalkMinutes ? storedRow.metroWalkMinutes : row.metroWalkMinutes,
-  };
+interface ListingEntry {
+  /** What the property should hold. */
+  row: PropertyRow;
+  /** What it holds now. */
+  storedRow?: PropertyRow;
+  /** What this file gives for it. */
+  fileRow: PropertyRow;
+  /** What the previous import gave. */
+  importedRow?: PropertyRow;
+  images: ValidListing['images'];
 }
 
 /** Stores the listings of one file, a batch in each transaction. */
@@ -61,9 +55,13 @@ export class ListingWriter {
       const changedRows = entries
         .filter(({ row, storedRow }) => storedRow && !isDeepStrictEqual(row, storedRow))
         .map(({ row }) => row);
+      const changedFileRows = entries
+        .filter(({ fileRow, importedRow }) => !isDeepStrictEqual(fileRow, importedRow))
+        .map(({ fileRow }) => fileRow);
 
       await insertPropertyRows(transaction, newRows);
       await updatePropertyRows(transaction, changedRows);
+      await storeImportedRows(transaction, changedFileRows);
       await enqueueImages(
         transaction,
         this.importId,
@@ -77,14 +75,17 @@ export class ListingWriter {
     });
   }
 
-  /** Returns, for each listing, the row that it should have and the row that it has. */
-  async #createEntries(transaction: Database, listings: ValidListing[]) {
+  async #createEntries(transaction: Database, listings: ValidListing[]): Promise<ListingEntry[]> {
     const districtIds = await storeDistricts(transaction, listings);
     const developmentIds = await storeDevelopments(transaction, listings);
     await this.#storeCompletions(transaction, listings, developmentIds);
     const storedRows = await lockPropertyRows(
       transaction,
       listings.map(({ fields }) => fields.externalId),
+    );
+    const importedRows = await readImportedRows(
+      transaction,
+      [...storedRows.values()].map(({ id }) => id),
     );
 
     return listings.map((listing) => {
@@ -101,8 +102,15 @@ export class ListingWriter {
         developmentId: developmentIds.get(development) ?? null,
       };
       const storedRow = storedRows.get(columns.externalId);
-      const row = storedRow ? mergeWithStoredRow(newRow, storedRow, listing) : newRow;
-      return { row, storedRow, images: listing.images };
+      if (!storedRow) {
+        return { row: newRow, fileRow: newRow, images: listing.images };
+      }
+      const importedRow = importedRows.get(storedRow.id);
+      // A property whose external_id was set in SQL has no imported row.
+      const previousFileRow = importedRow ?? storedRow;
+      const fileRow = fillAbsentColumns(newRow, previousFileRow, listing);
+      const row = applyFileChanges(storedRow, previousFileRow, fileRow);
+      return { row, storedRow, fileRow, importedRow, images: listing.images };
     });
   }
 
