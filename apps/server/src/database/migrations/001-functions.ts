@@ -41,6 +41,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       RETURN NULL;
     END $$;
 
+    -- AFTER TRUNCATE on a table whose rows are counted in another. Argument: that table.
+    CREATE FUNCTION clear_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      EXECUTE format('TRUNCATE %I', TG_ARGV[0]);
+      RETURN NULL;
+    END $$;
+
     -- BEFORE UPDATE on a table with updated_at.
     CREATE FUNCTION set_updated_at() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN

@@ -42,14 +42,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       CONSTRAINT client_requests_refused_has_reason CHECK ((status = 'refused') = (refuse_reason IS NOT NULL))
     );
     CREATE INDEX ON client_requests (owner_id, status);
-    -- The agency's list is counted by an index-only scan, which needs a current visibility map.
-    CREATE INDEX ON client_requests (status, type);
+    -- A date range is counted by an index-only scan, which needs a current visibility map.
+    CREATE INDEX ON client_requests (created_at, id) INCLUDE (status, type);
     ALTER TABLE client_requests SET (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
-    CREATE INDEX ON client_requests (created_at, id);
     CREATE INDEX ON client_requests (client_phone) WHERE status IN ('active', 'postponed');
     CREATE INDEX ON client_requests (resume_at) WHERE status = 'postponed';
     CREATE INDEX ON client_requests (property_id) WHERE property_id IS NOT NULL;
-    CREATE INDEX ON client_requests USING gin (search_text gin_trgm_ops);
+    CREATE INDEX ON client_requests USING gin (list_word_prefixes(search_text)) WITH (fastupdate = off);
     CREATE INDEX ON client_requests USING gin (client_phone gin_trgm_ops);
     CREATE TRIGGER renew_revision BEFORE UPDATE ON client_requests
       FOR EACH ROW EXECUTE FUNCTION renew_revision();
@@ -71,6 +70,27 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     END $$;
     CREATE TRIGGER assign_number BEFORE INSERT ON client_requests
       FOR EACH ROW EXECUTE FUNCTION assign_request_number();
+
+    -- The sum of request_count is the number of requests. Writers only append, so that they never wait for each other.
+    CREATE TABLE request_counts (
+      status request_status NOT NULL,
+      type request_type NOT NULL,
+      request_count integer NOT NULL
+    );
+
+    CREATE FUNCTION update_request_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      IF TG_OP <> 'INSERT' THEN
+        INSERT INTO request_counts VALUES (OLD.status, OLD.type, -1);
+      END IF;
+      IF TG_OP <> 'DELETE' THEN
+        INSERT INTO request_counts VALUES (NEW.status, NEW.type, 1);
+      END IF;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER update_counts AFTER INSERT OR UPDATE OF status, type OR DELETE ON client_requests
+      FOR EACH ROW EXECUTE FUNCTION update_request_counts();
+    CREATE TRIGGER clear_counts AFTER TRUNCATE ON client_requests EXECUTE FUNCTION clear_counts('request_counts');
 
     CREATE TABLE request_events (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -17,5 +17,28 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON ratings (period, score);
     -- The order of the rating list by name.
     CREATE INDEX staff_by_name ON staff (replace(full_name, 'Ё', 'Е'), id);
+
+    -- Gives ranks and the total without reading a month's ratings.
+    CREATE TABLE rating_counts (
+      period text NOT NULL,
+      score smallint NOT NULL,
+      rating_count integer NOT NULL,
+      PRIMARY KEY (period, score)
+    );
+
+    CREATE FUNCTION update_rating_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      IF TG_OP <> 'INSERT' THEN
+        UPDATE rating_counts SET rating_count = rating_count - 1 WHERE period = OLD.period AND score = OLD.score;
+      END IF;
+      IF TG_OP <> 'DELETE' THEN
+        INSERT INTO rating_counts VALUES (NEW.period, NEW.score, 1)
+        ON CONFLICT (period, score) DO UPDATE SET rating_count = rating_counts.rating_count + 1;
+      END IF;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER update_counts AFTER INSERT OR UPDATE OR DELETE ON ratings
+      FOR EACH ROW EXECUTE FUNCTION update_rating_counts();
+    CREATE TRIGGER clear_counts AFTER TRUNCATE ON ratings EXECUTE FUNCTION clear_counts('rating_counts');
   `.execute(database);
 }

@@ -15,6 +15,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON feed_images (pending_import_id, url, property_id) WHERE pending_import_id IS NOT NULL;
 
+    -- The values that the latest import gave for a property. They tell a change in the file from an agent's edit.
+    CREATE TABLE imported_rows (
+      property_id uuid PRIMARY KEY REFERENCES properties ON DELETE CASCADE,
+      columns jsonb NOT NULL
+    );
+
     CREATE INDEX ON media (source_url) WHERE source_url IS NOT NULL;
   `.execute(database);
 }

@@ -8,15 +8,16 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/generated-types.ts';
-import { containsSearchWords } from '../../database/text-search.ts';
+import { hasWordPrefixes } from '../../database/text-search.ts';
 import { canReadRequest } from './request-access.ts';
+import { countAgencyRequests } from './request-counts.ts';
 import { selectRequestHeaders } from './request-records.ts';
 
 type RequestSearch = ParsedInput<typeof searchRequestsEndpoint>;
 
 const builder = expressionBuilder<DB, 'clientRequests'>();
 
-/** The SQL form of `filterContacts`. */
+/** Like `filterContacts`, except that a word matches from its beginning, which an index finds exactly. */
 function matchesQuery(query: string): Expression<SqlBool> {
   const { nameWords, phoneFragments, recordNumber } = parseContactQuery(query);
   const searchText = builder.ref('clientRequests.searchText');
@@ -25,8 +26,8 @@ function matchesQuery(query: string): Expression<SqlBool> {
     ...(recordNumber === null ? [] : [builder('number', '=', recordNumber)]),
   ]);
   return builder.or([
-    containsSearchWords(searchText, query),
-    builder.and([matchesDigits, containsSearchWords(searchText, nameWords.join(' '))]),
+    hasWordPrefixes(searchText, query),
+    builder.and([matchesDigits, hasWordPrefixes(searchText, nameWords.join(' '))]),
   ]);
 }
 
@@ -46,6 +47,14 @@ function createSearchCondition(user: StaffMember, search: RequestSearch): Expres
   return builder.and(conditions.filter((condition) => condition !== false));
 }
 
+/** True when only the status and the type narrow the search, as `request_counts` requires. */
+function isAgencyWide(user: StaffMember, search: RequestSearch): boolean {
+  const { query, createdFrom, createdBefore, ownerId, formerStaffOnly } = search;
+  return (
+    user.officeRole === 'manager' && !(query || createdFrom || createdBefore || ownerId || formerStaffOnly)
+  );
+}
+
 export async function searchRequests(
   database: Database,
   user: StaffMember,
@@ -58,6 +67,7 @@ export async function searchRequests(
     .orderBy('id', 'desc')
     .limit(search.limit)
     .offset(search.offset);
+  const statuses = search.statusGroup === undefined ? [] : STATUSES_BY_GROUP[search.statusGroup];
   const [items, totalCount] = await Promise.all([
     selectRequestHeaders(database)
       .select(
@@ -67,7 +77,9 @@ export async function searchRequests(
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
       .execute(),
-    countRows(matches),
+    isAgencyWide(user, search)
+      ? countAgencyRequests(database, statuses, search.types ?? [])
+      : countRows(matches),
   ]);
   return { items, totalCount };
 }

@@ -1,4 +1,5 @@
 import { getOwnRatingEndpoint, listRatingsEndpoint } from '@realtor/domain/ratings/endpoints';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { createStaff } from '../../../test/factories/staff.ts';
 import { setUpTestApi } from '../../../test/test-api.ts';
@@ -70,6 +71,29 @@ test.each([
   const page = await listRatings({ sortOrder });
 
   expect(page?.items.map(({ rank, fullName }) => `${rank} ${fullName}`)).toEqual(expected);
+});
+
+test('ranks by a score that was corrected in plain SQL', async () => {
+  await createRatedStaff({ '2027-01': 80 }, { fullName: 'Anna' });
+  await createRatedStaff({ '2027-01': 50 }, { fullName: 'Boris' });
+
+  await api.database.updateTable('ratings').set({ score: 30 }).where('score', '=', 80).execute();
+
+  expect(await listRatings()).toMatchObject({
+    totalCount: 2,
+    items: [
+      { fullName: 'Boris', rank: 1 },
+      { fullName: 'Anna', rank: 2 },
+    ],
+  });
+});
+
+test('does not count the ratings from before a TRUNCATE', async () => {
+  await createRatedStaff({ '2027-01': 80 });
+  await sql`TRUNCATE ratings`.execute(api.database);
+  await createRatedStaff({ '2027-01': 50 });
+
+  expect(await listRatings()).toMatchObject({ totalCount: 1, items: [{ rank: 1 }] });
 });
 
 test('has no period before anyone is rated', async () => {

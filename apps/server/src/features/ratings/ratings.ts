@@ -29,18 +29,19 @@ export function readLatestRatings(database: Database, staffId: string, now: Date
     .execute();
 }
 
-/** Subtracts the former staff from an index-only count, which is several times faster than joining everyone. */
+/** `rating_counts` includes former staff, so their ratings are subtracted. */
 async function countActiveStaffByScore(
   database: Database,
   period: string,
 ): Promise<{ score: number; count: number }[]> {
   const { rows } = await sql<{ score: number; count: number }>`
-    SELECT score, everyone.count - coalesce(former.count, 0) AS count
-    FROM (SELECT score, count(*) FROM ratings WHERE period = ${period} GROUP BY score) AS everyone
+    SELECT score, rating_count - coalesce(former.count, 0) AS count
+    FROM rating_counts
     LEFT JOIN (
       SELECT score, count(*) FROM ratings JOIN staff ON staff.id = staff_id
       WHERE period = ${period} AND NOT is_active GROUP BY score
     ) AS former USING (score)
+    WHERE period = ${period}
   `.execute(database);
   return rows;
 }

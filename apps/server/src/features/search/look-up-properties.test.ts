@@ -27,15 +27,19 @@ test('finds a listing by its number as the app prints it', async () => {
   expect((await lookUpProperties(printedNumber)).items).toMatchObject([{ id }]);
 });
 
-test.each(['федорова', 'ФЁДОРОВА', '12 фёдорова', 'ул. Федорова, 12'])(
-  'finds an address by %s',
-  async (query) => {
-    const { id } = await createProperty(api, { address: 'улица Фёдорова, 12' });
-    await createProperty(api, { address: 'улица Усачёва, 12' });
+test.each([
+  'федорова',
+  'ФЁДОРОВА',
+  '12 фёдорова',
+  'ул. Федорова, 12',
+  'ул. Федорова, д. 12',
+  'Федорова дом 12',
+])('finds an address by %s', async (query) => {
+  const { id } = await createProperty(api, { address: 'улица Фёдорова, 12' });
+  await createProperty(api, { address: 'улица Усачёва, 12' });
 
-    expect((await lookUpProperties(query)).items).toMatchObject([{ id }]);
-  },
-);
+  expect((await lookUpProperties(query)).items).toMatchObject([{ id }]);
+});
 
 test.each(['юго-зап', 'западн', 'юго западная'])(
   'finds a hyphenated name by the word beginnings %s',
@@ -50,6 +54,13 @@ test('does not find house 12 by the number 2', async () => {
   await createProperty(api, { address: '12 Stromynka St' });
 
   expect((await lookUpProperties('2 stromynka')).totalCount).toBe(0);
+});
+
+test('tells a street from an avenue of the same name', async () => {
+  const { id } = await createProperty(api, { address: 'улица Мира, 5' });
+  await createProperty(api, { address: 'проспект Мира, 5' });
+
+  expect((await lookUpProperties('улица мира')).items).toMatchObject([{ id }]);
 });
 
 test('finds a listing by its metro station', async () => {

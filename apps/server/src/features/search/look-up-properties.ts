@@ -4,11 +4,13 @@ import {
   MAX_LOOKUP_MATCH_COUNT,
   parseListingNumber,
 } from '@realtor/domain/search/lookup-query';
-import { sql } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { containsSearchWords } from '../../database/text-search.ts';
+import { containsSearchWords, hasWordPrefixes } from '../../database/text-search.ts';
 
 const MAX_DEVELOPMENT_COUNT = 5;
+/** Most listings have one of these, so reading their index entries costs more than checking the other words' matches. */
+const COMMON_WORDS = new Set(['улица', 'ул', 'метро', 'street', 'st', 'metro']);
 
 function findDevelopments(database: Database, text: string): Promise<DevelopmentHeading[]> {
   return database
@@ -26,14 +28,23 @@ async function findIdsByNumber(database: Database, number: number): Promise<stri
   return rows.map(({ id }) => id);
 }
 
+function matchesAddress(text: string): RawBuilder<SqlBool> {
+  const searchText = sql.ref<string>('searchText');
+  const words = text.split(' ');
+  const commonText = words.filter((word) => COMMON_WORDS.has(word)).join(' ');
+  const otherText = words.filter((word) => !COMMON_WORDS.has(word)).join(' ');
+  return getLookupText(otherText) === null
+    ? hasWordPrefixes(searchText, text)
+    : sql`${hasWordPrefixes(searchText, otherText)} AND ${containsSearchWords(searchText, commonText)}`;
+}
+
 /** Each branch stops at the match limit before sorting, so a common word does not sort the whole table. */
 async function findIdsByText(database: Database, text: string, developmentIds: string[]): Promise<string[]> {
-  const words = sql`split_words(${text})`;
   const candidates = sql`
-    SELECT id, status, number, split_words(search_text) @> ${words} AS has_whole_words
+    SELECT id, status, number, split_words(search_text) @> split_words(${text}) AS has_whole_words
     FROM properties WHERE status <> 'archived'`;
   const { rows } = await sql<{ id: string }>`
-    (${candidates} AND list_word_prefixes(search_text) @> ${words} LIMIT ${MAX_LOOKUP_MATCH_COUNT})
+    (${candidates} AND ${matchesAddress(text)} LIMIT ${MAX_LOOKUP_MATCH_COUNT})
     UNION
     (${candidates} AND development_id = ANY(${developmentIds}) LIMIT ${MAX_LOOKUP_MATCH_COUNT})
     ORDER BY has_whole_words DESC, status, number DESC
