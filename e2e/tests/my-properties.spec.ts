@@ -6,6 +6,10 @@ import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
 import { getButton, pressButton } from '../support/locators.ts';
 import { dropRequests } from '../support/network-faults.ts';
 
+const FRAME_DURATION_MS = 16;
+/** `pauseAt` rejects a time that the running clock has already passed. */
+const PAUSE_MARGIN_MS = 30_000;
+
 async function openEditor(page, address) {
   await signIn(page);
   await navigateTo(page, '/my-properties');
@@ -26,19 +30,19 @@ async function uploadPhoto(page, buffer) {
   return (await upload).postDataBuffer();
 }
 
-/** Presses `tile` until it grows. The grid can ignore a press that starts just after it appears. */
-async function holdUntilLifted(page, tile, restingWidth) {
-  await expect(async () => {
-    // Ends an ignored press, and closes the tile's menu if the release opened it.
-    await page.mouse.move(0, 0);
-    await page.mouse.up();
-    await page.keyboard.press('Escape');
-    await tile.hover();
-    await page.mouse.down();
-    await expect
-      .poll(async () => (await tile.boundingBox()).width, { timeout: 3000 })
-      .toBeGreaterThan(restingWidth);
-  }).toPass({ timeout: 20_000 });
+/** Waits until `tile` has grown larger than the second photo, which rests. */
+async function waitUntilLifted(page, tile) {
+  const getWidth = async (locator) => (await locator.boundingBox()).width;
+  await expect
+    .poll(async () => (await getWidth(tile)) - (await getWidth(getButton(page, 'Photo 2'))))
+    .toBeGreaterThan(1);
+}
+
+/** Presses `tile` once, and leaves the mouse button down. */
+async function liftTile(page, tile) {
+  await tile.hover();
+  await page.mouse.down();
+  await waitUntilLifted(page, tile);
 }
 
 /** Returns the paths of a listing's stored photos, the main one first. */
@@ -100,18 +104,51 @@ test('a failed upload stays in the grid until Retry sends it', async ({ page, ba
 test('dragging a photo changes the order', async ({ page, backend }) => {
   const [first, second, third, ...others] = await listPhotoPaths(backend, '10 Efremova St');
   await openEditor(page, '10 Efremova St');
-  const source = getButton(page, 'Photo 3');
-  await source.hover();
-  const { width } = await source.boundingBox();
-  const destination = await getButton(page, 'Photo 1, Main').boundingBox();
+  const { x, y, width, height } = await getButton(page, 'Photo 1, Main').boundingBox();
 
-  await holdUntilLifted(page, source, width);
-  await page.mouse.move(destination.x + width / 2, destination.y + width / 2, { steps: 20 });
+  await liftTile(page, getButton(page, 'Photo 3'));
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
   await page.mouse.up();
 
   await expect
     .poll(() => listPhotoPaths(backend, '10 Efremova St'))
     .toEqual([third, first, second, ...others]);
+});
+
+test('a photo can be lifted from the moment it appears', async ({ page }) => {
+  await page.clock.install();
+  await signIn(page);
+  await navigateTo(page, '/my-properties');
+  await expect(getButton(page, 'Edit 10 Efremova St')).toBeVisible();
+  // The clock advances frame by frame, so the press falls in the first frame that shows the tile.
+  await page.clock.pauseAt(Date.now() + PAUSE_MARGIN_MS);
+  await pressButton(page, 'Edit 10 Efremova St');
+  const tile = getButton(page, 'Photo 3');
+  while (!(await tile.isVisible())) {
+    await page.clock.runFor(FRAME_DURATION_MS);
+  }
+  const { x, y, width, height } = await tile.boundingBox();
+
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.clock.resume();
+
+  await waitUntilLifted(page, tile);
+});
+
+test('dragging a photo to the bottom edge scrolls to the last of 20', async ({ page }) => {
+  await signIn(page);
+  await navigateTo(page, '/properties/new');
+  await addPhotos(page, Array(20).fill(getDemoImagePath('photos/kitchen-01.jpg')));
+  const lastTile = getButton(page, 'Photo 20');
+  await expect(lastTile).toBeAttached();
+  await expect(lastTile).not.toBeInViewport();
+  const { x, y } = await getButton(page, 'Publish').boundingBox();
+
+  await liftTile(page, getButton(page, 'Photo 1, Main'));
+  await page.mouse.move(x, y, { steps: 20 });
+
+  await expect(lastTile).toBeInViewport({ ratio: 1 });
 });
 
 test('a colleague finds a new listing with its photos in Search', async ({ page, openDevice }) => {

@@ -2,7 +2,7 @@ import { MAX_MEDIA_COUNTS, type MediaKind } from '@realtor/domain/media/image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
 import { canRetryUpload } from '../../files/file-errors.ts';
 import { FileSourceSheet } from '../../files/file-source-sheet.tsx';
 import { useUploadQueues } from '../../files/upload-queues.ts';
@@ -10,15 +10,27 @@ import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/field.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useErrorText } from '../../ui/use-error-text.ts';
+import { GridCell } from './grid-cell.tsx';
 import { MediaActionsSheet } from './media-actions-sheet.tsx';
 import { AddTile, DRAG_DELAY_MS, MediaTile } from './media-tile.tsx';
 import type { MediaItem, MediaItems, MediaSubject } from './use-media-items.ts';
 
 const COLUMN_COUNT = 3;
+/** As far as a finger may drift during the tile's long press, whose haptic announces the drag. */
+const MAX_HOLD_DRIFT = 10;
 
 type Cell = MediaItem | 'add';
 
-export function MediaGrid({ subject, media }: { subject: MediaSubject; media: MediaItems }): ReactNode {
+export type ScrollableRef = SortableGridProps<Cell>['scrollableRef'];
+
+interface MediaGridProps {
+  subject: MediaSubject;
+  media: MediaItems;
+  /** Scrolls while an image is dragged near its edge. It must mount with the grid, which assumes offset 0. */
+  scrollableRef?: ScrollableRef;
+}
+
+export function MediaGrid({ subject, media, scrollableRef }: MediaGridProps): ReactNode {
   const { kind, propertyId, gallery } = subject;
   const { t } = useTranslation('myProperties');
   const queue = useUploadQueues()[kind];
@@ -31,15 +43,15 @@ export function MediaGrid({ subject, media }: { subject: MediaSubject; media: Me
   function renderCell(cell: Cell): ReactNode {
     if (cell === 'add') {
       return (
-        <Sortable.Handle mode="fixed-order">
+        <GridCell isDraggable={false}>
           <AddTile label={t(`media.${kind}.add`)} onPress={() => setIsPicking(true)} />
-        </Sortable.Handle>
+        </GridCell>
       );
     }
     const index = media.items.indexOf(cell);
     const isMovable = index < media.movableCount;
     return (
-      <Sortable.Handle mode={isMovable ? 'draggable' : 'fixed-order'}>
+      <GridCell isDraggable={isMovable}>
         <MediaTile
           kind={kind}
           item={cell}
@@ -47,7 +59,7 @@ export function MediaGrid({ subject, media }: { subject: MediaSubject; media: Me
           isMain={kind === 'photo' && index === 0 && isMovable}
           onPress={() => setSelectedId(cell.id)}
         />
-      </Sortable.Handle>
+      </GridCell>
     );
   }
 
@@ -59,6 +71,8 @@ export function MediaGrid({ subject, media }: { subject: MediaSubject; media: Me
         rowGap={SPACING.sm}
         columnGap={SPACING.sm}
         dragActivationDelay={DRAG_DELAY_MS}
+        dragActivationFailOffset={MAX_HOLD_DRIFT}
+        scrollableRef={scrollableRef}
         data={freeCount > 0 ? [...media.items, 'add'] : media.items}
         keyExtractor={(cell) => (cell === 'add' ? cell : cell.id)}
         renderItem={({ item }) => renderCell(item)}

@@ -12,12 +12,15 @@ import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADII, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { MediaGrid } from './media-grid.tsx';
+import { MediaGrid, type ScrollableRef } from './media-grid.tsx';
 import { type MediaSubject, useMediaItems } from './use-media-items.ts';
 
 type SectionProps = Omit<MediaSubject, 'kind'>;
 
-export const PhotoSection = observer(function PhotoSection(props: SectionProps): ReactNode {
+export const PhotoSection = observer(function PhotoSection({
+  scrollableRef,
+  ...props
+}: SectionProps & { scrollableRef: ScrollableRef }): ReactNode {
   const { t } = useTranslation('myProperties');
   const subject: MediaSubject = { ...props, kind: 'photo' };
   const media = useMediaItems(subject);
@@ -26,7 +29,7 @@ export const PhotoSection = observer(function PhotoSection(props: SectionProps):
   return (
     <>
       <FormHeading title={t('media.photo.title')} note={note} />
-      <MediaGrid subject={subject} media={media} />
+      <MediaGrid subject={subject} media={media} scrollableRef={scrollableRef} />
     </>
   );
 });

@@ -6,6 +6,8 @@ import History from 'lucide-react-native/icons/history';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { DistrictField } from '../../features/districts/district-fields.tsx';
 import {
   CharacteristicFields,
@@ -46,6 +48,7 @@ export const ListingForm = observer(function ListingForm({
 }: ListingFormProps): ReactNode {
   const { t } = useTranslation(['myProperties', 'common']);
   const queryClient = useQueryClient();
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const { photo, plan } = useUploadQueues();
   const { form, hasChanges, deleteDraft } = useListingForm(initialValues, draft);
   const { control } = form;
@@ -70,6 +73,7 @@ export const ListingForm = observer(function ListingForm({
 
   return (
     <ScrollContent
+      ref={scrollRef}
       footer={
         <>
           {Object.keys(form.formState.errors).length > 0 && <InlineError text={t('form.invalid')} />}
@@ -84,7 +88,7 @@ export const ListingForm = observer(function ListingForm({
       {Object.keys(draft.changes).length > 0 && (
         <Banner icon={History} tone="accent" text={t('form.restored')} />
       )}
-      <PhotoSection propertyId={propertyId} gallery={gallery} />
+      <PhotoSection propertyId={propertyId} gallery={gallery} scrollableRef={scrollRef} />
       <PlanSection propertyId={propertyId} gallery={gallery} />
       <FormHeading title={t('form.characteristics')} />
       <PriceField control={control} />
