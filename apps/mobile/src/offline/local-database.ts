@@ -39,6 +39,7 @@ const MIGRATIONS: SqliteMigration[] = [
     'CREATE TABLE conflict_reports (mutation_id TEXT PRIMARY KEY, report TEXT NOT NULL)',
     'CREATE TABLE selection_drafts (request_id TEXT UNIQUE, draft TEXT NOT NULL)',
   ],
+  ['CREATE TABLE comment_drafts (thread_id TEXT PRIMARY KEY, text TEXT NOT NULL)'],
 ];
 
 export function getUserDatabaseName(userId: string): string {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAdapters } from '../adapters/adapters.ts';
 import { BareInput } from './bare-input.tsx';
-import { useCommentDraft } from './comment-draft.tsx';
+import { useCommentDraft, useCommentDraftStore } from './comment-draft.tsx';
 import { InlineError } from './field.tsx';
 import { playSuccessHaptic } from './haptics.ts';
 import { IconButton } from './icon-button.tsx';
@@ -17,17 +17,20 @@ import { useErrorText } from './use-error-text.ts';
 const MAX_INPUT_HEIGHT = 132;
 
 interface CommentComposerProps {
+  /** The id of the record that is commented on. */
+  threadId: string;
   /** `commentId` stays the same when the user sends the same text again after a failure. */
   onSubmit: (text: string, commentId: string) => Promise<unknown>;
 }
 
-/** The content of a `BottomBar`, below a `CommentDraftProvider`. It keeps the text when `onSubmit` rejects. */
-export function CommentComposer({ onSubmit }: CommentComposerProps): ReactNode {
+/** The content of a `BottomBar`. Its text is stored on the phone until `onSubmit` resolves. */
+export function CommentComposer({ threadId, onSubmit }: CommentComposerProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('comments');
   const { translateError } = useErrorText();
   const { createId } = useAdapters();
-  const { draft, setDraft } = useCommentDraft();
+  const store = useCommentDraftStore();
+  const draft = useCommentDraft(threadId);
   const text = draft.trim();
   const excessLength = text.length - MAX_COMMENT_LENGTH;
 
@@ -35,8 +38,7 @@ export function CommentComposer({ onSubmit }: CommentComposerProps): ReactNode {
     mutationFn: (comment: { id: string; text: string }) => onSubmit(comment.text, comment.id),
     onSuccess: (_result, comment) => {
       playSuccessHaptic();
-      // Whatever the user typed while the comment was being sent stays.
-      setDraft((currentDraft) => currentDraft.replace(comment.text, '').trimStart());
+      store.removeSentText(threadId, comment.text);
     },
   });
   const failedComment = send.isError && send.variables.text === text ? send.variables : null;
@@ -52,7 +54,7 @@ export function CommentComposer({ onSubmit }: CommentComposerProps): ReactNode {
             aria-label={t('placeholder')}
             placeholder={t('placeholder')}
             value={draft}
-            onChangeText={setDraft}
+            onChangeText={(nextDraft) => store.setDraft(threadId, nextDraft)}
             style={styles.input}
           />
         </View>

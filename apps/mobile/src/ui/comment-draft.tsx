@@ -1,24 +1,33 @@
-import { createContext, type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUserScope } from '../api/user-scope.ts';
+import { useObservedValue } from '../offline/hooks.ts';
 import { useRequiredContext } from '../required-context.ts';
-import { useDiscardGuard } from './use-discard-guard.ts';
+import { CommentDraftStore } from './comment-draft-store.ts';
+import { showErrorToast } from './toast.tsx';
 
-interface CommentDraft {
-  draft: string;
-  setDraft: Dispatch<SetStateAction<string>>;
-}
+const CommentDraftContext = createContext<CommentDraftStore | null>(null);
 
-const CommentDraftContext = createContext<CommentDraft | null>(null);
-
-/**
- * Holds the text of a screen's `CommentComposer`, so that it outlives the composer when the record is closed,
- * transferred or removed. It asks before the screen is left with that text.
- */
+/** Creates and loads the signed-in user's `CommentDraftStore`. */
 export function CommentDraftProvider({ children }: { children: ReactNode }): ReactNode {
-  const [draft, setDraft] = useState('');
-  useDiscardGuard(draft.trim() !== '');
-  return <CommentDraftContext value={{ draft, setDraft }}>{children}</CommentDraftContext>;
+  const { database } = useUserScope();
+  const { i18n } = useTranslation();
+  const [store] = useState(
+    () =>
+      new CommentDraftStore({
+        database,
+        onStorageError: () => showErrorToast(i18n.t('storageFailed', { ns: 'comments' })),
+      }),
+  );
+  useEffect(() => void store.load(), [store]);
+  return <CommentDraftContext value={store}>{children}</CommentDraftContext>;
 }
 
-export function useCommentDraft(): CommentDraft {
+export function useCommentDraftStore(): CommentDraftStore {
   return useRequiredContext(CommentDraftContext, 'CommentDraftContext');
+}
+
+export function useCommentDraft(threadId: string): string {
+  const store = useCommentDraftStore();
+  return useObservedValue(() => store.getDraft(threadId));
 }

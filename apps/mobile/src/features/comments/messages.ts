@@ -4,6 +4,7 @@ const en = {
   count_one: '{{count}} comment',
   count_other: '{{count}} comments',
   unsent: 'Your comment was not sent',
+  storageFailed: 'Your unsent comment could not be saved on this phone',
   tooLong_one: 'The comment is {{count}} character too long',
   tooLong_other: 'The comment is {{count}} characters too long',
 };
@@ -15,6 +16,7 @@ const ru = {
   count_few: '{{count}} комментария',
   count_many: '{{count}} комментариев',
   unsent: 'Ваш комментарий не отправлен',
+  storageFailed: 'Не удалось сохранить черновик комментария на телефоне',
   tooLong_one: 'Сократите комментарий на {{count}} символ',
   tooLong_few: 'Сократите комментарий на {{count}} символа',
   tooLong_many: 'Сократите комментарий на {{count}} символов',

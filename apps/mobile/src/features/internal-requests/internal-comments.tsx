@@ -35,6 +35,7 @@ export function InternalCommentComposer({
   const addComment = useInternalWrite(addInternalCommentEndpoint);
   return (
     <CommentComposer
+      threadId={internalRequestId}
       onSubmit={(text, id) => addComment.mutateAsync({ internalRequestId, id, text }, { onSuccess: onSent })}
     />
   );

@@ -50,7 +50,7 @@ export function ArticleWithComments({ article, refetchArticle }: ArticleWithComm
         renderItem={({ item }) => <CommentRow comment={item} isOwn={item.author.id === user.id} />}
       />
       <BottomBar>
-        <CommentComposer onSubmit={submitComment} />
+        <CommentComposer threadId={article.id} onSubmit={submitComment} />
       </BottomBar>
     </>
   );

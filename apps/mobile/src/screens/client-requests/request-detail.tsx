@@ -114,11 +114,11 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
         // Hidden rather than unmounted, so that a failed send keeps its error and its comment id on another tab.
         <View style={tab !== 'comments' && styles.hidden}>
           <BottomBar>
-            <CommentComposer onSubmit={submitComment} />
+            <CommentComposer threadId={request.id} onSubmit={submitComment} />
           </BottomBar>
         </View>
       ) : (
-        <UnsentComment />
+        <UnsentComment threadId={request.id} />
       )}
       <RequestSheets request={request} openSheet={openSheet} onChange={setOpenSheet} />
     </Screen>

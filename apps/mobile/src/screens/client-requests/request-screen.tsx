@@ -5,7 +5,6 @@ import { getErrorCode } from '../../api/failures.ts';
 import { useRemoteRequest } from '../../features/client-requests/queries.ts';
 import { useRequest } from '../../features/client-requests/use-requests.ts';
 import { useOffline } from '../../offline/hooks.ts';
-import { CommentDraftProvider } from '../../ui/comment-draft.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { Header } from '../../ui/header.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -16,11 +15,7 @@ import { RequestDetail } from './request-detail.tsx';
 
 export function RequestScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <CommentDraftProvider key={id}>
-      <RequestContent id={id} />
-    </CommentDraftProvider>
-  );
+  return <RequestContent key={id} id={id} />;
 }
 
 /** Shows one of the user's own requests from the cache, and any other from the server. */
@@ -29,13 +24,14 @@ function RequestContent({ id }: { id: string }): ReactNode {
   const { loop } = useOffline();
   const { request, mutations, status } = useRequest(id);
   const remote = useRemoteRequest(request === null && status !== 'loading' ? id : null);
+  const isRemoved = getErrorCode(remote.error) === 'not_found';
 
   if (request) {
     return (
       <RequestDetail request={request} mutations={mutations} isCached onRefresh={() => loop.refresh()} />
     );
   }
-  if (remote.data && getErrorCode(remote.error) !== 'not_found') {
+  if (remote.data && !isRemoved) {
     return (
       <RequestDetail
         request={remote.data}
@@ -63,7 +59,7 @@ function RequestContent({ id }: { id: string }): ReactNode {
           <SkeletonBlock height={44} radius={RADII.field} />
         </Skeleton>
       )}
-      <UnsentComment />
+      {isRemoved && <UnsentComment threadId={id} isThreadRemoved />}
     </Screen>
   );
 }

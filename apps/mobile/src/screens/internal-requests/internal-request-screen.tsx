@@ -16,7 +16,6 @@ import { useInternalRequest } from '../../features/internal-requests/queries.ts'
 import { WithdrawButton } from '../../features/internal-requests/withdraw-button.tsx';
 import { PropertyRow } from '../../features/properties/property-row.tsx';
 import { RowGroup } from '../../ui/card.tsx';
-import { CommentDraftProvider } from '../../ui/comment-draft.tsx';
 import { Header } from '../../ui/header.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -38,34 +37,29 @@ export function InternalRequestScreen(): ReactNode {
       >
         {data && <WithdrawButton request={data} />}
       </Header>
-      <CommentDraftProvider>
-        <QueryContent
-          query={query}
-          offlineMessage={t('offline')}
-          skeleton={<CardListSkeleton cardCount={3} />}
-        >
-          {(request) => (
-            <ScrollContent
-              ref={scrollView}
-              onRefresh={() => query.refetch()}
-              footer={
-                <>
-                  <InternalCommentComposer
-                    internalRequestId={id}
-                    onSent={() => requestAnimationFrame(() => scrollView.current?.scrollToEnd())}
-                  />
-                  <NextActionButtons request={request} />
-                </>
-              }
-            >
-              <InternalRequestSummary request={request} />
-              <SubjectRows request={request} />
-              <InternalComments comments={request.comments} />
-            </ScrollContent>
-          )}
-        </QueryContent>
-        {getErrorCode(query.error) === 'not_found' && <UnsentComment />}
-      </CommentDraftProvider>
+
+      <QueryContent query={query} offlineMessage={t('offline')} skeleton={<CardListSkeleton cardCount={3} />}>
+        {(request) => (
+          <ScrollContent
+            ref={scrollView}
+            onRefresh={() => query.refetch()}
+            footer={
+              <>
+                <InternalCommentComposer
+                  internalRequestId={id}
+                  onSent={() => requestAnimationFrame(() => scrollView.current?.scrollToEnd())}
+                />
+                <NextActionButtons request={request} />
+              </>
+            }
+          >
+            <InternalRequestSummary request={request} />
+            <SubjectRows request={request} />
+            <InternalComments comments={request.comments} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+      {getErrorCode(query.error) === 'not_found' && <UnsentComment threadId={id} isThreadRemoved />}
     </Screen>
   );
 }

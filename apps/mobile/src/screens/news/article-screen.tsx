@@ -5,7 +5,6 @@ import { getErrorCode } from '../../api/failures.ts';
 import { ArticleSkeleton } from '../../features/news/article-body.tsx';
 import { ArticleWithComments } from '../../features/news/article-with-comments.tsx';
 import { useArticle } from '../../features/news/queries.ts';
-import { CommentDraftProvider } from '../../ui/comment-draft.tsx';
 import { NotFoundState } from '../../ui/error-state.tsx';
 import { Header } from '../../ui/header.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
@@ -19,18 +18,17 @@ export function ArticleScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('title')} />
-      <CommentDraftProvider>
-        {getErrorCode(query.error) === 'not_found' ? (
-          <>
-            <NotFoundState message={t('removed')} />
-            <UnsentComment />
-          </>
-        ) : (
-          <QueryContent query={query} skeleton={<ArticleSkeleton />}>
-            {(article) => <ArticleWithComments article={article} refetchArticle={() => query.refetch()} />}
-          </QueryContent>
-        )}
-      </CommentDraftProvider>
+
+      {getErrorCode(query.error) === 'not_found' ? (
+        <>
+          <NotFoundState message={t('removed')} />
+          <UnsentComment threadId={id} isThreadRemoved />
+        </>
+      ) : (
+        <QueryContent query={query} skeleton={<ArticleSkeleton />}>
+          {(article) => <ArticleWithComments article={article} refetchArticle={() => query.refetch()} />}
+        </QueryContent>
+      )}
     </Screen>
   );
 }

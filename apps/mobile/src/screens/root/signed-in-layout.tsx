@@ -4,6 +4,7 @@ import { QueryProvider } from '../../api/query-provider.tsx';
 import { UserScopeContext } from '../../api/user-scope.ts';
 import { useSession } from '../../features/auth/session-context.ts';
 import { ReadMarker } from '../../features/notifications/read-marker.tsx';
+import { CommentDraftProvider } from '../../ui/comment-draft.tsx';
 import { CallerIdUpdater } from './caller-id-updater.tsx';
 import { RemindersRoot } from './reminders-root.tsx';
 import { SelectionsRoot } from './selections-root.tsx';
@@ -26,7 +27,9 @@ export const SignedInLayout = observer(function SignedInLayout(): ReactNode {
           <UploadsRoot>
             <SelectionsRoot>
               <RemindersRoot>
-                <StackLayout />
+                <CommentDraftProvider>
+                  <StackLayout />
+                </CommentDraftProvider>
               </RemindersRoot>
             </SelectionsRoot>
           </UploadsRoot>
