@@ -1,4 +1,4 @@
-import { UNKNOWN_ID } from '../support/demo-records.ts';
+import { findRequestId, UNKNOWN_ID } from '../support/demo-records.ts';
 import { expect, navigateTo, signIn } from '../support/fixtures.ts';
 import { dropRequests, failRequests, holdRequests } from '../support/network-faults.ts';
 import { test } from '../support/screenshot-fixtures.ts';
@@ -106,4 +106,29 @@ test('empty and failed states of mortgages', async ({ page, capture, backend, ge
   await capture('23-applications-empty');
   await navigateTo(page, `/mortgage/applications/${UNKNOWN_ID}`);
   await capture('24-application-not-found');
+});
+
+test('an application that is withdrawn with its request', async ({
+  page,
+  capture,
+  backend,
+  pressButton,
+  pressControl,
+}) => {
+  await signIn(page);
+  await navigateTo(page, `/requests/${await findRequestId(backend, 'Kirill Yermakov')}`);
+  await pressButton('More actions', 'Другие действия');
+  await pressButton('Refuse', 'Закрыть отказом');
+  await page.getByRole('radio').first().click();
+  await capture('25-refusal-with-application');
+  await pressButton('Save', 'Сохранить');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture('26-request-with-withdrawn-application');
+
+  await navigateTo(page, '/mortgage/applications');
+  await pressControl('tab', /^Withdrawn/, /^Отозваны/);
+  await expect(page.getByRole('button', { name: 'Kirill Yermakov' })).toBeVisible();
+  await capture('27-applications-withdrawn');
+  await pressButton(/^Kirill Yermakov/);
+  await capture('28-application-withdrawn');
 });

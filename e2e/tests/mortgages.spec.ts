@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, test } from '../support/fixtures.ts';
+import { findRequestId } from '../support/demo-records.ts';
+import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
 import { pressButton } from '../support/locators.ts';
 import { dropRequests, holdRequests } from '../support/network-faults.ts';
 
@@ -93,4 +94,23 @@ test('an application at an outdated rate is refused, and the form shows the new 
 
   await expect(page.getByRole('alert')).toContainText('The rate has changed');
   await expect(page.getByText('99 482 ₽').filter({ visible: true })).toBeVisible();
+});
+
+test("marking a request as done takes its application out of a broker's open queue", async ({
+  page,
+  backend,
+  openDevice,
+}) => {
+  const brokerPage = await openDevice();
+  await signIn(brokerPage, 'broker');
+  await expect(brokerPage.getByText('Kirill Yermakov')).toBeVisible();
+  await signIn(page);
+  await navigateTo(page, `/requests/${await findRequestId(backend, 'Kirill Yermakov')}`);
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Mark as done');
+  await pressButton(page.getByRole('dialog').filter({ hasText: 'will be withdrawn' }), 'Mark as done');
+
+  await expect(page.getByText('Withdrawn', { exact: true })).toBeVisible();
+  await expect(brokerPage.getByText('Kirill Yermakov')).toBeHidden();
 });

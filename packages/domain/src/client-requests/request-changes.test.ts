@@ -53,3 +53,27 @@ test.each(changes)(
     expect(applyRequestChange(null, change, context)).toBeNull();
   },
 );
+
+test('closing a request withdraws only its waiting mortgage applications', () => {
+  const application = {
+    id: 'application',
+    bank: 'Northern Bank',
+    programName: 'Standard',
+    rate: 12,
+    price: 10_000_000,
+    downPayment: 2_000_000,
+    termYears: 20,
+    borrowerCategory: 'standard',
+    decisionNote: '',
+    createdAt: context.createdAt,
+    decidedAt: null,
+  } as const;
+  const mortgageApplications = [
+    { ...application, status: 'submitted' as const },
+    { ...application, status: 'approved' as const },
+  ];
+
+  const closedRequest = applyRequestChange({ ...request, mortgageApplications }, completion, context);
+
+  expect(closedRequest?.mortgageApplications.map(({ status }) => status)).toEqual(['withdrawn', 'approved']);
+});

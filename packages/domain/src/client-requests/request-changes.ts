@@ -1,5 +1,6 @@
 import type { ParsedInput } from '../api/endpoint.ts';
 import type { addRequestCommentEndpoint } from '../comments/endpoints.ts';
+import { withdrawIfSubmitted } from '../mortgages/application.ts';
 import type { StaffSummary } from '../staff/staff-summary.ts';
 import { type ClientRequest, isRequestClosed, type RequestEvent } from './client-request.ts';
 import type {
@@ -63,9 +64,9 @@ export function applyRequestChange(
     case 'resume':
       return changeStatus(request, ACTIVE_FIELDS, context);
     case 'refuse':
-      return changeStatus(request, createRefusedFields(change.input.reason, change.input.note), context);
+      return closeRequest(request, createRefusedFields(change.input.reason, change.input.note), context);
     default:
-      return changeStatus(request, DONE_FIELDS, context);
+      return closeRequest(request, DONE_FIELDS, context);
   }
 }
 
@@ -106,6 +107,13 @@ function addComment(
     return request;
   }
   return { ...request, comments: [...request.comments, { id, text, author: user, createdAt }] };
+}
+
+function closeRequest(request: ClientRequest, fields: StatusFields, context: ChangeContext): ClientRequest {
+  const mortgageApplications = request.mortgageApplications.map((application) =>
+    withdrawIfSubmitted(application, context.createdAt),
+  );
+  return { ...changeStatus(request, fields, context), mortgageApplications };
 }
 
 function changeStatus(request: ClientRequest, fields: StatusFields, context: ChangeContext): ClientRequest {

@@ -50,7 +50,7 @@ export const countApplicationsEndpoint = {
   path: '/mortgage-applications/counts',
   summary: 'Count the applications that the caller can list, by status',
   input: emptySchema,
-  output: type({ submitted: 'number', approved: 'number', rejected: 'number' }),
+  output: type({ submitted: 'number', approved: 'number', rejected: 'number', withdrawn: 'number' }),
 } satisfies Endpoint;
 
 export const getApplicationEndpoint = {

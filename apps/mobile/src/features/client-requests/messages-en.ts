@@ -156,6 +156,8 @@ export const en = {
     showingsHint: 'Cancel any that you no longer need',
     listingHint: 'Closing a request doesn’t change its status',
   },
+  withdrawal_one: 'Its waiting mortgage application will be withdrawn.',
+  withdrawal_other: 'Its {{count}} waiting mortgage applications will be withdrawn.',
   complete: {
     title: 'Mark the request as done?',
     subtitle: 'The deal is won. It moves to Closed and can’t be changed again.',

@@ -8,6 +8,7 @@ export const STATUS_TONES: Record<ApplicationStatus, Tone> = {
   submitted: 'warning',
   approved: 'success',
   rejected: 'danger',
+  withdrawn: 'neutral',
 };
 
 export function ApplicationStatusBadge({ status }: { status: ApplicationStatus }): ReactNode {

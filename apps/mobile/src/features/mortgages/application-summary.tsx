@@ -5,6 +5,7 @@ import { formatPercent } from '@realtor/domain/mortgages/mortgage-formats';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../ui/card.tsx';
@@ -14,7 +15,7 @@ import { useLanguage } from '../../ui/use-language.ts';
 import { STATUS_TONES } from './application-status-badge.tsx';
 import { QuoteCard } from './quote-card.tsx';
 
-const STATUS_ICONS = { submitted: Clock, approved: CircleCheck, rejected: CircleX };
+const STATUS_ICONS = { submitted: Clock, approved: CircleCheck, rejected: CircleX, withdrawn: Undo2 };
 
 /** The status, quote and terms of an application. */
 export function ApplicationSummary({ application }: { application: ApplicationDetail }): ReactNode {

@@ -68,7 +68,7 @@ const en = {
       'Mortgage estimate: {{name}}, {{bank}}\nPrice: {{price}}\nDown payment: {{downPayment}}\nLoan: {{loan}} at {{rate}} for {{term}}\nMonthly payment: {{payment}}',
     payMore: 'Pay {{extra}} more a month to repay it in {{term}} and save {{saved}}.',
   },
-  statuses: { submitted: 'Waiting', approved: 'Approved', rejected: 'Rejected' },
+  statuses: { submitted: 'Waiting', approved: 'Approved', rejected: 'Rejected', withdrawn: 'Withdrawn' },
   form: {
     title: 'Mortgage application',
     submit: 'Send to a broker',
@@ -77,10 +77,15 @@ const en = {
   },
   list: {
     title: 'Mortgage applications',
-    tabs: { submitted: 'Waiting', approved: 'Approved', rejected: 'Rejected' },
+    tabs: { submitted: 'Waiting', approved: 'Approved', rejected: 'Rejected', withdrawn: 'Withdrawn' },
     loanSummary: '{{loan}} at {{rate}} · {{term}}',
     openCalculator: 'Open the calculator',
-    empty: { submitted: 'Nothing is waiting', approved: 'No approvals yet', rejected: 'No rejections' },
+    empty: {
+      submitted: 'Nothing is waiting',
+      approved: 'No approvals yet',
+      rejected: 'No rejections',
+      withdrawn: 'Nothing was withdrawn',
+    },
     emptyForAgent: 'Choose a program in the calculator and apply for your client.',
     emptyForOffice: 'Applications appear here as agents send them.',
     calculate: 'Calculate a mortgage',
@@ -95,6 +100,7 @@ const en = {
       submitted: 'Waiting for a broker',
       approved: 'Approved by {{name}}',
       rejected: 'Rejected by {{name}}',
+      withdrawn: 'Withdrawn: the client’s request was closed',
     },
   },
   decision: {
@@ -120,6 +126,7 @@ const en = {
     rate_changed: 'The rate has changed. Check the new payment and send again.',
     too_many_applications: 'This request has as many applications as it can hold.',
     already_decided: 'A broker has already answered this application.',
+    application_withdrawn: 'The agent has closed the client’s request, so this application is withdrawn.',
     not_broker: 'Only a broker can answer an application.',
   },
 };
@@ -198,7 +205,7 @@ const ru = {
       'Расчёт ипотеки: {{name}}, {{bank}}\nСтоимость: {{price}}\nПервый взнос: {{downPayment}}\nКредит: {{loan}} под {{rate}} на {{term}}\nПлатёж в месяц: {{payment}}',
     payMore: 'С доплатой {{extra}} в месяц срок составит {{term}}, а экономия — {{saved}}.',
   },
-  statuses: { submitted: 'Ожидает', approved: 'Одобрена', rejected: 'Отклонена' },
+  statuses: { submitted: 'Ожидает', approved: 'Одобрена', rejected: 'Отклонена', withdrawn: 'Отозвана' },
   form: {
     title: 'Заявка на ипотеку',
     submit: 'Отправить брокеру',
@@ -207,10 +214,15 @@ const ru = {
   },
   list: {
     title: 'Заявки на ипотеку',
-    tabs: { submitted: 'Ожидают', approved: 'Одобрены', rejected: 'Отказы' },
+    tabs: { submitted: 'Ожидают', approved: 'Одобрены', rejected: 'Отказы', withdrawn: 'Отозваны' },
     loanSummary: '{{loan}} под {{rate}} · {{term}}',
     openCalculator: 'Открыть калькулятор',
-    empty: { submitted: 'Ожидающих заявок нет', approved: 'Одобрений пока нет', rejected: 'Отказов нет' },
+    empty: {
+      submitted: 'Ожидающих заявок нет',
+      approved: 'Одобрений пока нет',
+      rejected: 'Отказов нет',
+      withdrawn: 'Отозванных заявок нет',
+    },
     emptyForAgent: 'Выберите программу в калькуляторе и подайте заявку за клиента.',
     emptyForOffice: 'Заявки появятся здесь, когда их отправят агенты.',
     calculate: 'Рассчитать ипотеку',
@@ -225,6 +237,7 @@ const ru = {
       submitted: 'Ожидает брокера',
       approved: 'Одобрено: {{name}}',
       rejected: 'Отклонено: {{name}}',
+      withdrawn: 'Отозвана: заявка клиента закрыта',
     },
   },
   decision: {
@@ -245,6 +258,7 @@ const ru = {
     rate_changed: 'Ставка изменилась. Проверьте новый платёж и отправьте снова.',
     too_many_applications: 'У этого клиента уже максимум заявок на ипотеку.',
     already_decided: 'Брокер уже ответил на эту заявку.',
+    application_withdrawn: 'Агент закрыл заявку клиента, поэтому заявка на ипотеку отозвана.',
     not_broker: 'Ответить на заявку может только брокер.',
   },
 };

@@ -1,8 +1,9 @@
-import type { RequestHeader } from '@realtor/domain/client-requests/client-request';
+import type { ClientRequest } from '@realtor/domain/client-requests/client-request';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostponeForm } from '../../features/client-requests/postpone-form.tsx';
 import { RefuseForm } from '../../features/client-requests/refuse-form.tsx';
+import { useClosureWarning } from '../../features/client-requests/use-closure-warning.ts';
 import { ActionSheet } from '../../ui/action-sheet.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { type FormSheetName, useMenuActions } from './use-menu-actions.ts';
@@ -10,7 +11,7 @@ import { type FormSheetName, useMenuActions } from './use-menu-actions.ts';
 export type SheetName = 'menu' | FormSheetName;
 
 interface RequestSheetsProps {
-  request: RequestHeader;
+  request: ClientRequest;
   openSheet: SheetName | null;
   onChange: (sheet: SheetName | null) => void;
 }
@@ -19,6 +20,7 @@ interface RequestSheetsProps {
 export function RequestSheets({ request, openSheet, onChange }: RequestSheetsProps): ReactNode {
   const { t } = useTranslation('clientRequests');
   const actions = useMenuActions(request, onChange);
+  const refusalWarning = useClosureWarning(request, 'refuse');
   const closeSheet = (): void => onChange(null);
 
   function getSheetProps(name: FormSheetName) {
@@ -26,7 +28,6 @@ export function RequestSheets({ request, openSheet, onChange }: RequestSheetsPro
       isOpen: openSheet === name,
       onClose: closeSheet,
       title: t(`${name}.title`),
-      subtitle: t(`${name}.subtitle`),
     };
   }
 
@@ -38,10 +39,10 @@ export function RequestSheets({ request, openSheet, onChange }: RequestSheetsPro
         title={request.clientName}
         actions={actions}
       />
-      <Sheet {...getSheetProps('postpone')}>
+      <Sheet {...getSheetProps('postpone')} subtitle={t('postpone.subtitle')}>
         <PostponeForm request={request} onDone={closeSheet} />
       </Sheet>
-      <Sheet {...getSheetProps('refuse')}>
+      <Sheet {...getSheetProps('refuse')} subtitle={refusalWarning}>
         <RefuseForm requestId={request.id} onDone={closeSheet} />
       </Sheet>
     </>

@@ -1,4 +1,4 @@
-import type { RequestHeader } from '@realtor/domain/client-requests/client-request';
+import type { ClientRequest } from '@realtor/domain/client-requests/client-request';
 import type { RequestChange } from '@realtor/domain/client-requests/request-changes';
 import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
@@ -9,6 +9,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
+import { useClosureWarning } from '../../features/client-requests/use-closure-warning.ts';
 import { useRequestChange } from '../../features/client-requests/use-request-change.ts';
 import type { SheetAction } from '../../ui/action-sheet.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
@@ -18,13 +19,15 @@ import { useErrorToast } from '../../ui/use-error-toast.ts';
 export type FormSheetName = 'postpone' | 'refuse';
 
 export function useMenuActions(
-  { id, postponedUntil }: RequestHeader,
+  request: ClientRequest,
   showSheet: (name: FormSheetName) => void,
 ): SheetAction[] {
   const { t } = useTranslation('clientRequests');
   const showError = useErrorToast();
   const confirm = useConfirm();
   const changeStatus = useRequestChange(playSuccessHaptic);
+  const completionWarning = useClosureWarning(request, 'complete');
+  const { id, postponedUntil } = request;
 
   function saveChange(change: RequestChange): void {
     changeStatus.mutate(change, { onError: showError });
@@ -37,7 +40,7 @@ export function useMenuActions(
   async function completeRequest(): Promise<void> {
     const question = {
       title: t('complete.title'),
-      message: t('complete.subtitle'),
+      message: completionWarning,
       confirmLabel: t('actions.complete'),
     };
     if (await confirm({ ...question, isDestructive: false })) {

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { RawInput } from '@realtor/domain/api/endpoint';
 import {
+  completeRequestEndpoint,
+  getRequestEndpoint,
+  refuseRequestEndpoint,
+} from '@realtor/domain/client-requests/endpoints';
+import {
   countApplicationsEndpoint,
   decideApplicationEndpoint,
   getApplicationEndpoint,
@@ -175,5 +180,57 @@ describe('deciding', () => {
     ]);
 
     expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['already_decided']);
+  });
+});
+
+describe('closing the request', () => {
+  const refuseRequest = () =>
+    api.callAs(agent, refuseRequestEndpoint, { id: request.id, reason: 'unreachable' });
+  const completeRequest = () => api.callAs(agent, completeRequestEndpoint, { id: request.id });
+
+  test.each([
+    ['a refusal', refuseRequest],
+    ['a won deal', completeRequest],
+  ])("%s takes a waiting application out of the brokers' queue", async (_closure, closeRequest) => {
+    await createApplication(api, request);
+
+    await closeRequest();
+
+    const { body } = await api.callAs(broker, countApplicationsEndpoint, {});
+    expect(body).toMatchObject({ submitted: 0, withdrawn: 1 });
+  });
+
+  test('a decided application keeps its status', async () => {
+    const { id } = await createApplication(api, request);
+    await api.callAs(broker, decideApplicationEndpoint, { id, status: 'approved' });
+
+    await refuseRequest();
+
+    expect((await api.callAs(agent, getApplicationEndpoint, { id })).body?.status).toBe('approved');
+  });
+
+  test("the application of another request stays in the brokers' queue", async () => {
+    const { id } = await createApplication(api, await createClientRequest(api, { ownerId: agent.id }));
+
+    await refuseRequest();
+
+    expect((await api.callAs(broker, getApplicationEndpoint, { id })).body?.status).toBe('submitted');
+  });
+
+  test("a broker's access to the request ends", async () => {
+    await createApplication(api, request);
+
+    await refuseRequest();
+
+    expect((await api.callAs(broker, getRequestEndpoint, { id: request.id })).status).toBe(404);
+  });
+
+  test('a broker cannot decide a withdrawn application', async () => {
+    const { id } = await createApplication(api, request);
+    await refuseRequest();
+
+    const { error } = await api.callAs(broker, decideApplicationEndpoint, { id, status: 'approved' });
+
+    expect(error?.code).toBe('application_withdrawn');
   });
 });

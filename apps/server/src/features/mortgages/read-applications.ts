@@ -79,6 +79,7 @@ export function countApplications(
       selectCount('submitted').as('submitted'),
       selectCount('approved').as('approved'),
       selectCount('rejected').as('rejected'),
+      selectCount('withdrawn').as('withdrawn'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -96,14 +96,25 @@ export async function decideApplication(
     throw new ApiError(403, 'not_broker', `Only a broker may decide application ${id}`);
   }
   await lockRequest(transaction, application.requestId);
-  const decided = await transaction
+  await assertApplicationWaiting(transaction, id);
+  await transaction
     .updateTable('mortgageApplications')
     .set({ status, decisionNote: note, decidedById: user.id, decidedAt: now.toISOString() })
     .where('id', '=', id)
-    .where('status', '=', 'submitted')
-    .returning('id')
-    .executeTakeFirst();
-  if (!decided) {
-    throw new ApiError(409, 'already_decided', `Application ${id} already has a decision`);
+    .execute();
+}
+
+async function assertApplicationWaiting(transaction: Database, applicationId: string): Promise<void> {
+  const { status } = await transaction
+    .selectFrom('mortgageApplications')
+    .select('status')
+    .where('id', '=', applicationId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Application', applicationId));
+  if (status === 'withdrawn') {
+    throw new ApiError(409, 'application_withdrawn', `The request of application ${applicationId} is closed`);
+  }
+  if (status !== 'submitted') {
+    throw new ApiError(409, 'already_decided', `Application ${applicationId} already has a decision`);
   }
 }
