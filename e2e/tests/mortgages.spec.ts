@@ -114,3 +114,22 @@ test("marking a request as done takes its application out of a broker's open que
   await expect(page.getByText('Withdrawn', { exact: true })).toBeVisible();
   await expect(brokerPage.getByText('Kirill Yermakov')).toBeHidden();
 });
+
+test('one Back leads from a sent application to the request that it began from', async ({ page }) => {
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Requests' }).click();
+  await page.getByRole('searchbox', { name: 'Name, phone or number' }).fill('Belova');
+  await pressButton(page, /^Daria Belova/);
+  await pressButton(page, 'Calculate a mortgage');
+  await enterTerms(page);
+  await getStandardProgram(page).click();
+  await pressButton(page, 'Apply');
+  await pressButton(page, 'Send to a broker');
+  await expect(page.getByText('Waiting for a broker')).toBeVisible();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Northern Bank.*Waiting/ })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page).toHaveURL(/\/requests$/);
+});

@@ -43,6 +43,17 @@ export function NewApplicationScreen(): ReactNode {
   );
 }
 
+/** Back from the application leads to the request that the calculator was opened from, or else to the program. */
+function openApplication(applicationId: string, originRequestId: string | null): void {
+  const path = `/mortgage/applications/${applicationId}`;
+  if (originRequestId === null) {
+    router.replace(path);
+  } else {
+    router.dismissTo(`/requests/${originRequestId}`);
+    router.push(path);
+  }
+}
+
 interface ApplicationFormProps {
   program: MortgageProgram;
   defaultValues: { requestId: string | null; draft: TermsDraft };
@@ -59,15 +70,15 @@ function ApplicationForm({ program, defaultValues }: ApplicationFormProps): Reac
   const { terms } = resolveTermsDraft(draft);
   const mismatches = terms ? findMismatches(program, terms) : [];
 
-  function openApplication(): void {
+  function finishSubmission(): void {
     playSuccessHaptic();
-    leaveScreen(() => router.replace(`/mortgage/applications/${id}`));
+    leaveScreen(() => openApplication(id, defaultValues.requestId));
   }
 
   const submit = handleSubmit(() => {
     if (requestId !== null && terms !== null) {
       const input = { id, requestId, programId: program.id, quotedRate: program.rate, ...terms };
-      submission.mutate(input, { onSuccess: openApplication });
+      submission.mutate(input, { onSuccess: finishSubmission });
     }
   });
 
