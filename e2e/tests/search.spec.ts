@@ -127,3 +127,19 @@ test("changing the filter of a request's matches keeps that request, and Back re
   await pressButton(page, 'Back');
   await expect(page).toHaveURL(new RegExp(`/requests/${requestId}`));
 });
+
+test('a search that was started with no connection is in History once its results load', async ({ page }) => {
+  await signIn(page, 'new-agent');
+  const restoreNetwork = await dropRequests(page);
+  await page.getByRole('checkbox', { name: '2', exact: true }).click();
+  await pressButton(page, /^Find/);
+  await expect(getButton(page, 'Try again')).toBeVisible();
+
+  await restoreNetwork();
+  await pressButton(page, 'Try again');
+  await expect(page.getByRole('heading', { name: /\d+ properties/ })).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'History');
+
+  await expect(getButton(page, /2 rooms.*properties/)).toBeVisible();
+});

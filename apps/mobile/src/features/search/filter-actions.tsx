@@ -6,10 +6,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
-import { useMatchCount, useSaveSearch } from './queries.ts';
+import { useMatchCount } from './queries.ts';
 import type { FilterForm } from './use-filter-form.ts';
 
-/** Reset, and Find with the live count. Find records the search in the history. */
+/** Reset, and Find with the live count. */
 export function FilterActions({
   form,
   onFind,
@@ -18,7 +18,6 @@ export function FilterActions({
   onFind: (filter: PropertyFilter) => void;
 }): ReactNode {
   const { t } = useTranslation('search');
-  const saveSearch = useSaveSearch();
   const { filter } = form;
   const countedFilter = useDebouncedValue(filter);
   const matchCount = useMatchCount(countedFilter);
@@ -27,7 +26,6 @@ export function FilterActions({
   function runSearch(): void {
     if (filter) {
       Keyboard.dismiss();
-      saveSearch(filter);
       onFind(filter);
     }
   }

@@ -9,6 +9,7 @@ import {
 } from '@realtor/domain/search/endpoints';
 import type { PropertyFilter, SortOrder } from '@realtor/domain/search/filter';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { PROPERTIES_KEY } from '../../api/query-keys.ts';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useUserScope } from '../../api/user-scope.ts';
@@ -50,15 +51,27 @@ export function useSearchHistory() {
   });
 }
 
-/** Returns a function that records a search. It reports no failure, because the search itself then fails too. */
-export function useSaveSearch(): (filter: PropertyFilter) => void {
+/**
+ * Records a search in the history whenever `isReady` becomes true or `filter` changes.
+ * It reports no failure, because the search itself then fails too.
+ */
+export function useRecordSearch(filter: PropertyFilter, isReady: boolean): void {
   const { api } = useUserScope();
   const queryClient = useQueryClient();
   const { mutate } = useMutation({
-    mutationFn: (filter: PropertyFilter) => api.call(saveSearchEndpoint, { filter }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: HISTORY_KEY }),
+    mutationFn: () => api.call(saveSearchEndpoint, { filter }),
+    onSuccess: async () => {
+      // A first read of the history that is in flight may lack the entry, and invalidation would reuse it.
+      await queryClient.cancelQueries({ queryKey: HISTORY_KEY });
+      await queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+    },
   });
-  return mutate;
+  const readyFilterJson = isReady ? JSON.stringify(filter) : null;
+  useEffect(() => {
+    if (readyFilterJson !== null) {
+      mutate();
+    }
+  }, [readyFilterJson, mutate]);
 }
 
 export function useClearSearchHistory() {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDistrictNames } from '../../features/districts/use-district-names.ts';
 import { HistoryCard } from '../../features/search/history-card.tsx';
-import { useClearSearchHistory, useSaveSearch, useSearchHistory } from '../../features/search/queries.ts';
+import { useClearSearchHistory, useSearchHistory } from '../../features/search/queries.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { goBack } from '../../ui/go-back.ts';
@@ -21,11 +21,9 @@ import { useErrorToast } from '../../ui/use-error-toast.ts';
 export function PastSearches(): ReactNode {
   const { t } = useTranslation('search');
   const history = useSearchHistory();
-  const saveSearch = useSaveSearch();
   const getDistrictNames = useDistrictNames();
 
   function rerunSearch(filter: PropertyFilter): void {
-    saveSearch(filter);
     router.push({ pathname: '/results', params: formatFilterParams(filter) });
   }
 

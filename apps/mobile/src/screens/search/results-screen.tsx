@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useDistrictNames } from '../../features/districts/use-district-names.ts';
 import { ResultCard, ResultListSkeleton } from '../../features/properties/result-card.tsx';
 import { FilterChips } from '../../features/search/filter-chips.tsx';
-import { useSearchResults } from '../../features/search/queries.ts';
+import { useRecordSearch, useSearchResults } from '../../features/search/queries.ts';
 import { SortButton } from '../../features/search/sort-button.tsx';
 import { ListingMarkBadge } from '../../features/selections/listing-mark-badge.tsx';
 import { SELECTION_BAR_CLEARANCE } from '../../features/selections/selection-bar.tsx';
@@ -53,6 +53,11 @@ function Results({
   const { draftId, clientName, marks } = useRequestSelection(requestId);
   const districtNames = useDistrictNames()(filter.districtIds ?? []);
   const count = results.data?.totalCount;
+
+  // A request's matches count as a search only once the user has changed their filter.
+  const [initialFilter] = useState(filter);
+  const isUserSearch = requestId === undefined || JSON.stringify(filter) !== JSON.stringify(initialFilter);
+  useRecordSearch(filter, isUserSearch && results.isSuccess);
 
   function openFilter(): void {
     router.push({
