@@ -1,5 +1,5 @@
-import { deactivateColleague } from '../support/demo-records.ts';
-import { expect, signIn, test } from '../support/fixtures.ts';
+import { deactivateColleague, findRequestId } from '../support/demo-records.ts';
+import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
 import { getButton, pressButton } from '../support/locators.ts';
 import { dropRequests } from '../support/network-faults.ts';
 
@@ -156,4 +156,15 @@ test('a resumed request can be marked as done', async ({ page }) => {
   await page.locator('dialog').getByRole('button', { name: 'Mark as done' }).click();
 
   await expect(page.getByText('The deal is closed. This request is read-only.')).toBeVisible();
+});
+
+test("the client's name stays in view on a request's lower tabs", async ({ page, backend }) => {
+  await signIn(page);
+  await navigateTo(page, `/requests/${await findRequestId(backend, 'Maria Kuznetsova')}`);
+
+  await page.getByRole('tab', { name: 'Selections' }).click();
+
+  const nameHeadings = page.getByRole('heading', { name: 'Maria Kuznetsova' });
+  await expect(nameHeadings.last()).not.toBeInViewport();
+  await expect(nameHeadings.first()).toBeInViewport();
 });

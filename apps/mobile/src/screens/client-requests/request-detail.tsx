@@ -1,20 +1,19 @@
 import { type ClientRequest, isRequestClosed } from '@realtor/domain/client-requests/client-request';
 import type { RequestChange } from '@realtor/domain/client-requests/request-changes';
-import { formatRequestNumber } from '@realtor/domain/client-requests/request-formats';
 import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
 import { FollowUpRow } from '../../features/client-requests/follow-up-row.tsx';
 import { OwnerTiles } from '../../features/client-requests/owner-tiles.tsx';
 import { RequestFacts } from '../../features/client-requests/request-facts.tsx';
 import { RequestHeading } from '../../features/client-requests/request-heading.tsx';
 import { RequestStatusBanner } from '../../features/client-requests/request-status-banner.tsx';
+import { RequestTitle } from '../../features/client-requests/request-title.tsx';
 import { useAddComment } from '../../features/client-requests/use-add-comment.ts';
 import { useDistrictNames } from '../../features/districts/use-district-names.ts';
 import { OfflineBanner } from '../../features/sync/offline-banner.tsx';
@@ -24,17 +23,21 @@ import { ActionTile, ActionTileRow } from '../../ui/action-tile.tsx';
 import { BottomBar } from '../../ui/bottom-bar.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { CommentComposer } from '../../ui/comment-composer.tsx';
-import { Header } from '../../ui/header.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
+import { useBottomInset } from '../../ui/insets.ts';
 import { Screen } from '../../ui/screen.tsx';
-import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SyncMark } from '../../ui/sync-mark.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 import { UnsentComment } from '../../ui/unsent-comment.tsx';
 import { useExternalApps } from '../../ui/use-external-apps.ts';
+import { useRefreshControl } from '../../ui/use-refresh-control.tsx';
 import { RequestApplications } from '../mortgages/request-applications.tsx';
 import { ClosedRequestLinks } from './closed-request-links.tsx';
 import { RequestSheets, type SheetName } from './request-sheets.tsx';
 import { RequestTabs, useRequestTab } from './request-tabs.tsx';
+
+/** The scroll offset at which the client's name in the heading is no longer readable. */
+const NAME_SCROLL_OFFSET = 24;
 
 interface RequestDetailProps {
   request: ClientRequest;
@@ -51,7 +54,10 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
   const getDistrictNames = useDistrictNames();
   const addComment = useAddComment(request.id, isCached);
   const tab = useRequestTab();
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const refreshControl = useRefreshControl(onRefresh);
+  const bottomInset = useBottomInset();
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
 
   const canComment = !isRequestClosed(request) && !isSessionReadOnly;
@@ -70,12 +76,20 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
 
   return (
     <Screen>
-      <RequestTitle request={request}>
+      <RequestTitle request={request} showsClientName={isNameScrolledOut}>
         {canEdit && (
           <IconButton icon={Ellipsis} label={t('detail.more')} onPress={() => setOpenSheet('menu')} />
         )}
       </RequestTitle>
-      <ScrollContent ref={scrollView} onRefresh={onRefresh}>
+      <ScrollView
+        ref={scrollView}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+        contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + bottomInset }]}
+      >
         <OfflineBanner />
         <RequestHeading request={request} mark={syncState && <SyncMark state={syncState} />} />
         <RequestStatusBanner request={request} />
@@ -109,7 +123,7 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
           isReadOnly={!canEdit}
           onReveal={(y) => scrollView.current?.scrollTo({ y })}
         />
-      </ScrollContent>
+      </ScrollView>
       {canComment ? (
         // Hidden rather than unmounted, so that a failed send keeps its error and its comment id on another tab.
         <View style={tab !== 'comments' && styles.hidden}>
@@ -125,24 +139,7 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
   );
 }
 
-function RequestTitle({ request, children }: { request: ClientRequest; children: ReactNode }): ReactNode {
-  const { t } = useTranslation('clientRequests');
-  const { number, creator, owner } = request;
-  if (number === null) {
-    return (
-      <Header title={t('detail.untitled')} subtitle={t('detail.unnumbered')}>
-        {children}
-      </Header>
-    );
-  }
-  return (
-    <Header
-      title={t('detail.title', { number: formatRequestNumber(number) })}
-      subtitle={creator.id === owner.id ? undefined : t('history.createdBy', { name: creator.fullName })}
-    >
-      {children}
-    </Header>
-  );
-}
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  hidden: { display: 'none' },
+});
