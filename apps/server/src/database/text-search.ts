@@ -13,8 +13,8 @@ export function containsSearchWords(
   return sql<SqlBool>`(${sql.join([sql`TRUE`, ...conditions], sql` AND `)})`;
 }
 
-/** True when every word of `query` begins a word of `searchText`, which needs a `list_word_prefixes` index. */
-export function hasWordPrefixes(searchText: Expression<string>, query: string): RawBuilder<SqlBool> {
+/** True when every word of `query` is among `prefixes`, a result of `list_word_prefixes`. */
+export function hasWordPrefixes(prefixes: Expression<string[]>, query: string): RawBuilder<SqlBool> {
   const text = splitSearchWords(query).join(' ');
-  return text === '' ? sql`TRUE` : sql`list_word_prefixes(${searchText}) @> split_words(${text})`;
+  return text === '' ? sql`TRUE` : sql`${prefixes} @> split_words(${text})`;
 }

@@ -34,7 +34,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       refuse_note text NOT NULL DEFAULT '',
       created_at timestamptz(3) NOT NULL DEFAULT now(),
       field_edit_times jsonb NOT NULL DEFAULT '{}',
-      search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(client_name || ' ' || address)) STORED,
+      search_prefixes text[] NOT NULL GENERATED ALWAYS AS
+        (list_word_prefixes(normalize_search_text(client_name || ' ' || address))) STORED,
       revision integer NOT NULL DEFAULT create_revision(),
       UNIQUE (number, creator_id),
       CONSTRAINT client_requests_postponed_has_dates CHECK (
@@ -48,7 +49,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON client_requests (client_phone) WHERE status IN ('active', 'postponed');
     CREATE INDEX ON client_requests (resume_at) WHERE status = 'postponed';
     CREATE INDEX ON client_requests (property_id) WHERE property_id IS NOT NULL;
-    CREATE INDEX ON client_requests USING gin (list_word_prefixes(search_text)) WITH (fastupdate = off);
+    CREATE INDEX ON client_requests USING gin (search_prefixes) WITH (fastupdate = off);
     CREATE INDEX ON client_requests USING gin (client_phone gin_trgm_ops);
     CREATE TRIGGER renew_revision BEFORE UPDATE ON client_requests
       FOR EACH ROW EXECUTE FUNCTION renew_revision();

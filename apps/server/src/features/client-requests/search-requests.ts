@@ -20,14 +20,14 @@ const builder = expressionBuilder<DB, 'clientRequests'>();
 /** Like `filterContacts`, except that a word matches from its beginning, which an index finds exactly. */
 function matchesQuery(query: string): Expression<SqlBool> {
   const { nameWords, phoneFragments, recordNumber } = parseContactQuery(query);
-  const searchText = builder.ref('clientRequests.searchText');
+  const prefixes = builder.ref('clientRequests.searchPrefixes');
   const matchesDigits = builder.or([
     ...phoneFragments.map((fragment) => builder('clientPhone', 'like', `%${fragment}%`)),
     ...(recordNumber === null ? [] : [builder('number', '=', recordNumber)]),
   ]);
   return builder.or([
-    hasWordPrefixes(searchText, query),
-    builder.and([matchesDigits, hasWordPrefixes(searchText, nameWords.join(' '))]),
+    hasWordPrefixes(prefixes, query),
+    builder.and([matchesDigits, hasWordPrefixes(prefixes, nameWords.join(' '))]),
   ]);
 }
 

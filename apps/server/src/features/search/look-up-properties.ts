@@ -29,13 +29,13 @@ async function findIdsByNumber(database: Database, number: number): Promise<stri
 }
 
 function matchesAddress(text: string): RawBuilder<SqlBool> {
-  const searchText = sql.ref<string>('searchText');
+  const prefixes = sql<string[]>`list_word_prefixes(search_text)`;
   const words = text.split(' ');
   const commonText = words.filter((word) => COMMON_WORDS.has(word)).join(' ');
   const otherText = words.filter((word) => !COMMON_WORDS.has(word)).join(' ');
   return getLookupText(otherText) === null
-    ? hasWordPrefixes(searchText, text)
-    : sql`${hasWordPrefixes(searchText, otherText)} AND ${containsSearchWords(searchText, commonText)}`;
+    ? hasWordPrefixes(prefixes, text)
+    : sql`${hasWordPrefixes(prefixes, otherText)} AND ${containsSearchWords(sql.ref('searchText'), commonText)}`;
 }
 
 /** Each branch stops at the match limit before sorting, so a common word does not sort the whole table. */
