@@ -44,12 +44,12 @@ function selectRequestEvents(requestId: Expression<string>) {
 
 /** Reads those of `ids` that satisfy `access`. One statement, so each revision matches its children. */
 export async function readRequests(
-  { database, configuration }: Pick<Dependencies, 'database' | 'configuration'>,
+  dependencies: Pick<Dependencies, 'database' | 'configuration' | 'urlSigner'>,
   ids: string[],
   access: Expression<SqlBool>,
 ): Promise<ClientRequest[]> {
   const requestId = sql.ref<string>('clientRequests.id');
-  const rows = await selectRequestHeaders(database)
+  const rows = await selectRequestHeaders(dependencies.database)
     .select([
       selectRequestComments(requestId).as('comments'),
       selectRequestEvents(requestId).as('events'),
@@ -62,7 +62,7 @@ export async function readRequests(
     .execute();
   return rows.map((row) => ({
     ...row,
-    selections: row.selections.map((selection) => toSelection(selection, configuration.publicUrl)),
+    selections: row.selections.map((selection) => toSelection(selection, dependencies)),
   }));
 }
 

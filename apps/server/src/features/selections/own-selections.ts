@@ -8,22 +8,23 @@ import type { Dependencies } from '../../dependencies.ts';
 import { selectSelections, toSelection } from './selection-records.ts';
 
 export async function getOwnSelection(
-  { database, configuration }: Dependencies,
+  dependencies: Dependencies,
   user: StaffMember,
   selectionId: string,
 ): Promise<Selection> {
-  const row = await selectSelections(database)
+  const row = await selectSelections(dependencies.database)
     .where('id', '=', selectionId)
     .where('ownerId', '=', user.id)
     .executeTakeFirstOrThrow(() => createNotFoundError('Selection', selectionId));
-  return toSelection(row, configuration.publicUrl);
+  return toSelection(row, dependencies);
 }
 
 export async function listOwnSelections(
-  { database, configuration }: Dependencies,
+  dependencies: Dependencies,
   user: StaffMember,
   { limit, offset }: ParsedInput<typeof listSelectionsEndpoint>,
 ): Promise<Output<typeof listSelectionsEndpoint>> {
+  const { database } = dependencies;
   const ownSelections = database.selectFrom('selections').where('ownerId', '=', user.id);
   const totalCount = await countRows(ownSelections);
   // Paging the ids first keeps PostgreSQL from building the items of the skipped rows.
@@ -41,7 +42,7 @@ export async function listOwnSelections(
     .orderBy('selections.id')
     .execute();
   const items = rows.map(({ clientName, ...row }) => ({
-    ...toSelection(row, configuration.publicUrl),
+    ...toSelection(row, dependencies),
     clientName,
   }));
   return { items, totalCount };

@@ -1,8 +1,10 @@
 import type { Selection } from '@realtor/domain/selections/selection';
 import { type Expression, expressionBuilder, type InferResult } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/generated-types.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { signImageUrl } from '../media/stored-images.ts';
 import { getImagePath, getPagePath } from './selection-links.ts';
 
 const SELECTION_COLUMNS = [
@@ -25,14 +27,15 @@ function selectItems() {
       .select(['reaction', 'note', 'reactedAt', 'properties.id', 'properties.status', 'properties.dealType'])
       .select(['properties.type', 'properties.address', 'price', 'properties.rooms', 'area'])
       .select((item) =>
-        item
-          .selectFrom('media')
-          .select('media.id')
-          .whereRef('media.propertyId', '=', 'properties.id')
-          .where('kind', '=', 'photo')
-          .orderBy('media.position')
-          .limit(1)
-          .as('photoId'),
+        jsonObjectFrom(
+          item
+            .selectFrom('media')
+            .select(['media.id', 'media.objectKey'])
+            .whereRef('media.propertyId', '=', 'properties.id')
+            .where('kind', '=', 'photo')
+            .orderBy('media.position')
+            .limit(1),
+        ).as('photo'),
       )
       .whereRef('selectionItems.selectionId', '=', 'selections.id')
       .orderBy('selectionItems.position'),
@@ -58,17 +61,23 @@ export function selectRequestSelections(requestId: Expression<string>) {
   );
 }
 
-/** Photos go through the link, because a signed URL would expire in a phone's cache. */
-export function toSelection({ token, items, ...selection }: SelectionRow, publicUrl: string): Selection {
-  const toPhoto = (id: string | null) =>
-    id === null || selection.revokedAt !== null
-      ? null
-      : { id, url: publicUrl + getImagePath(token, id, 'card') };
+/**
+ * Photos go through the link, because a signed URL would expire in a phone's cache.
+ * A revoked link serves no images, so its selection gets signed URLs.
+ */
+export function toSelection(
+  { token, items, ...selection }: SelectionRow,
+  { configuration: { publicUrl }, urlSigner }: Pick<Dependencies, 'configuration' | 'urlSigner'>,
+): Selection {
+  const getPhotoUrl = ({ id, objectKey }: { id: string; objectKey: string }): string =>
+    selection.revokedAt === null
+      ? publicUrl + getImagePath(token, id, 'card')
+      : signImageUrl(urlSigner, objectKey, 'card');
   return {
     ...selection,
     url: publicUrl + getPagePath(token),
-    items: items.map(({ reaction, note, reactedAt, photoId, ...property }) => ({
-      property: { ...property, photo: toPhoto(photoId) },
+    items: items.map(({ reaction, note, reactedAt, photo, ...property }) => ({
+      property: { ...property, photo: photo && { id: photo.id, url: getPhotoUrl(photo) } },
       reaction,
       note,
       reactedAt,

@@ -173,6 +173,16 @@ test('revokes the link of a closed request', async () => {
   expect(response.body?.revokedAt).toEqual(expect.any(String));
 });
 
+test('gives the owner of a revoked selection a photo URL that loads', async () => {
+  const { agent, property, selection } = await createSharedSelection();
+  await createMedia(api, { propertyId: property.id });
+
+  const response = await api.callAs(agent, revokeSelectionEndpoint, { id: selection.id });
+
+  const photoUrl = response.body?.items[0]?.property.photo?.url ?? '';
+  expect((await fetch(photoUrl, { method: 'HEAD' })).status).toBe(200);
+});
+
 test('lists selections newest first, with the total count', async () => {
   const agent = await createStaff(api);
   await createSelection(api, agent);
