@@ -13,6 +13,7 @@ import { useLanguage } from '../../ui/use-language.ts';
 export function DetailHeading({ property, badge }: { property: PropertyCard; badge: ReactNode }): ReactNode {
   const { t } = useTranslation('properties');
   const language = useLanguage();
+  const number = t('number', { number: formatInteger(property.number) });
   return (
     <View style={styles.heading}>
       <View style={styles.priceLine}>
@@ -23,8 +24,7 @@ export function DetailHeading({ property, badge }: { property: PropertyCard; bad
         {badge}
       </View>
       <Text selectable color="textSecondary">
-        {property.districtName}, {property.address} ·{' '}
-        {t('number', { number: formatInteger(property.number) })}
+        {`${property.districtName}, ${property.address} · ${number}`}
       </Text>
     </View>
   );
