@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactNode, useId } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { goBack } from '../../ui/go-back.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
+import { StatusBarScrim } from '../../ui/status-bar-scrim.tsx';
 import { Text } from '../../ui/text.tsx';
-import { createStyles, useColors } from '../../ui/theme.ts';
+import { createStyles } from '../../ui/theme.ts';
 import { SPACING } from '../../ui/tokens.ts';
 
 export const DETAIL_HEADER_HEIGHT = 56;
@@ -31,7 +31,7 @@ export function DetailHeader({ title, isOpaque, action }: DetailHeaderProps): Re
         { paddingTop: top, height: top + DETAIL_HEADER_HEIGHT },
       ]}
     >
-      {!isOpaque && <StatusBarScrim height={top + SPACING.lg} />}
+      {!isOpaque && <StatusBarScrim />}
       <IconButton variant="surface" icon={ChevronLeft} label={t('back')} onPress={goBack} />
       {isOpaque && (
         <Text variant="headline" numberOfLines={1} style={styles.title}>
@@ -39,26 +39,6 @@ export function DetailHeader({ title, isOpaque, action }: DetailHeaderProps): Re
         </Text>
       )}
       {action}
-    </View>
-  );
-}
-
-/** Keeps the status bar legible over any photo. */
-function StatusBarScrim({ height }: { height: number }): ReactNode {
-  const styles = useStyles();
-  const { background } = useColors();
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={styles.scrim}>
-      <Svg width="100%" height={height}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={background} stopOpacity={0.8} />
-            <Stop offset="1" stopColor={background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
     </View>
   );
 }
@@ -83,6 +63,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   title: { flex: 1, textAlign: 'center' },
 }));

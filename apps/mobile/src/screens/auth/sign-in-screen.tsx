@@ -12,8 +12,9 @@ import { SignInForm } from '../../features/auth/sign-in-form.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { useBottomInset } from '../../ui/insets.ts';
 import { Screen } from '../../ui/screen.tsx';
+import { StatusBarScrim } from '../../ui/status-bar-scrim.tsx';
 import { Text } from '../../ui/text.tsx';
-import { createStyles } from '../../ui/theme.ts';
+import { createStyles, useIsDark } from '../../ui/theme.ts';
 import { RADII, SPACING } from '../../ui/tokens.ts';
 
 const PHOTO_HEIGHT_RATIO = 0.42;
@@ -31,6 +32,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const spareHeight = Math.max(height - MIN_FORM_HEIGHT, MIN_PHOTO_HEIGHT);
   const photoHeight = Math.min(height * PHOTO_HEIGHT_RATIO, spareHeight);
   const bottomInset = useBottomInset();
+  const isDark = useIsDark();
   return (
     <Screen isEdgeToEdge>
       <KeyboardAwareScrollView
@@ -53,6 +55,8 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
           </QueryProvider>
         </View>
       </KeyboardAwareScrollView>
+      {/* The photo's sky is too light for the dark theme's white status bar. */}
+      {isDark && <StatusBarScrim />}
     </Screen>
   );
 });
