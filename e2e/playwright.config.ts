@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/find-chromium.ts';
+import type { DeviceOptions } from './support/fixtures.ts';
 
 // The demo data is seeded for the process's time zone, which the browser must share.
 const TIME_ZONE = 'Europe/Moscow';
@@ -7,7 +8,7 @@ process.env.TZ = TIME_ZONE;
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-export default defineConfig({
+export default defineConfig<DeviceOptions>({
   globalSetup: './support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
@@ -42,6 +43,11 @@ export default defineConfig({
       name: 'narrow-ru',
       testDir: 'screenshots',
       use: { deviceScaleFactor: 2, locale: 'ru-RU', viewport: { width: 320, height: 640 } },
+    },
+    {
+      name: 'large-text-ru',
+      testDir: 'screenshots',
+      use: { deviceScaleFactor: 2, locale: 'ru-RU', isMobile: true, fontScale: 1.3 },
     },
   ],
 });

@@ -129,6 +129,23 @@ test('loading, failed and empty lists', async ({ page, capture, localize }) => {
   await capture('24-updates-empty');
 });
 
+test('a listing that is off the market', async ({ page, backend, capture, localize }) => {
+  const showing = await findShowing(backend, 'Maria Kuznetsova');
+  await backend.database
+    .updateTable('properties')
+    .set({ status: 'sold' })
+    .where('id', '=', showing.propertyId)
+    .execute();
+  const badge = page.getByText(localize('Off the market', 'Объект снят')).filter({ visible: true });
+  await signIn(page);
+  await page.getByRole('tab', { name: localize('Showings', 'Показы') }).click();
+  await badge.scrollIntoViewIfNeeded();
+  await capture('28-off-market-list');
+  await badge.click();
+  await expect(page.getByRole('heading', { name: localize('Showing', 'Показ'), exact: true })).toBeVisible();
+  await capture('29-off-market');
+});
+
 test('Updates', async ({ page, capture, openDevice }) => {
   await signIn(page);
   await page.goto('/updates');

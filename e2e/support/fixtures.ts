@@ -7,6 +7,11 @@ export { expect };
 /** The browser logs these for requests that a test fails on purpose; the app has handled them. */
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
+export interface DeviceOptions {
+  /** The phone's text size setting. Any value but 1 needs `isMobile`. */
+  fontScale: number;
+}
+
 interface Fixtures {
   /** The real server on a fresh copy of the demo data. */
   backend: TestBackend;
@@ -20,10 +25,12 @@ async function connectDevice(
   context: BrowserContext,
   backend: TestBackend,
   loggedErrors: string[],
+  fontScale: number,
 ): Promise<void> {
-  await context.addInitScript(
-    `if (location.protocol === 'http:') localStorage.setItem('api-url', '${backend.url}')`,
-  );
+  await context.addInitScript(`if (location.protocol === 'http:') {
+    localStorage.setItem('api-url', '${backend.url}');
+    localStorage.setItem('font-scale', '${fontScale}');
+  }`);
   context.on('weberror', (event) => loggedErrors.push(event.error().stack ?? event.error().message));
   context.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
@@ -32,7 +39,8 @@ async function connectDevice(
   });
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures & DeviceOptions>({
+  fontScale: [1, { option: true }],
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
   backend: async ({}, provide) => {
     const backend = new TestBackend();
@@ -48,17 +56,17 @@ export const test = base.extend<Fixtures>({
   },
   // oxlint-disable-next-line no-empty-pattern -- as above
   baseURL: ({}, provide) => provide(process.env.PREVIEW_URL),
-  context: async ({ backend, loggedErrors, context }, provide) => {
-    await connectDevice(context, backend, loggedErrors);
+  context: async ({ backend, loggedErrors, fontScale, context }, provide) => {
+    await connectDevice(context, backend, loggedErrors, fontScale);
     await provide(context);
     await context.close();
   },
-  openDevice: async ({ backend, loggedErrors, browser }, provide) => {
+  openDevice: async ({ backend, loggedErrors, fontScale, browser }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
-      await connectDevice(context, backend, loggedErrors);
+      await connectDevice(context, backend, loggedErrors, fontScale);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -6,6 +6,8 @@ import { expect, test as base } from './fixtures.ts';
 import { getButton, pressButton } from './locators.ts';
 
 const SETTLE_DURATION_MS = 400;
+/** Together they cover both themes and both languages. */
+const ACCESSIBILITY_VARIANTS = ['light-en', 'dark-ru'];
 
 type Name = string | RegExp;
 
@@ -17,7 +19,7 @@ interface ScreenshotFixtures {
   pressButton: (english: Name, russian?: Name) => Promise<void>;
   /** Presses the first control of `role` with the name. */
   pressControl: (role: Parameters<Page['getByRole']>[0], english: Name, russian?: Name) => Promise<void>;
-  /** Saves `screenshots/<variant>/<spec file>/<name>.png`, and in the first variant checks accessibility. */
+  /** Saves `screenshots/<variant>/<spec file>/<name>.png`, and in `ACCESSIBILITY_VARIANTS` checks accessibility. */
   capture: (name: string, otherPage?: Page) => Promise<void>;
 }
 
@@ -60,7 +62,7 @@ export const test = base.extend<ScreenshotFixtures>({
       await otherPage.screenshot({
         path: join(SCREENSHOT_DIRECTORY, project.name, basename(file, '.spec.ts'), `${name}.png`),
       });
-      if (project.name === 'light-en') {
+      if (ACCESSIBILITY_VARIANTS.includes(project.name)) {
         expect.soft(await findSeriousViolations(otherPage), `accessibility of ${name}`).toEqual([]);
       }
     }),
