@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from './font-scale.ts';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { createStyles } from './theme.ts';
-import { HEIGHTS, RADII, SPACING } from './tokens.ts';
+import { HEIGHTS, RADII, SPACING, TYPOGRAPHY } from './tokens.ts';
 
 interface FieldProps {
   label?: string;
@@ -37,9 +38,10 @@ export function Field({ label, error, hint, children }: FieldProps): ReactNode {
 
 export function InlineError({ text }: { text: string }): ReactNode {
   const styles = useFieldStyles();
+  const lineHeight = TYPOGRAPHY.caption.lineHeight * useFontScale();
   return (
     <View role="alert" aria-live="polite" accessible style={styles.error}>
-      <View style={styles.errorIcon}>
+      <View style={[styles.errorIcon, { height: lineHeight }]}>
         <Icon icon={CircleAlert} size={16} color="danger" />
       </View>
       <Text variant="caption" color="danger" style={styles.errorText}>
@@ -65,6 +67,6 @@ export const useFieldStyles = createStyles((colors) => ({
   focusedBox: { borderColor: colors.accent },
   invalidBox: { borderColor: colors.danger },
   error: { flexDirection: 'row', gap: 6 },
-  errorIcon: { paddingTop: 1 },
+  errorIcon: { justifyContent: 'center' },
   errorText: { flex: 1 },
 }));

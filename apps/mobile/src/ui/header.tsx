@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   end: { minWidth: HEIGHTS.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACING.sm },
   title: { textAlign: 'center' },
   tabHeader: {
     minHeight: 64,

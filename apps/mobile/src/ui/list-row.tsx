@@ -34,14 +34,14 @@ export function ListRow({ title, subtitle, leading, detail, action, onPress }: L
   );
 }
 
-/** A read-only label and its value. */
+/** A read-only label and its value, which moves below the label when they do not fit on one line. */
 export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View style={styles.valueRow}>
-      <Text color="textSecondary" style={styles.valueLabel}>
+      <Text color="textSecondary" style={styles.valueText}>
         {label}
       </Text>
-      <Text variant="bodyMedium" selectable style={styles.value}>
+      <Text variant="bodyMedium" selectable style={styles.valueText}>
         {joinPhraseWords(value)}
       </Text>
     </View>
@@ -51,7 +51,14 @@ export function ValueRow({ label, value }: { label: string; value: string }): Re
 const styles = StyleSheet.create({
   content: { minHeight: HEIGHTS.button, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   action: { marginLeft: -SPACING.sm, paddingRight: SPACING.md },
-  valueRow: { flexDirection: 'row', gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
-  valueLabel: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right' },
+  valueRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    rowGap: 2,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 14,
+  },
+  valueText: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Field, useFieldStyles } from './field.tsx';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
+import { SPACING } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 
 interface PickerFieldProps {
@@ -43,7 +44,7 @@ export function PickerField({
         <Text
           variant="input"
           color={valueText === null ? 'textSecondary' : 'text'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.value}
         >
           {valueText ?? placeholder}
@@ -54,4 +55,4 @@ export function PickerField({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1 } });
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: SPACING.md } });

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useIsCompactWidth } from './font-scale.ts';
 import { playSelectionHaptic } from './haptics.ts';
 import { Text } from './text.tsx';
 import { createStyles } from './theme.ts';
-import { HEIGHTS, RADII, SPACING } from './tokens.ts';
+import { HEIGHTS, RADII } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 
 const INSET = 3;
@@ -21,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
   return (
     <ScrollView
       horizontal
@@ -48,7 +50,7 @@ export function SegmentedControl<Value extends string>({
               variant={isSelected ? 'bodyStrong' : 'bodyMedium'}
               color={isSelected ? 'text' : 'textSecondary'}
               numberOfLines={1}
-              style={styles.label}
+              style={[styles.label, isCompactWidth && styles.compactLabel]}
             >
               {option.label}
             </Text>
@@ -67,9 +69,10 @@ const useStyles = createStyles((colors) => ({
     minHeight: HEIGHTS.touchTarget - 2 * INSET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 6,
     borderRadius: RADII.field - INSET,
   },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
   label: { fontSize: 14, letterSpacing: -0.1 },
+  compactLabel: { fontSize: 13 },
 }));

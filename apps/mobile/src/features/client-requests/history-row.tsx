@@ -12,8 +12,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
 import { IconText } from '../../ui/icon-text.tsx';
+import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useNow } from '../../ui/use-now.ts';
+
+/** The length of `30 сентября 2026 г.`, so that a date wraps as a whole. */
+const MAX_DATE_LENGTH = 19;
 
 const ICONS: Record<RequestEvent['kind'], LucideIcon> = {
   created: CirclePlus,
@@ -53,7 +57,7 @@ export function HistoryRow({ event }: { event: RequestEvent }): ReactNode {
   return (
     <IconText
       icon={ICONS[kind]}
-      text={`${describeEvent()} · ${formatDay(createdAt, now, language)}`}
+      text={joinPhraseWords(`${describeEvent()} · ${formatDay(createdAt, now, language)}`, MAX_DATE_LENGTH)}
       style={styles.row}
     />
   );

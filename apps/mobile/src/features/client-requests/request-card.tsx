@@ -4,12 +4,13 @@ import { REQUEST_TYPE_LABELS } from '@realtor/domain/client-requests/request-lab
 import { formatInitials } from '@realtor/domain/formats/initials';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/card.tsx';
 import { IconText } from '../../ui/icon-text.tsx';
 import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Text } from '../../ui/text.tsx';
+import { TitleRow } from '../../ui/title-row.tsx';
 import { SPACING, TONES } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import type { StatusLine } from './use-step-text.ts';
@@ -29,17 +30,14 @@ export function RequestCard({ request, districtNames, statusLine }: RequestCardP
 
   return (
     <Card onPress={() => router.push(`/requests/${id}`)} style={styles.card}>
-      <View style={styles.row}>
-        <Text variant="headline" numberOfLines={2} style={styles.text}>
-          {request.clientName}
-        </Text>
+      <TitleRow title={request.clientName}>
         {number !== null && (
           <Text variant="caption" color="textSecondary">
             {formatRequestNumber(number) + creatorSuffix}
           </Text>
         )}
         <Badge label={REQUEST_TYPE_LABELS[language][request.type]} />
-      </View>
+      </TitleRow>
       <Text color="textSecondary" numberOfLines={2}>
         {joinPhraseWords(formatRequestCriteria(request, districtNames, language))}
       </Text>
@@ -56,7 +54,5 @@ export function RequestCard({ request, districtNames, statusLine }: RequestCardP
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flex: 1 },
   statusLine: { marginTop: SPACING.sm },
 });

@@ -2,16 +2,18 @@ import type { Unit } from '@realtor/domain/developments/development';
 import type { UnitGrid as Grid, UnitGridRow } from '@realtor/domain/developments/unit-grid';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { useFontScale } from '../../ui/font-scale.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { MAX_FONT_SCALE, RADII, SPACING } from '../../ui/tokens.ts';
+import { RADII, SPACING } from '../../ui/tokens.ts';
 import { useRefreshControl } from '../../ui/use-refresh-control.tsx';
+import { calculateColumnWidth } from './column-width.ts';
 import { UnitCell } from './unit-cell.tsx';
 
 const FLOOR_COLUMN_WIDTH = 32;
@@ -34,9 +36,13 @@ interface UnitGridProps {
 export function UnitGrid({ grid, isUnitShown, onUnitPress, onRefresh }: UnitGridProps): ReactNode {
   const styles = useStyles();
   const [viewportWidth, setViewportWidth] = useState(0);
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const fixedWidth = FLOOR_COLUMN_WIDTH + SPACING.sm;
-  const minWidth = fixedWidth + grid.columnCount * MIN_COLUMN_WIDTH * fontScale;
+  const columnWidth = calculateColumnWidth({
+    columnCount: grid.columnCount,
+    minWidth: MIN_COLUMN_WIDTH * fontScale,
+    viewportWidth: viewportWidth - fixedWidth,
+  });
   const refreshControl = useRefreshControl(onRefresh);
 
   const scrollX = useSharedValue(0);
@@ -68,7 +74,7 @@ export function UnitGrid({ grid, isUnitShown, onUnitPress, onRefresh }: UnitGrid
   return (
     <View style={styles.card} onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
       <Animated.ScrollView horizontal bounces={false} onScroll={trackScroll} scrollEventThrottle={16}>
-        <View style={{ width: Math.max(minWidth, viewportWidth) }}>
+        <View style={{ width: fixedWidth + grid.columnCount * columnWidth }}>
           <View style={styles.row}>
             <Animated.View style={[styles.floor, fixedColumnStyle]} />
             {Array.from({ length: grid.columnCount }, (_, index) => (

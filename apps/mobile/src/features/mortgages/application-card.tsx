@@ -3,12 +3,11 @@ import { formatDayAndTime } from '@realtor/domain/formats/dates';
 import type { ApplicationDetail } from '@realtor/domain/mortgages/endpoints';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useUserScope } from '../../api/user-scope.ts';
 import { Card } from '../../ui/card.tsx';
 import { joinPhraseWords } from '../../ui/join-phrase-words.ts';
 import { Text } from '../../ui/text.tsx';
-import { SPACING } from '../../ui/tokens.ts';
+import { TitleRow } from '../../ui/title-row.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 import { ApplicationStatusBadge } from './application-status-badge.tsx';
 import { useLoanSummary } from './use-loan-summary.ts';
@@ -27,12 +26,9 @@ export function ApplicationCard({
   const origin = agent.id === user.id ? formatRequestNumber(requestNumber) : agent.fullName;
   return (
     <Card onPress={() => router.push(`/mortgage/applications/${id}`)}>
-      <View style={styles.heading}>
-        <Text variant="headline" numberOfLines={1} style={styles.name}>
-          {clientName ?? formatRequestNumber(requestNumber)}
-        </Text>
+      <TitleRow title={clientName ?? formatRequestNumber(requestNumber)}>
         <ApplicationStatusBadge status={status} />
-      </View>
+      </TitleRow>
       <Text>{loanSummary}</Text>
       <Text color="textSecondary">{`${programName} · ${bank}`}</Text>
       <Text variant="caption" color="textSecondary">
@@ -41,8 +37,3 @@ export function ApplicationCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
-});

@@ -12,8 +12,8 @@ import type { DraftId } from './draft-store.ts';
 import { PhotoStack } from './photo-stack.tsx';
 import { useDraft } from './use-draft.ts';
 
-/** The bottom padding that keeps the end of a list clear of the bar. */
-export const SELECTION_BAR_CLEARANCE = 76;
+/** The bottom padding that keeps the end of a list clear of the bar, at the largest text size too. */
+export const SELECTION_BAR_CLEARANCE = 88;
 
 interface SelectionBarProps {
   draftId: DraftId;

@@ -83,7 +83,7 @@ function CardSummary({
           {address}
         </Text>
         {context !== 'request' && client && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {formatShowingClient(client)}
           </Text>
         )}

@@ -5,6 +5,7 @@ import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { CopyableText } from '../../ui/copyable-text.tsx';
 import { Text } from '../../ui/text.tsx';
+import { TitleRow } from '../../ui/title-row.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useErrorToast } from '../../ui/use-error-toast.ts';
 import { useLanguage } from '../../ui/use-language.ts';
@@ -43,12 +44,7 @@ export function ChangeCard({
   return (
     <Card style={styles.card}>
       <View>
-        <View style={styles.heading}>
-          <Text variant="headline" numberOfLines={2} style={styles.title}>
-            {title || label}
-          </Text>
-          {mark}
-        </View>
+        <TitleRow title={title || label}>{mark}</TitleRow>
         <Text variant="caption" color="textSecondary">
           {title ? `${label} · ${time}` : time}
         </Text>
@@ -74,8 +70,6 @@ export function ChangeCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  title: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, flexBasis: 120 },
 });

@@ -10,6 +10,7 @@ import { QueryProvider } from '../../api/query-provider.tsx';
 import { useSession } from '../../features/auth/session-context.ts';
 import { SignInForm } from '../../features/auth/sign-in-form.tsx';
 import { Banner } from '../../ui/banner.tsx';
+import { useFontScale } from '../../ui/font-scale.ts';
 import { useBottomInset } from '../../ui/insets.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { StatusBarScrim } from '../../ui/status-bar-scrim.tsx';
@@ -18,7 +19,7 @@ import { createStyles, useIsDark } from '../../ui/theme.ts';
 import { RADII, SPACING } from '../../ui/tokens.ts';
 
 const PHOTO_HEIGHT_RATIO = 0.42;
-/** The photo shrinks on a short screen to leave this height for the form. */
+/** The photo shrinks on a short screen to leave this height for the form, at the default text size. */
 const MIN_FORM_HEIGHT = 460;
 const MIN_PHOTO_HEIGHT = 120;
 /** Keeps the password field and the button above the keyboard while the e-mail field has focus. */
@@ -29,7 +30,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const session = useSession();
   const { height } = useWindowDimensions();
-  const spareHeight = Math.max(height - MIN_FORM_HEIGHT, MIN_PHOTO_HEIGHT);
+  const spareHeight = Math.max(height - MIN_FORM_HEIGHT * useFontScale(), MIN_PHOTO_HEIGHT);
   const photoHeight = Math.min(height * PHOTO_HEIGHT_RATIO, spareHeight);
   const bottomInset = useBottomInset();
   const isDark = useIsDark();
