@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Field, useFieldStyles } from './field.tsx';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
@@ -13,7 +13,11 @@ interface PickerFieldProps {
   /** Null shows `placeholder`. */
   valueText: string | null;
   placeholder: string;
+  /** A second line below the value. */
+  detail?: string;
   icon?: LucideIcon;
+  /** Replaces `icon`. */
+  leading?: ReactNode;
   error?: string;
   hint?: string;
   onPress: () => void;
@@ -24,7 +28,9 @@ export function PickerField({
   label,
   valueText,
   placeholder,
+  detail,
   icon,
+  leading,
   error,
   hint,
   onPress,
@@ -33,22 +39,24 @@ export function PickerField({
   return (
     <Field label={label} error={error} hint={hint}>
       <Touchable
-        aria-label={`${label}: ${valueText ?? placeholder}`}
+        aria-label={[`${label}: ${valueText ?? placeholder}`, detail].filter(Boolean).join(', ')}
         onPress={() => {
           Keyboard.dismiss();
           onPress();
         }}
         style={[fieldStyles.box, error ? fieldStyles.invalidBox : null]}
       >
-        {icon && <Icon icon={icon} color="textSecondary" />}
-        <Text
-          variant="input"
-          color={valueText === null ? 'textSecondary' : 'text'}
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {valueText ?? placeholder}
-        </Text>
+        {leading ?? (icon && <Icon icon={icon} color="textSecondary" />)}
+        <View style={styles.value}>
+          <Text variant="input" color={valueText === null ? 'textSecondary' : 'text'} numberOfLines={2}>
+            {valueText ?? placeholder}
+          </Text>
+          {detail ? (
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
         <Icon icon={ChevronRight} color="textSecondary" />
       </Touchable>
     </Field>

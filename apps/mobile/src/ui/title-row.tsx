@@ -7,7 +7,7 @@ import { SPACING } from './tokens.ts';
 export function TitleRow({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.row}>
-      <Text variant="headline" numberOfLines={2} style={styles.title}>
+      <Text variant="headline" style={styles.title}>
         {title}
       </Text>
       <View style={styles.badges}>{children}</View>

@@ -48,7 +48,7 @@ export const PHOTO_COLORS = {
   light: '#FFFFFF',
   dark: '#14161A',
   scrim: 'rgba(20, 22, 26, 0.66)',
-  lightScrim: 'rgba(20, 22, 26, 0.22)',
+  lightScrim: 'rgba(20, 22, 26, 0.42)',
   backdrop: '#000000',
 };
 

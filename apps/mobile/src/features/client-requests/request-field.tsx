@@ -4,6 +4,7 @@ import { REQUEST_TYPE_LABELS } from '@realtor/domain/client-requests/request-lab
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/avatar.tsx';
 import { CacheContent } from '../../ui/cache-content.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -13,6 +14,7 @@ import { PickerField } from '../../ui/picker-field.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useRequest, useRequests } from './use-requests.ts';
 
@@ -30,10 +32,19 @@ interface RequestFieldProps extends RequestChoice {
   label: string;
   error?: string;
   hint?: string;
+  /** A line below the chosen client's name. With it, their avatar replaces the icon. */
+  detail?: string;
 }
 
 /** Picks one of the user's open requests. It works offline. */
-export function RequestField({ label, error, hint, onChange, ...choice }: RequestFieldProps): ReactNode {
+export function RequestField({
+  label,
+  error,
+  hint,
+  detail,
+  onChange,
+  ...choice
+}: RequestFieldProps): ReactNode {
   const { t } = useTranslation('clientRequests');
   const { request } = useRequest(choice.value);
   const [isOpen, setIsOpen] = useState(false);
@@ -48,6 +59,10 @@ export function RequestField({ label, error, hint, onChange, ...choice }: Reques
       <PickerField
         label={label}
         icon={UserRound}
+        leading={
+          request && detail ? <Avatar fullName={request.clientName} size={ROW_LEADING_SIZE} /> : undefined
+        }
+        detail={detail}
         valueText={request && formatClientLabel(request)}
         placeholder={t(choice.isOptional ? 'picker.none' : 'picker.title')}
         error={error}

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   content: { paddingLeft: SPACING.lg, paddingVertical: 10 },
   action: { paddingRight: SPACING.xs },
   photo: { width: 60, height: 60, borderRadius: RADII.field },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
   priceLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -60,6 +60,8 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.md,
     padding: SPACING.sm,
     borderRadius: RADII.card + SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: '0 4px 20px rgba(0, 0, 0, 0.2)',
   },

@@ -49,7 +49,7 @@ export function DraftClientField({ draftId, isDisabled, onChange }: DraftClientF
       value={draftId}
       onChange={moveDraft}
       isOptional
-      hint={request ? (request.clientEmail ?? t('send.noEmail')) : undefined}
+      detail={request ? (request.clientEmail ?? t('send.noEmail')) : undefined}
       error={isClientGone ? t('send.clientGone') : undefined}
     />
   );
