@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
@@ -38,10 +39,14 @@ export function ZoomGallery({ gallery, initialIndex, onClose }: ZoomGalleryProps
   const [index, setIndex] = useState(initialIndex);
   const getImageLabel = useImageLabel(gallery);
   const currentImage = gallery[index];
+  const isMotionReduced = useReducedMotion();
+  const hasClosed = useSharedValue(false);
 
+  // The library reports `released` on each frame of its return animation: many times, or never with reduced motion.
   function closeOnLongPull({ released, translateY }: VerticalPullOptions): void {
     'worklet';
-    if (released && Math.abs(translateY) > CLOSING_PULL_DISTANCE) {
+    if ((released || isMotionReduced) && Math.abs(translateY) > CLOSING_PULL_DISTANCE && !hasClosed.get()) {
+      hasClosed.set(true);
       scheduleOnRN(onClose);
     }
   }
