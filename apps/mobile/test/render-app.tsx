@@ -1,6 +1,12 @@
 import { renderRouter } from 'expo-router/testing-library';
+import { useRef } from 'react';
 import { AdaptersContext } from '../src/adapters/adapters.ts';
 import { createTestDevice } from './test-device.ts';
+
+// Reanimated's mock returns a new ref on each render, which the photo grid warns about.
+jest.requireMock('react-native-reanimated').useAnimatedRef = function useAnimatedRef() {
+  return useRef(null);
+};
 
 /** Launches the whole app on `device`. Call it again after unmounting for a restart. */
 export async function launchApp(device, initialUrl = '/') {

@@ -23,9 +23,14 @@ export async function createTestDevice(account: string | null) {
 }
 
 /** Creates the session store as a launch of the app does. */
-export async function launchSession({ adapters }) {
+export async function launchSession({ adapters }, closeSheets = async () => {}) {
   const deviceDatabase = await openDeviceDatabase(adapters.sqlite);
-  const session = new SessionStore({ adapters, deviceDatabase, eraseDeviceData: async () => {} });
+  const session = new SessionStore({
+    adapters,
+    deviceDatabase,
+    closeSheets,
+    eraseDeviceData: async () => {},
+  });
   await session.restore();
   return session;
 }

@@ -1,9 +1,10 @@
 import { BottomSheet } from '@expo/ui/community/bottom-sheet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { HasTabBarContext } from './insets.ts';
+import { useOpenSheets } from './open-sheets.ts';
 import { Text } from './text.tsx';
-import { createStyles } from './theme.ts';
+import { createStyles, useIsDark } from './theme.ts';
 import { RADII, SPACING } from './tokens.ts';
 
 const TALL_SNAP_POINTS = ['90%'];
@@ -11,7 +12,7 @@ const MAX_FITTED_HEIGHT_RATIO = 0.85;
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called once the sheet has gone, whether the user or `isOpen` closed it. Present a modal or navigate from here. */
+  /** Called once the sheet has gone, whatever closed it. Present a modal or navigate from here. */
   onClose: () => void;
   title: string;
   subtitle?: string;
@@ -23,8 +24,15 @@ interface SheetProps {
 /** The platform's bottom sheet. `children` mount anew each time it opens, and get no side margin when `isTall`. */
 export function Sheet({ isOpen, onClose, title, subtitle, isTall, children }: SheetProps): ReactNode {
   const styles = useStyles();
+  const isDark = useIsDark();
   const { height } = useWindowDimensions();
+  const openSheets = useOpenSheets();
   const [isMounted, setIsMounted] = useState(isOpen);
+  const [isClosing, setIsClosing] = useState(false);
+  useEffect(
+    () => (isMounted ? openSheets.addSheet(() => setIsClosing(true)) : undefined),
+    [isMounted, openSheets],
+  );
   if (isOpen && !isMounted) {
     setIsMounted(true);
   }
@@ -33,13 +41,14 @@ export function Sheet({ isOpen, onClose, title, subtitle, isTall, children }: Sh
   }
   return (
     <BottomSheet
-      index={isOpen ? 0 : -1}
+      index={isOpen && !isClosing ? 0 : -1}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose
-      backgroundStyle={styles.background}
+      backgroundStyle={[styles.background, isDark && styles.darkBackground]}
       onClose={() => {
         setIsMounted(false);
+        setIsClosing(false);
         onClose();
       }}
     >
@@ -65,6 +74,8 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
+  // The dark ground is almost as black as the dimmed screen behind the sheet.
+  darkBackground: { backgroundColor: colors.surface },
   fitted: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   tall: { flex: 1 },
   titles: { gap: 2 },

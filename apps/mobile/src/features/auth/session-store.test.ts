@@ -47,6 +47,19 @@ test('keeps local data when the same user signs in again', async () => {
   expect(await readValue(session.scope.database, 'draft', anyValue)).toBe('kept');
 });
 
+test('closes the sheets before it drops the scope', async () => {
+  let scopeWhileClosing = null;
+  const session = await launchSession(await createTestDevice('agent'), async () => {
+    scopeWhileClosing = session.scope;
+  });
+  const { scope } = session;
+
+  await session.requireSignIn();
+
+  expect(scopeWhileClosing).toBe(scope);
+  expect(session.scope).toBeNull();
+});
+
 test("erases a deactivated user's database", async () => {
   const { session, backend, adapters } = await launchSignedIn();
   const deleteDatabase = adapters.sqlite.deleteDatabase;

@@ -16,6 +16,8 @@ const USER_KEY = 'user';
 interface SessionDependencies {
   adapters: Pick<Adapters, 'network' | 'sqlite' | 'secureStorage' | 'createId'>;
   deviceDatabase: SqliteDatabase;
+  /** Runs before the signed-in screens unmount. */
+  closeSheets: () => Promise<void>;
   /** Erases what the app keeps outside the user's database: files, reminders, caller-ID entries. */
   eraseDeviceData: () => Promise<void>;
 }
@@ -129,6 +131,7 @@ export class SessionStore {
   }
 
   async #closeScope(): Promise<void> {
+    await this.#dependencies.closeSheets();
     const { scope } = this;
     runInAction(() => {
       this.scope = null;

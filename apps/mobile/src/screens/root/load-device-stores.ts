@@ -8,12 +8,14 @@ import { SessionStore } from '../../features/auth/session-store.ts';
 import { CallerIdStore } from '../../features/caller-id/caller-id-store.ts';
 import { loadPreferences, type PreferencesStore } from '../../features/settings/preferences-store.ts';
 import { openDeviceDatabase } from '../../offline/device-database.ts';
+import { OpenSheets } from '../../ui/open-sheets.ts';
 import { eraseDeviceData } from './erase-device-data.ts';
 
 export interface DeviceStores {
   session: SessionStore;
   preferences: PreferencesStore;
   callerId: CallerIdStore;
+  openSheets: OpenSheets;
 }
 
 /** Loads all that the first screen needs. None of it uses the network. */
@@ -22,11 +24,13 @@ export async function loadDeviceStores(adapters: Adapters): Promise<DeviceStores
   await loadAsync({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold });
   const deviceDatabase = await openDeviceDatabase(adapters.sqlite);
   const callerId = new CallerIdStore(adapters, deviceDatabase);
+  const openSheets = new OpenSheets();
   const session = new SessionStore({
     adapters,
     deviceDatabase,
+    closeSheets: () => openSheets.closeAll(),
     eraseDeviceData: () => eraseDeviceData(adapters, callerId),
   });
   const [preferences] = await Promise.all([loadPreferences(deviceDatabase), session.restore()]);
-  return { session, preferences, callerId };
+  return { session, preferences, callerId, openSheets };
 }

@@ -9,6 +9,7 @@ import { requestsCollection } from '../../features/client-requests/requests-coll
 import { useScheduledReminders } from '../../features/reminders/use-scheduled-reminders.ts';
 import { useShowings } from '../../features/showings/use-showings.ts';
 import { useEntries } from '../../offline/hooks.ts';
+import { useOpenSheets } from '../../ui/open-sheets.ts';
 import { showErrorToast } from '../../ui/toast.tsx';
 import { useLanguage } from '../../ui/use-language.ts';
 
@@ -16,6 +17,7 @@ import { useLanguage } from '../../ui/use-language.ts';
 export function RemindersRoot({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('showings');
   const { notifications } = useAdapters();
+  const openSheets = useOpenSheets();
   const showingReminders = useShowingReminders();
   const followUpReminders = useFollowUpReminders();
   const reminders = useMemo(
@@ -27,7 +29,10 @@ export function RemindersRoot({ children }: { children: ReactNode }): ReactNode 
     channelName: t('reminders.channel'),
     onError: () => showErrorToast(t('reminders.failed')),
   });
-  useEffect(() => notifications.watchTaps((url) => router.navigate(url)), [notifications]);
+  useEffect(
+    () => notifications.watchTaps((url) => void openSheets.closeAll().then(() => router.navigate(url))),
+    [notifications, openSheets],
+  );
   return children;
 }
 

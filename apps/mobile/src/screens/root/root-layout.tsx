@@ -9,6 +9,7 @@ import { useAdapters } from '../../adapters/adapters.ts';
 import { SessionContext } from '../../features/auth/session-context.ts';
 import { CallerIdContext } from '../../features/caller-id/caller-id-store.ts';
 import { PreferencesContext } from '../../features/settings/preferences-store.ts';
+import { OpenSheetsContext } from '../../ui/open-sheets.ts';
 import { ToastHost } from '../../ui/toast.tsx';
 import { AppearanceProvider } from './appearance-provider.tsx';
 import { type DeviceStores, loadDeviceStores } from './load-device-stores.ts';
@@ -28,7 +29,9 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
             <PreferencesContext value={stores.preferences}>
               <CallerIdContext value={stores.callerId}>
                 <AppearanceProvider preferences={stores.preferences.values}>
-                  <RootStack isSignedIn={stores.session.scope !== null} />
+                  <OpenSheetsContext value={stores.openSheets}>
+                    <RootStack isSignedIn={stores.session.scope !== null} />
+                  </OpenSheetsContext>
                   <ToastHost />
                 </AppearanceProvider>
               </CallerIdContext>
