@@ -62,6 +62,19 @@ test('a new listing', async ({ page, capture, localize, getButton, pressButton }
   await capture('12-new-restored');
 });
 
+test('a full listing', async ({ page, capture, localize, getButton, pressButton }) => {
+  await signIn(page);
+  await navigateTo(page, '/my-properties');
+  await pressButton('Edit 10 Efremova St', 'Изменить 10 Efremova St');
+  await pressButton(/Floor plans/, /Планировки/);
+  await pressButton('Add floor plans', 'Добавить планировки');
+  const damagedFile = { name: 'plan.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not an image') };
+  await chooseFiles(getButton('Choose from library', 'Выбрать из галереи'), Array(5).fill(damagedFile));
+  await expect(getButton('Remove', 'Убрать')).toHaveCount(4);
+  await page.getByText(localize(/holds up to 5/, /может быть до 5/)).scrollIntoViewIfNeeded();
+  await capture('23-edit-limit');
+});
+
 test('editing', async ({ page, capture, localize, getButton, backend, pressButton }) => {
   const getField = (english, russian) =>
     page.getByRole('textbox', { name: localize(english, russian), exact: true });

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { chooseFiles, getDemoImagePath } from '../support/choose-files.ts';
 import { expect, navigateTo, signIn, test } from '../support/fixtures.ts';
 import { getButton, pressButton } from '../support/locators.ts';
-import { dropRequests } from '../support/network-faults.ts';
+import { dropRequests, holdRequests } from '../support/network-faults.ts';
 
 const FRAME_DURATION_MS = 16;
 /** `pauseAt` rejects a time that the running clock has already passed. */
@@ -19,6 +19,12 @@ async function openEditor(page, address) {
 async function addPhotos(page, files) {
   await pressButton(page, 'Add photos');
   await chooseFiles(getButton(page, 'Choose from library'), files);
+}
+
+async function deletePhoto(page, name) {
+  await pressButton(page, name);
+  await pressButton(page, 'Delete');
+  await pressButton(page.getByRole('dialog').filter({ hasText: 'Delete this photo?' }), 'Delete');
 }
 
 /** Adds one photo, and returns the body that the app uploaded. */
@@ -99,6 +105,62 @@ test('a failed upload stays in the grid until Retry sends it', async ({ page, ba
 
   await expect(getButton(page, 'Photo 1, Main')).toBeVisible();
   expect(await listPhotoPaths(backend, '9 Mytnaya St')).toHaveLength(1);
+});
+
+test('an upload that failed offline is sent when the connection returns', async ({ page, context }) => {
+  await openEditor(page, '9 Mytnaya St');
+  await expect(getButton(page, 'Add photos')).toBeVisible();
+  await context.setOffline(true);
+  await addPhotos(page, getDemoImagePath('photos/kitchen-01.jpg'));
+  await expect(page.getByText('Upload failed')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(getButton(page, 'Photo 1, Main')).toBeVisible();
+});
+
+test('the menu of a failed upload offers Retry', async ({ page }) => {
+  await openEditor(page, '9 Mytnaya St');
+  const restoreNetwork = await dropRequests(page, /^\/media\/properties\//);
+  await addPhotos(page, getDemoImagePath('photos/kitchen-01.jpg'));
+  await expect(page.getByText('Upload failed')).toBeVisible();
+  await restoreNetwork();
+
+  await getButton(page, 'Photo 1').press('Enter');
+  await pressButton(page.getByRole('dialog'), 'Retry');
+
+  await expect(getButton(page, 'Photo 1, Main')).toBeVisible();
+});
+
+test('a damaged image offers Remove on its tile', async ({ page }) => {
+  await openEditor(page, '9 Mytnaya St');
+  await addPhotos(page, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not an image') });
+
+  await pressButton(page, 'Remove');
+
+  await expect(page.getByText('0 of 20')).toBeVisible();
+});
+
+test("a photo's menu stays open when its upload finishes", async ({ page }) => {
+  await openEditor(page, '10 Efremova St');
+  const releaseAttachment = await holdRequests(page, /\/media$/);
+  await addPhotos(page, getDemoImagePath('photos/kitchen-01.jpg'));
+  await pressButton(page, 'Photo 6');
+  await expect(getButton(page, 'Remove')).toBeVisible();
+
+  await releaseAttachment();
+
+  await expect(getButton(page, 'Set as main')).toBeVisible();
+});
+
+test('two deletions show while the first is still in flight', async ({ page }) => {
+  await openEditor(page, '10 Efremova St');
+  await holdRequests(page, /\/media\/[\w-]{36}$/);
+
+  await deletePhoto(page, 'Photo 5');
+  await deletePhoto(page, 'Photo 2');
+
+  await expect(page.getByText('3 of 20')).toBeVisible();
 });
 
 test('dragging a photo changes the order', async ({ page, backend }) => {

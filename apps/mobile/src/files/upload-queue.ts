@@ -40,6 +40,8 @@ export class UploadQueue {
   readonly #definition: UploadQueueDefinition;
   readonly #uploads = observable.box<QueuedUpload[]>([], { deep: false });
   readonly #progress = observable.box(0);
+  /** The id of each queue item that was sent since the launch, by the id of its attached file. */
+  readonly #queuedIds = new Map<string, string>();
   #current: { id: string; controller: AbortController } | null = null;
   #isClosed = false;
 
@@ -59,6 +61,11 @@ export class UploadQueue {
       .get()
       .filter((upload) => upload.targetId === targetId)
       .filter(({ sentFile }) => !attachedFiles.some(({ id }) => id === sentFile?.uploadId));
+  }
+
+  /** Returns the id that an attached file had in the queue, if any, so that a list can keep the item's key. */
+  getQueuedId(attachedFileId: string): string | undefined {
+    return this.#queuedIds.get(attachedFileId);
   }
 
   /** Reads the items of the previous launch, and marks the unfinished ones as failed. */
@@ -85,6 +92,14 @@ export class UploadQueue {
   /** Starts held uploads, or retries failed ones. */
   startUploads(uploads: QueuedUpload[]): Promise<void> {
     return this.#updateUploads(uploads, { status: 'waiting', errorCode: null });
+  }
+
+  /** Retries the uploads that failed for lack of a connection. */
+  async resumeUploads(): Promise<void> {
+    const uploads = this.#uploads.get().filter(({ errorCode }) => errorCode === 'no_connection');
+    if (uploads.length > 0) {
+      await this.startUploads(uploads);
+    }
   }
 
   moveUpload(upload: QueuedUpload, toIndex: number): Promise<void> {
@@ -156,6 +171,7 @@ export class UploadQueue {
     const sentFile =
       upload.sentFile ??
       (await sendFile(this.#dependencies, file, { target, targetId, controller, onProgress }));
+    this.#queuedIds.set(sentFile.uploadId, upload.id);
     await this.#updateUploads([upload], { sentFile });
     const isRemoved = !this.#uploads.get().some(({ id }) => id === upload.id);
     if (!isRemoved) {

@@ -22,8 +22,9 @@ export function showSuccessToast(message: string): void {
   toast.success(message);
 }
 
+/** A repeated `message` replaces its toast instead of stacking on it. */
 export function showErrorToast(message: string): void {
-  toast.error(message, { duration: LONG_DURATION_MS });
+  toast.error(message, { id: message, duration: LONG_DURATION_MS });
 }
 
 export function showWarningToast(message: string, description?: string): void {

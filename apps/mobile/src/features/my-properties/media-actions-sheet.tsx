@@ -1,11 +1,14 @@
 import type { MediaKind } from '@realtor/domain/media/image';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { canRetryUpload } from '../../files/file-errors.ts';
+import { useUploadQueues } from '../../files/upload-queues.ts';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet.tsx';
 import { Photo } from '../../ui/photo.tsx';
 import { RADII } from '../../ui/tokens.ts';
@@ -28,6 +31,8 @@ export function MediaActionsSheet({ kind, media, item, onClose }: MediaActionsSh
   const { translateCode } = useErrorText();
   const { height } = useWindowDimensions();
   const confirm = useConfirm();
+  const queue = useUploadQueues()[kind];
+  const { upload } = item;
   const index = media.items.indexOf(item);
   const canMoveEarlier = index > 0 && index < media.movableCount;
 
@@ -37,12 +42,15 @@ export function MediaActionsSheet({ kind, media, item, onClose }: MediaActionsSh
       message: t('media.deleteMessage'),
       confirmLabel: t('common:delete'),
     };
-    if (item.upload || (await confirm(question))) {
+    if (upload || (await confirm(question))) {
       media.remove(item);
     }
   }
 
   const actions: SheetAction[] = [];
+  if (upload?.errorCode && canRetryUpload(upload.errorCode)) {
+    actions.push({ icon: RotateCw, label: t('uploads:retry'), onPress: () => queue.startUploads([upload]) });
+  }
   if (canMoveEarlier && kind === 'photo') {
     actions.push({ icon: Star, label: t('media.setAsMain'), onPress: () => media.moveTo(item, 0) });
   }
@@ -60,7 +68,7 @@ export function MediaActionsSheet({ kind, media, item, onClose }: MediaActionsSh
       onPress: () => media.moveTo(item, index + 1),
     });
   }
-  const removeLabel = t(item.upload ? 'uploads:remove' : 'common:delete');
+  const removeLabel = t(upload ? 'uploads:remove' : 'common:delete');
   actions.push({ icon: Trash, label: removeLabel, isDestructive: true, onPress: removeItem });
 
   return (
@@ -68,7 +76,7 @@ export function MediaActionsSheet({ kind, media, item, onClose }: MediaActionsSh
       isOpen
       onClose={onClose}
       title={t(`media.${kind}.name`, { position: index + 1 })}
-      subtitle={item.upload?.errorCode ? translateCode(item.upload.errorCode) : undefined}
+      subtitle={upload?.errorCode ? translateCode(upload.errorCode) : undefined}
       actions={actions}
     >
       <Photo

@@ -8,6 +8,7 @@ import { FileSourceSheet } from '../../files/file-source-sheet.tsx';
 import { useUploadQueues } from '../../files/upload-queues.ts';
 import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/field.tsx';
+import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useErrorText } from '../../ui/use-error-text.ts';
 import { GridCell } from './grid-cell.tsx';
@@ -35,8 +36,8 @@ export function MediaGrid({ subject, media, scrollableRef }: MediaGridProps): Re
   const { t } = useTranslation('myProperties');
   const queue = useUploadQueues()[kind];
   const [isPicking, setIsPicking] = useState(false);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedItem = media.items.find(({ id }) => id === selectedId);
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const selectedItem = media.items.find(({ key }) => key === selectedKey);
   const freeCount = MAX_MEDIA_COUNTS[kind] - media.items.length;
   const status = gallery === null ? 'held' : 'waiting';
 
@@ -57,7 +58,7 @@ export function MediaGrid({ subject, media, scrollableRef }: MediaGridProps): Re
           item={cell}
           name={t(`media.${kind}.name`, { position: index + 1 })}
           isMain={kind === 'photo' && index === 0 && isMovable}
-          onPress={() => setSelectedId(cell.id)}
+          onPress={() => setSelectedKey(cell.key)}
         />
       </GridCell>
     );
@@ -74,7 +75,7 @@ export function MediaGrid({ subject, media, scrollableRef }: MediaGridProps): Re
         dragActivationFailOffset={MAX_HOLD_DRIFT}
         scrollableRef={scrollableRef}
         data={freeCount > 0 ? [...media.items, 'add'] : media.items}
-        keyExtractor={(cell) => (cell === 'add' ? cell : cell.id)}
+        keyExtractor={(cell) => (cell === 'add' ? cell : cell.key)}
         renderItem={({ item }) => renderCell(item)}
         onDragEnd={({ fromIndex, toIndex }) => {
           const item = media.items[fromIndex];
@@ -84,12 +85,17 @@ export function MediaGrid({ subject, media, scrollableRef }: MediaGridProps): Re
         }}
       />
       <UploadFailures kind={kind} items={media.items} />
+      {freeCount <= 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t(`errors.too_many_${kind}s`)}
+        </Text>
+      )}
       {selectedItem && (
         <MediaActionsSheet
           kind={kind}
           media={media}
           item={selectedItem}
-          onClose={() => setSelectedId(null)}
+          onClose={() => setSelectedKey(null)}
         />
       )}
       <FileSourceSheet

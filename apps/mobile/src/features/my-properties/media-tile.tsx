@@ -72,6 +72,7 @@ const UploadOverlay = observer(function UploadOverlay({
   const { t } = useTranslation('uploads');
   const queue = useUploadQueues()[kind];
   const { status, errorCode } = upload;
+  const canRetry = errorCode !== null && canRetryUpload(errorCode);
   return (
     <View style={styles.overlay}>
       <Text variant="label" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} style={styles.overlayText}>
@@ -80,15 +81,19 @@ const UploadOverlay = observer(function UploadOverlay({
           : t(status === 'failed' ? 'failed' : 'waiting')}
       </Text>
       {status === 'uploading' && <UploadProgress isOverPhoto fraction={queue.progress} />}
-      {errorCode !== null && canRetryUpload(errorCode) && (
-        <Touchable hitSlop={SPACING.sm} onPress={() => queue.startUploads([upload])} style={styles.retry}>
+      {status === 'failed' && (
+        <Touchable
+          hitSlop={SPACING.sm}
+          onPress={() => (canRetry ? queue.startUploads([upload]) : queue.removeUploads([upload]))}
+          style={styles.action}
+        >
           <Text
             variant="badge"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
-            style={styles.retryText}
+            style={styles.actionText}
           >
-            {t('retry')}
+            {t(canRetry ? 'retry' : 'remove')}
           </Text>
         </Touchable>
       )}
@@ -136,11 +141,11 @@ const useStyles = createStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   overlayText: { color: PHOTO_COLORS.light, textAlign: 'center', pointerEvents: 'none' },
-  retry: {
+  action: {
     alignItems: 'center',
     paddingVertical: 7,
     borderRadius: RADII.badge,
     backgroundColor: PHOTO_COLORS.light,
   },
-  retryText: { color: PHOTO_COLORS.dark },
+  actionText: { color: PHOTO_COLORS.dark },
 }));

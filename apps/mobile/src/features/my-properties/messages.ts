@@ -82,8 +82,8 @@ const en = {
   },
   errors: {
     not_owner: 'Only the listing’s agent can change it.',
-    too_many_photos: `A listing holds up to ${MAX_MEDIA_COUNTS.photo} photos. Delete one first.`,
-    too_many_plans: `A listing holds up to ${MAX_MEDIA_COUNTS.plan} floor plans. Delete one first.`,
+    too_many_photos: `A listing holds up to ${MAX_MEDIA_COUNTS.photo} photos. Delete one to add another.`,
+    too_many_plans: `A listing holds up to ${MAX_MEDIA_COUNTS.plan} floor plans. Delete one to add another.`,
     request_has_listing: 'This request already has a listing.',
     request_not_offering: 'Only a sell or let request can have a listing.',
     invalid_area: 'Enter an area above zero',
@@ -167,8 +167,8 @@ const ru = {
   },
   errors: {
     not_owner: 'Изменить объект может только его агент.',
-    too_many_photos: `У объекта может быть до ${MAX_MEDIA_COUNTS.photo} фото. Удалите лишнее.`,
-    too_many_plans: `У объекта может быть до ${MAX_MEDIA_COUNTS.plan} планировок. Удалите лишнюю.`,
+    too_many_photos: `У объекта может быть до ${MAX_MEDIA_COUNTS.photo} фото. Чтобы добавить новое, удалите одно.`,
+    too_many_plans: `У объекта может быть до ${MAX_MEDIA_COUNTS.plan} планировок. Чтобы добавить новую, удалите одну.`,
     request_has_listing: 'У этой заявки уже есть объект.',
     request_not_offering: 'Объект бывает только у заявки на продажу или сдачу.',
     invalid_area: 'Введите площадь больше нуля',

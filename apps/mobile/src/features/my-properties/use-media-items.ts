@@ -1,13 +1,8 @@
 import type { Image, MediaKind } from '@realtor/domain/media/image';
-import { deleteMediaEndpoint, moveMediaEndpoint } from '@realtor/domain/my-properties/endpoints';
-import { moveItem } from '@realtor/domain/my-properties/move-item';
-import type { GalleryImage, PropertyDetail } from '@realtor/domain/properties/property-detail';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useUserScope } from '../../api/user-scope.ts';
+import type { GalleryImage } from '@realtor/domain/properties/property-detail';
 import type { QueuedUpload } from '../../files/upload-queue.ts';
 import { useUploadQueues } from '../../files/upload-queues.ts';
-import { useErrorToast } from '../../ui/use-error-toast.ts';
-import { storeChangedProperty } from './queries.ts';
+import { useSavedImages } from './use-saved-images.ts';
 
 export interface MediaSubject {
   kind: MediaKind;
@@ -17,6 +12,8 @@ export interface MediaSubject {
 }
 
 export interface MediaItem extends Image {
+  /** Unlike `id`, it stays the same when the upload finishes, so the tile and its open menu stay mounted. */
+  key: string;
   thumbhash?: string;
   /** Absent once the image is on the listing. */
   upload?: QueuedUpload;
@@ -31,42 +28,23 @@ export interface MediaItems {
 }
 
 /** Lists a listing's images of one kind, then its uploads. The calling component must be an `observer`. */
-export function useMediaItems({ kind, propertyId: id, gallery }: MediaSubject): MediaItems {
-  const { api } = useUserScope();
-  const showError = useErrorToast();
-  const queryClient = useQueryClient();
+export function useMediaItems({ kind, propertyId, gallery }: MediaSubject): MediaItems {
   const queue = useUploadQueues()[kind];
-  const writeOptions = {
-    scope: { id },
-    onSuccess: (property: PropertyDetail) => storeChangedProperty(queryClient, property),
-    onError: showError,
-  };
-  const move = useMutation({
-    ...writeOptions,
-    mutationFn: (input: { mediaId: string; toIndex: number }) =>
-      api.call(moveMediaEndpoint, { id, ...input }),
-  });
-  const deletion = useMutation({
-    ...writeOptions,
-    mutationFn: (mediaId: string) => api.call(deleteMediaEndpoint, { id, mediaId }),
-  });
-
-  // A write in flight shows at once, and disappears again if it fails.
-  const savedImages = (gallery ?? []).filter(
-    (image) => image.kind === kind && !(deletion.isPending && deletion.variables === image.id),
+  const saved = useSavedImages(
+    propertyId,
+    (gallery ?? []).filter((image) => image.kind === kind),
   );
-  const movedImage = savedImages.find((image) => image.id === move.variables?.mediaId);
-  const images =
-    move.isPending && movedImage ? moveItem(savedImages, movedImage, move.variables.toIndex) : savedImages;
+  const images = saved.images.map((image) => ({ ...image, key: queue.getQueuedId(image.id) ?? image.id }));
   const uploads = queue
-    .getUploads(id, gallery ?? [])
-    .map((upload) => ({ id: upload.id, url: upload.file.uri, upload }));
+    .getUploads(propertyId, gallery ?? [])
+    .map((upload) => ({ id: upload.id, key: upload.id, url: upload.file.uri, upload }));
 
   return {
     items: [...images, ...uploads],
     movableCount: gallery === null ? uploads.length : images.length,
-    moveTo: ({ id: mediaId, upload }, toIndex) =>
-      upload ? queue.moveUpload(upload, toIndex) : move.mutate({ mediaId, toIndex }),
-    remove: ({ id: mediaId, upload }) => (upload ? queue.removeUploads([upload]) : deletion.mutate(mediaId)),
+    moveTo: ({ id, upload }, toIndex) =>
+      upload ? queue.moveUpload(upload, toIndex) : saved.saveChange({ type: 'move', mediaId: id, toIndex }),
+    remove: ({ id, upload }) =>
+      upload ? queue.removeUploads([upload]) : saved.saveChange({ type: 'delete', mediaId: id }),
   };
 }

@@ -5,7 +5,7 @@ const en = {
   sources: { files: 'Choose a file', camera: 'Take a photo', library: 'Choose from library' },
   documentLimits: `PDF, JPEG or PNG, up to ${MAX_UPLOAD_MEGABYTES} MB`,
   needsConnection: 'Uploading needs a connection. What you add now is kept, so you can retry later.',
-  tooManyPicked: 'There was room for {{addedCount}} of the {{pickedCount}} that you chose',
+  tooManyPicked: 'Limit reached: added {{addedCount}} of the {{pickedCount}} that you chose',
   pickFailed: 'Couldn’t get that from your phone. Try again.',
   cameraDenied: {
     title: 'Camera access is off',
@@ -35,7 +35,7 @@ const ru = {
   sources: { files: 'Выбрать файл', camera: 'Сделать фото', library: 'Выбрать из галереи' },
   documentLimits: `PDF, JPEG или PNG, до ${MAX_UPLOAD_MEGABYTES} МБ`,
   needsConnection: 'Для загрузки нужна связь. Выбранное сохранится, и вы сможете повторить позже.',
-  tooManyPicked: 'Поместилось {{addedCount}} из {{pickedCount}} выбранных',
+  tooManyPicked: 'Достигнут лимит: добавлено {{addedCount}} из {{pickedCount}} выбранных',
   pickFailed: 'Не удалось получить файл с телефона. Повторите.',
   cameraDenied: {
     title: 'Нет доступа к камере',

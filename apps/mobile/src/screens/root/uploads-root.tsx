@@ -9,7 +9,7 @@ import { useOffline } from '../../offline/hooks.ts';
 
 /** Holds the user's upload queues above the screens, so that uploads continue while the user moves on. */
 export function UploadsRoot({ children }: { children: ReactNode }): ReactNode {
-  const { createId, filePicker, imageResizer, mediaStore } = useAdapters();
+  const { createId, filePicker, imageResizer, mediaStore, network } = useAdapters();
   const { api, database } = useUserScope();
   const offline = useOffline();
   const queryClient = useQueryClient();
@@ -26,6 +26,16 @@ export function UploadsRoot({ children }: { children: ReactNode }): ReactNode {
     void restoreUploadQueues(queues, database, filePicker);
     return () => Object.values(queues).forEach((queue) => queue.close());
   }, [queues, database, filePicker]);
+
+  useEffect(
+    () =>
+      network.watchConnectivity((isOnline) => {
+        if (isOnline) {
+          Object.values(queues).forEach((queue) => void queue.resumeUploads());
+        }
+      }),
+    [network, queues],
+  );
 
   return <UploadQueuesContext value={queues}>{children}</UploadQueuesContext>;
 }
