@@ -47,6 +47,11 @@ test('the request list', async ({ page, capture, pressControl }) => {
   await page.locator('input[type=date]').fill('2026-01-01');
   await pressControl('button', /^Created up to/, /^Созданы по/);
   await capture('07-filter-reversed-dates');
+  await pressControl('button', /^Created from/, /^Созданы с/);
+  await page.locator('input[type=date]').fill('2025-12-01');
+  await pressControl('button', /^Apply/, /^Применить/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture('07-filter-chips');
 });
 
 test('an empty account and the request form', async ({

@@ -168,3 +168,18 @@ test("the client's name stays in view on a request's lower tabs", async ({ page,
   await expect(nameHeadings.last()).not.toBeInViewport();
   await expect(nameHeadings.first()).toBeInViewport();
 });
+
+test('removing one filter with its chip keeps the others', async ({ page }) => {
+  await openRequestsTab(page, 'agent');
+  await pressButton(page, 'Filters');
+  await page.getByRole('checkbox', { name: 'Sell' }).click();
+  await pressButton(page, 'Created from: Choose');
+  await page.getByRole('textbox', { name: 'Created from' }).fill(formatDateInDays(1));
+  await pressButton(page, 'Apply');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+
+  await pressButton(page, /^Remove filter: From/);
+
+  await expect(getCard(page, 'Pyotr Lebedev')).toBeVisible();
+  await expect(getCard(page, 'Maria Kuznetsova')).toBeHidden();
+});

@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { ActiveFilterChips } from './active-filter-chips.tsx';
 import { RequestFilterForm } from './request-filter-form.tsx';
 
 interface RequestSearchBarProps {
@@ -26,32 +27,35 @@ export function RequestSearchBar({
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const filterCount = countRequestFilters(filter);
   return (
-    <View style={styles.row}>
-      <SearchField
-        placeholder={t('list.search')}
-        value={query}
-        onChange={onQueryChange}
-        style={styles.search}
-      />
-      <IconButton
-        icon={SlidersHorizontal}
-        variant={filterCount > 0 ? 'primary' : 'muted'}
-        label={t('filter.open', { count: filterCount })}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsFilterOpen(true);
-        }}
-      />
-      <Sheet isOpen={isFilterOpen} onClose={() => setIsFilterOpen(false)} title={t('filter.title')}>
-        <RequestFilterForm
-          initialFilter={filter}
-          onApply={(nextFilter) => {
-            onFilterChange(nextFilter);
-            setIsFilterOpen(false);
+    <>
+      <View style={styles.row}>
+        <SearchField
+          placeholder={t('list.search')}
+          value={query}
+          onChange={onQueryChange}
+          style={styles.search}
+        />
+        <IconButton
+          icon={SlidersHorizontal}
+          variant={filterCount > 0 ? 'primary' : 'muted'}
+          label={t('filter.open', { count: filterCount })}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsFilterOpen(true);
           }}
         />
-      </Sheet>
-    </View>
+        <Sheet isOpen={isFilterOpen} onClose={() => setIsFilterOpen(false)} title={t('filter.title')}>
+          <RequestFilterForm
+            initialFilter={filter}
+            onApply={(nextFilter) => {
+              onFilterChange(nextFilter);
+              setIsFilterOpen(false);
+            }}
+          />
+        </Sheet>
+      </View>
+      {filterCount > 0 && <ActiveFilterChips filter={filter} onChange={onFilterChange} />}
+    </>
   );
 }
 
