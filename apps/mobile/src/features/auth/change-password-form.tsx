@@ -5,21 +5,24 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/failures.ts';
 import { useUserScope } from '../../api/user-scope.ts';
-import { Button } from '../../ui/button.tsx';
 import { goBack } from '../../ui/go-back.ts';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
-import { useErrorText } from '../../ui/use-error-text.ts';
 import { PasswordField } from './credential-fields.tsx';
+
+function isWrongPassword(error: unknown): boolean {
+  return getErrorCode(error) === 'wrong_password';
+}
 
 export function ChangePasswordForm(): ReactNode {
   const { t } = useTranslation('auth');
-  const { translateError } = useErrorText();
   const { api } = useUserScope();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: standardSchemaResolver(changePasswordEndpoint.input),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
@@ -32,12 +35,21 @@ export function ChangePasswordForm(): ReactNode {
       showSuccessToast(t('change.done'));
       leaveScreen(goBack);
     },
+    onError: (error) => {
+      if (isWrongPassword(error)) {
+        setError('currentPassword', { message: 'wrong_password' }, { shouldFocus: true });
+      }
+    },
   });
   const submit = handleSubmit((input) => changePassword.mutate(input));
+  const { isPending, error } = changePassword;
+  const formError = isWrongPassword(error) ? null : error;
 
   return (
     <ScrollContent
-      footer={<Button label={t('change.title')} isBusy={changePassword.isPending} onPress={submit} />}
+      footer={
+        <SubmitButton label={t('change.title')} mutation={{ isPending, error: formError }} onPress={submit} />
+      }
     >
       <Text color="textSecondary">{t('change.introduction')}</Text>
       <PasswordField
@@ -45,7 +57,6 @@ export function ChangePasswordForm(): ReactNode {
         name="currentPassword"
         label={t('change.currentPassword')}
         autoComplete="current-password"
-        error={changePassword.error ? translateError(changePassword.error) : undefined}
       />
       <PasswordField
         control={control}
@@ -54,7 +65,7 @@ export function ChangePasswordForm(): ReactNode {
         hint={t('passwordHint')}
         autoComplete="new-password"
         returnKeyType="done"
-        onSubmitEditing={() => changePassword.isPending || submit()}
+        onSubmitEditing={() => isPending || submit()}
       />
     </ScrollContent>
   );
