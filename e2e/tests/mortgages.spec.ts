@@ -133,3 +133,14 @@ test('one Back leads from a sent application to the request that it began from',
   await pressButton(page, 'Back');
   await expect(page).toHaveURL(/\/requests$/);
 });
+
+test('a rejection returns the broker to the queue', async ({ page }) => {
+  await signIn(page, 'broker');
+  await pressButton(page, /^Kirill Yermakov/);
+  await pressButton(page, 'Reject');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('The income is not confirmed');
+
+  await pressButton(page.getByRole('dialog'), 'Reject');
+
+  await expect(page.getByRole('tab', { name: 'Waiting 2', selected: true })).toBeVisible();
+});

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../ui/form-fields.tsx';
+import { goBack } from '../../ui/go-back.ts';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { showSuccessToast } from '../../ui/toast.tsx';
@@ -16,7 +17,10 @@ interface DecisionSheetProps {
   onClose: () => void;
 }
 
-/** The form lives outside the sheet's content, so the note survives an accidental swipe down. */
+/**
+ * Leaves the application's screen after a decision.
+ * The form lives outside the sheet's content, so the note survives an accidental swipe down.
+ */
 export function DecisionSheet({ applicationId, status, isOpen, onClose }: DecisionSheetProps): ReactNode {
   const { t } = useTranslation('mortgages');
   const decide = useDecideApplication(applicationId);
@@ -33,10 +37,17 @@ export function DecisionSheet({ applicationId, status, isOpen, onClose }: Decisi
     }),
   );
 
+  function finishClosing(): void {
+    onClose();
+    if (decide.isSuccess) {
+      goBack();
+    }
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={finishClosing}
       title={t(`decision.${status}.title`)}
       subtitle={t('decision.subtitle')}
     >
