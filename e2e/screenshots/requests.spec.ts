@@ -201,3 +201,11 @@ test('a comment that can no longer be sent', async ({ page, capture, backend, ge
   await expect(getButton('Go back', 'Вернуться')).toBeVisible();
   await capture('37-unsent-comment-transferred');
 });
+
+test('the client picker without requests', async ({ page, capture, getButton, pressButton }) => {
+  await signIn(page, 'new-agent');
+  await navigateTo(page, '/showings/new');
+  await pressButton(/^Client/, /^Клиент/);
+  await expect(getButton('Create a request', 'Создать заявку')).toBeVisible();
+  await capture('38-client-picker-empty');
+});

@@ -144,3 +144,24 @@ test('a rejection returns the broker to the queue', async ({ page }) => {
 
   await expect(page.getByRole('tab', { name: 'Waiting 2', selected: true })).toBeVisible();
 });
+
+test('an agent without requests creates one from the client picker and returns to the form', async ({
+  page,
+}) => {
+  await signIn(page, 'new-agent');
+  await navigateTo(page, '/mortgage');
+  await enterTerms(page);
+  await getStandardProgram(page).click();
+  await pressButton(page, 'Apply');
+  await pressButton(page, /^Client:/);
+
+  await pressButton(page, 'Create a request');
+  await page.getByRole('textbox', { name: 'Client name' }).fill('Ilya Smirnov');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('8 (912) 345-67-89');
+  await pressButton(page, 'Create request');
+  await expect(page.getByRole('heading', { name: 'Request № 1' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Client:/);
+
+  await expect(page.getByRole('radio', { name: 'Ilya Smirnov' })).toBeVisible();
+});

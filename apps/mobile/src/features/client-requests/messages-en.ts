@@ -2,8 +2,8 @@ export const en = {
   picker: {
     title: 'Choose a client',
     none: 'No client',
-    emptyTitle: 'No open requests found',
-    emptyMessage: 'Clients come from your open requests. Create one on the Requests tab.',
+    emptyTitle: 'No open requests',
+    emptyMessage: 'Clients come from your open requests.',
   },
   list: {
     title: 'Requests',

@@ -1,6 +1,7 @@
 import { isRequestClosed, type RequestType } from '@realtor/domain/client-requests/client-request';
 import { formatClientLabel, formatRequestCriteria } from '@realtor/domain/client-requests/request-formats';
 import { REQUEST_TYPE_LABELS } from '@realtor/domain/client-requests/request-labels';
+import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { CacheContent } from '../../ui/cache-content.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { List } from '../../ui/list.tsx';
+import { NoResultsState } from '../../ui/no-results-state.tsx';
 import { OptionRow } from '../../ui/option-row.tsx';
 import { PickerField } from '../../ui/picker-field.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
@@ -48,10 +50,19 @@ export function RequestField({
   const { t } = useTranslation('clientRequests');
   const { request } = useRequest(choice.value);
   const [isOpen, setIsOpen] = useState(false);
+  const [opensRequestForm, setOpensRequestForm] = useState(false);
 
   function pickRequest(requestId: string | null): void {
     onChange(requestId);
     setIsOpen(false);
+  }
+
+  function finishClosing(): void {
+    setIsOpen(false);
+    setOpensRequestForm(false);
+    if (opensRequestForm) {
+      router.push('/requests/new');
+    }
   }
 
   return (
@@ -69,15 +80,21 @@ export function RequestField({
         hint={hint}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isTall isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('picker.title')}>
-        <RequestOptions {...choice} onChange={pickRequest} />
+      <Sheet isTall isOpen={isOpen && !opensRequestForm} onClose={finishClosing} title={t('picker.title')}>
+        <RequestOptions {...choice} onChange={pickRequest} onCreate={() => setOpensRequestForm(true)} />
       </Sheet>
     </>
   );
 }
 
-function RequestOptions({ value, onChange, isOptional, types }: RequestChoice): ReactNode {
-  const { t } = useTranslation('clientRequests');
+function RequestOptions({
+  value,
+  onChange,
+  isOptional,
+  types,
+  onCreate,
+}: RequestChoice & { onCreate: () => void }): ReactNode {
+  const { t } = useTranslation(['clientRequests', 'common']);
   const language = useLanguage();
   const [query, setQuery] = useState('');
   const { requests, status } = useRequests(query);
@@ -112,12 +129,17 @@ function RequestOptions({ value, onChange, isOptional, types }: RequestChoice): 
       )}
       {options.length === 0 && (
         <CacheContent status={status} offlineMessage={t('list.notDownloaded')}>
-          <EmptyState
-            icon={UserRound}
-            tone="neutral"
-            title={t('picker.emptyTitle')}
-            message={t('picker.emptyMessage')}
-          />
+          {query.trim() === '' ? (
+            <EmptyState
+              icon={UserRound}
+              tone="neutral"
+              title={t('picker.emptyTitle')}
+              message={t('picker.emptyMessage')}
+              action={{ label: t('list.emptyAction'), onPress: onCreate }}
+            />
+          ) : (
+            <NoResultsState action={{ label: t('common:clearSearch'), onPress: () => setQuery('') }} />
+          )}
         </CacheContent>
       )}
     </>

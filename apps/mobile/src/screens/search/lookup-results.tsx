@@ -23,22 +23,27 @@ import { Section, SectionTitle } from '../../ui/section.tsx';
 import { ROW_LEADING_SIZE, SPACING } from '../../ui/tokens.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 
-export function LookupResults({ query }: { query: string }): ReactNode {
+interface LookupProps {
+  query: string;
+  onClear: () => void;
+}
+
+export function LookupResults({ query, onClear }: LookupProps): ReactNode {
   const { t } = useTranslation('search');
   if (getLookupText(query) === null && parseListingNumber(query) === null) {
     return <EmptyState icon={Search} title={t('lookup.keepTyping')} message={t('lookup.hint')} />;
   }
-  return <LookupMatches query={query} />;
+  return <LookupMatches query={query} onClear={onClear} />;
 }
 
-function LookupMatches({ query }: { query: string }): ReactNode {
-  const { t } = useTranslation('search');
+function LookupMatches({ query, onClear }: LookupProps): ReactNode {
+  const { t } = useTranslation(['search', 'common']);
   const lookup = useLookup(useDebouncedValue(query));
   return (
     <QueryContent query={lookup} skeleton={<PropertyRowsSkeleton />} offlineMessage={t('lookup.offline')}>
       {({ totalCount, developments }) =>
         totalCount + developments.length === 0 ? (
-          <NoResultsState />
+          <NoResultsState action={{ label: t('common:clearSearch'), onPress: onClear }} />
         ) : (
           <PagedList
             query={lookup}

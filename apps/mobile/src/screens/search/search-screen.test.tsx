@@ -31,3 +31,13 @@ test('adds a result to the selection with its checkbox', async () => {
 
   expect(await screen.findByText(/Selection \(1\)/)).toBeVisible();
 });
+
+test('clearing a lookup without matches brings the filter back', async () => {
+  await renderApp('/');
+  await fillField('Address, metro or listing number', 'nowhere');
+  await screen.findByText('Nothing found');
+
+  await fireEvent.press(screen.getByText('Clear search'));
+
+  expect(await screen.findByLabelText('Price, ₽, from')).toBeVisible();
+});

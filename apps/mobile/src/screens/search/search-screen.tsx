@@ -30,7 +30,7 @@ export function SearchScreen(): ReactNode {
           onFind={(filter) => router.push({ pathname: '/results', params: formatFilterParams(filter) })}
         />
       ) : (
-        <LookupResults query={query.trim()} />
+        <LookupResults query={query.trim()} onClear={() => setQuery('')} />
       )}
     </Screen>
   );
