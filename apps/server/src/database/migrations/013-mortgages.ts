@@ -3,7 +3,7 @@ import { type Kysely, sql } from 'kysely';
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TYPE borrower_category AS ENUM ('standard', 'family', 'it', 'military');
-    CREATE TYPE application_status AS ENUM ('submitted', 'approved', 'rejected');
+    CREATE TYPE application_status AS ENUM ('submitted', 'approved', 'rejected', 'withdrawn');
 
     CREATE TABLE mortgage_programs (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -41,12 +41,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       borrower_category borrower_category NOT NULL DEFAULT 'standard',
       status application_status NOT NULL DEFAULT 'submitted',
       decided_by_id uuid REFERENCES staff,
+      -- For a withdrawn application, the time of the withdrawal.
       decided_at timestamptz(3),
       decision_note text NOT NULL DEFAULT '',
       created_at timestamptz(3) NOT NULL DEFAULT now(),
       CONSTRAINT mortgage_applications_down_payment_below_price CHECK (down_payment BETWEEN 0 AND price - 1),
       CONSTRAINT mortgage_applications_decision_is_complete CHECK (
-        num_nonnulls(decided_by_id, decided_at) = CASE WHEN status = 'submitted' THEN 0 ELSE 2 END)
+        (decided_at IS NULL) = (status = 'submitted')
+        AND (decided_by_id IS NULL) = (status IN ('submitted', 'withdrawn')))
     );
     CREATE INDEX ON mortgage_applications (request_id, created_at);
     CREATE INDEX ON mortgage_applications (status, created_at, id);
@@ -73,6 +75,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     END $$;
     CREATE TRIGGER transfer_applications AFTER UPDATE OF owner_id ON client_requests FOR EACH ROW
       WHEN (OLD.owner_id <> NEW.owner_id) EXECUTE FUNCTION transfer_request_applications();
+
+    CREATE FUNCTION withdraw_request_applications() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE mortgage_applications SET status = 'withdrawn', decided_at = now()
+      WHERE request_id = NEW.id AND status = 'submitted';
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER withdraw_applications AFTER UPDATE OF status ON client_requests FOR EACH ROW
+      WHEN (NEW.status IN ('refused', 'done')) EXECUTE FUNCTION withdraw_request_applications();
 
     -- Open screens refetch when the topic of the request's owner or of the office is announced.
     CREATE FUNCTION announce_application_change() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -168,7 +168,7 @@ async function createOfficeTriggers(database: Kysely<unknown>): Promise<void> {
       RETURN NULL;
     END $$;
     CREATE TRIGGER add_notification AFTER INSERT OR UPDATE OF status ON mortgage_applications
-      FOR EACH ROW EXECUTE FUNCTION notify_of_application();
+      FOR EACH ROW WHEN (NEW.status <> 'withdrawn') EXECUTE FUNCTION notify_of_application();
 
     CREATE FUNCTION delete_office_role_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
