@@ -44,19 +44,18 @@ test('documents', async ({ page, capture, localize, backend, getButton, pressBut
   await page.context().setOffline(true);
   await addButton.click();
   await capture('05-source-offline');
-  await chooseFile('Passport.pdf', 'application/pdf');
+  await chooseFile('Договор №5.pdf', 'application/pdf');
   await expect(getButton('Retry', 'Повторить')).toBeVisible();
-  await page.context().setOffline(false);
+  await captureAtEnd('06-failed');
 
   const release = await holdRequests(page, /\/documents$/);
-  await addButton.click();
-  await chooseFile('Договор №5.pdf', 'application/pdf');
+  await page.context().setOffline(false);
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
-  await captureAtEnd('06-uploading-and-failed');
+  await captureAtEnd('07-uploading');
   await release();
 
   await pressButton('Delete Agency agreement.pdf', 'Удалить Agency agreement.pdf');
-  await capture('07-delete-question');
+  await capture('08-delete-question');
   await pressButton('Delete', 'Удалить');
   await expect(page.getByRole('button', { name: /^Agency agreement/ })).toBeHidden();
 });
