@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowGroupItem } from './card.tsx';
 import { useBottomInset } from './insets.ts';
+import { ListCell } from './list-cell.tsx';
 import { SPACING } from './tokens.ts';
 import { useRefreshControl } from './use-refresh-control.tsx';
 
@@ -38,6 +39,7 @@ export function List<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // On Android, a sheet shares a drag with its list only through nested scrolling.

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type ScrollViewProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { BottomBar } from './bottom-bar.tsx';
 import { useBottomInset } from './insets.ts';
@@ -11,6 +11,7 @@ interface ScrollContentProps {
   /** The content of the bottom bar. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  onScroll?: ScrollViewProps['onScroll'];
   contentStyle?: StyleProp<ViewStyle>;
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
@@ -20,6 +21,7 @@ export function ScrollContent({
   children,
   footer,
   onRefresh,
+  onScroll,
   contentStyle,
   ref,
 }: ScrollContentProps): ReactNode {
@@ -35,6 +37,7 @@ export function ScrollContent({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         style={styles.scroll}
         contentContainerStyle={[
           styles.content,

@@ -9,6 +9,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useFontScale } from '../../ui/font-scale.ts';
+import { ListCell } from '../../ui/list-cell.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADII, SPACING } from '../../ui/tokens.ts';
@@ -84,6 +85,7 @@ export function UnitGrid({ grid, isUnitShown, onUnitPress, onRefresh }: UnitGrid
             ))}
           </View>
           <FlashList
+            CellRendererComponent={ListCell}
             data={grid.rows}
             drawDistance={OFFSCREEN_ROW_COUNT * CELL_HEIGHT}
             keyExtractor={({ floor }) => String(floor)}

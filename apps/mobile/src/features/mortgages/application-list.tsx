@@ -6,7 +6,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserScope } from '../../api/user-scope.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { ListCell } from '../../ui/list-cell.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { CardListSkeleton } from '../../ui/skeleton.tsx';
@@ -45,7 +44,6 @@ export function ApplicationList(): ReactNode {
           ) : (
             <PagedList
               key={status}
-              CellRendererComponent={ListCell}
               query={query}
               renderItem={({ item }) => <ApplicationCard application={item} now={now} />}
             />

@@ -6,7 +6,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useUserScope } from '../../api/user-scope.ts';
 import { FollowUpRow } from '../../features/client-requests/follow-up-row.tsx';
 import { OwnerTiles } from '../../features/client-requests/owner-tiles.tsx';
@@ -24,13 +25,11 @@ import { BottomBar } from '../../ui/bottom-bar.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { CommentComposer } from '../../ui/comment-composer.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { useBottomInset } from '../../ui/insets.ts';
 import { Screen } from '../../ui/screen.tsx';
+import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SyncMark } from '../../ui/sync-mark.tsx';
-import { SPACING } from '../../ui/tokens.ts';
 import { UnsentComment } from '../../ui/unsent-comment.tsx';
 import { useExternalApps } from '../../ui/use-external-apps.ts';
-import { useRefreshControl } from '../../ui/use-refresh-control.tsx';
 import { RequestApplications } from '../mortgages/request-applications.tsx';
 import { ClosedRequestLinks } from './closed-request-links.tsx';
 import { RequestSheets, type SheetName } from './request-sheets.tsx';
@@ -54,9 +53,7 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
   const getDistrictNames = useDistrictNames();
   const addComment = useAddComment(request.id, isCached);
   const tab = useRequestTab();
-  const scrollView = useRef<ScrollViewInstance>(null);
-  const refreshControl = useRefreshControl(onRefresh);
-  const bottomInset = useBottomInset();
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
 
@@ -81,14 +78,10 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
           <IconButton icon={Ellipsis} label={t('detail.more')} onPress={() => setOpenSheet('menu')} />
         )}
       </RequestTitle>
-      <ScrollView
+      <ScrollContent
         ref={scrollView}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        scrollEventThrottle={32}
+        onRefresh={onRefresh}
         onScroll={({ nativeEvent }) => setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
-        contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + bottomInset }]}
       >
         <OfflineBanner />
         <RequestHeading request={request} mark={syncState && <SyncMark state={syncState} />} />
@@ -123,7 +116,7 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
           isReadOnly={!canEdit}
           onReveal={(y) => scrollView.current?.scrollTo({ y })}
         />
-      </ScrollView>
+      </ScrollContent>
       {canComment ? (
         // Hidden rather than unmounted, so that a failed send keeps its error and its comment id on another tab.
         <View style={tab !== 'comments' && styles.hidden}>
@@ -139,7 +132,4 @@ export function RequestDetail({ request, mutations, isCached, onRefresh }: Reque
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  hidden: { display: 'none' },
-});
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
