@@ -6,6 +6,7 @@ import { RequestField } from '../../features/client-requests/request-field.tsx';
 import { useRequest } from '../../features/client-requests/use-requests.ts';
 import type { DraftId } from '../../features/selections/draft-store.ts';
 import { useDraftStore } from '../../features/selections/use-draft.ts';
+import { useOpenSheets } from '../../ui/open-sheets.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
 
 interface DraftClientFieldProps {
@@ -19,6 +20,7 @@ export function DraftClientField({ draftId, isDisabled, onChange }: DraftClientF
   const { t } = useTranslation('selections');
   const store = useDraftStore();
   const confirm = useConfirm();
+  const openSheets = useOpenSheets();
   const { request, status } = useRequest(draftId);
   const isClientGone = request ? isRequestClosed(request) : draftId !== null && status === 'ready';
 
@@ -36,6 +38,8 @@ export function DraftClientField({ draftId, isDisabled, onChange }: DraftClientF
   }
 
   async function moveDraft(targetId: DraftId): Promise<void> {
+    // Moving the draft remounts this field, and with it the picker's sheet.
+    await openSheets.closeAll();
     if (!isDisabled && targetId !== draftId && (await confirmMerge(targetId))) {
       store.moveDraft(draftId, targetId);
       router.setParams({ requestId: targetId ?? undefined });
