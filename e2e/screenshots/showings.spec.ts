@@ -139,7 +139,7 @@ test('a listing that is off the market', async ({ page, backend, capture, locali
   const badge = page.getByText(localize('Off the market', 'Объект снят')).filter({ visible: true });
   await signIn(page);
   await page.getByRole('tab', { name: localize('Showings', 'Показы') }).click();
-  await badge.scrollIntoViewIfNeeded();
+  await badge.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await capture('28-off-market-list');
   await badge.click();
   await expect(page.getByRole('heading', { name: localize('Showing', 'Показ'), exact: true })).toBeVisible();

@@ -16,8 +16,6 @@ interface PickerFieldProps {
   /** A second line below the value. */
   detail?: string;
   icon?: LucideIcon;
-  /** Replaces `icon`. */
-  leading?: ReactNode;
   error?: string;
   hint?: string;
   onPress: () => void;
@@ -30,7 +28,6 @@ export function PickerField({
   placeholder,
   detail,
   icon,
-  leading,
   error,
   hint,
   onPress,
@@ -46,7 +43,7 @@ export function PickerField({
         }}
         style={[fieldStyles.box, error ? fieldStyles.invalidBox : null]}
       >
-        {leading ?? (icon && <Icon icon={icon} color="textSecondary" />)}
+        {icon && <Icon icon={icon} color="textSecondary" />}
         <View style={styles.value}>
           <Text variant="input" color={valueText === null ? 'textSecondary' : 'text'} numberOfLines={2}>
             {valueText ?? placeholder}

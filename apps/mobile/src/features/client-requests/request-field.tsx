@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../ui/avatar.tsx';
 import { CacheContent } from '../../ui/cache-content.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -16,7 +15,6 @@ import { PickerField } from '../../ui/picker-field.tsx';
 import { Toolbar } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { ROW_LEADING_SIZE } from '../../ui/tokens.ts';
 import { useLanguage } from '../../ui/use-language.ts';
 import { useRequest, useRequests } from './use-requests.ts';
 
@@ -34,7 +32,7 @@ interface RequestFieldProps extends RequestChoice {
   label: string;
   error?: string;
   hint?: string;
-  /** A line below the chosen client's name. With it, their avatar replaces the icon. */
+  /** A line below the chosen client's name. */
   detail?: string;
 }
 
@@ -70,9 +68,6 @@ export function RequestField({
       <PickerField
         label={label}
         icon={UserRound}
-        leading={
-          request && detail ? <Avatar fullName={request.clientName} size={ROW_LEADING_SIZE} /> : undefined
-        }
         detail={detail}
         valueText={request && formatClientLabel(request)}
         placeholder={t(choice.isOptional ? 'picker.none' : 'picker.title')}
