@@ -1,3 +1,4 @@
+import { mergeRowCountsJob } from '../database/row-counts.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Router } from '../http/router.ts';
 import type { Job } from '../jobs/job-queue.ts';
@@ -55,4 +56,10 @@ export const FEATURE_ROUTES: ((router: Router, dependencies: Dependencies) => vo
   registerFeedbackRoutes,
 ];
 
-export const FEATURE_JOBS: Job[] = [...authJobs, ...clientRequestJobs, ...uploadJobs, ...feedbackJobs];
+export const FEATURE_JOBS: Job[] = [
+  ...authJobs,
+  ...clientRequestJobs,
+  ...uploadJobs,
+  ...feedbackJobs,
+  mergeRowCountsJob,
+];

@@ -41,10 +41,29 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       RETURN NULL;
     END $$;
 
-    -- AFTER TRUNCATE on a table whose rows are counted in another. Argument: that table.
-    CREATE FUNCTION clear_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+    -- The sum of row_count is the number of rows. Writers only append, so that they never wait for each other.
+    CREATE TABLE row_counts (
+      table_name text NOT NULL,
+      category text NOT NULL,
+      subcategory text NOT NULL,
+      row_count integer NOT NULL
+    );
+    CREATE INDEX ON row_counts (table_name, category);
+
+    -- AFTER INSERT OR UPDATE OR DELETE on a counted table. Arguments: category column, optional subcategory column.
+    CREATE FUNCTION update_row_counts() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
-      EXECUTE format('TRUNCATE %I', TG_ARGV[0]);
+      INSERT INTO row_counts
+      SELECT TG_TABLE_NAME, version ->> TG_ARGV[0], coalesce(version ->> TG_ARGV[1], ''), change
+      FROM (VALUES (to_jsonb(OLD), -1), (to_jsonb(NEW), 1)) AS changes (version, change)
+      WHERE version IS NOT NULL;
+      RETURN NULL;
+    END $$;
+
+    -- AFTER TRUNCATE on a counted table.
+    CREATE FUNCTION clear_row_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      DELETE FROM row_counts WHERE table_name = TG_TABLE_NAME;
       RETURN NULL;
     END $$;
 

@@ -55,6 +55,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       FOR EACH ROW EXECUTE FUNCTION renew_revision();
     CREATE TRIGGER notify_change AFTER INSERT OR UPDATE OR DELETE ON client_requests
       FOR EACH ROW EXECUTE FUNCTION notify_record_change('client-requests', 'owner_id', 'id');
+    CREATE TRIGGER update_row_counts AFTER INSERT OR UPDATE OF status, type OR DELETE ON client_requests
+      FOR EACH ROW EXECUTE FUNCTION update_row_counts('status', 'type');
+    CREATE TRIGGER clear_row_counts AFTER TRUNCATE ON client_requests EXECUTE FUNCTION clear_row_counts();
 
     CREATE TABLE request_counters (
       creator_id uuid PRIMARY KEY REFERENCES staff ON DELETE CASCADE,
@@ -71,27 +74,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     END $$;
     CREATE TRIGGER assign_number BEFORE INSERT ON client_requests
       FOR EACH ROW EXECUTE FUNCTION assign_request_number();
-
-    -- The sum of request_count is the number of requests. Writers only append, so that they never wait for each other.
-    CREATE TABLE request_counts (
-      status request_status NOT NULL,
-      type request_type NOT NULL,
-      request_count integer NOT NULL
-    );
-
-    CREATE FUNCTION update_request_counts() RETURNS trigger LANGUAGE plpgsql AS $$
-    BEGIN
-      IF TG_OP <> 'INSERT' THEN
-        INSERT INTO request_counts VALUES (OLD.status, OLD.type, -1);
-      END IF;
-      IF TG_OP <> 'DELETE' THEN
-        INSERT INTO request_counts VALUES (NEW.status, NEW.type, 1);
-      END IF;
-      RETURN NULL;
-    END $$;
-    CREATE TRIGGER update_counts AFTER INSERT OR UPDATE OF status, type OR DELETE ON client_requests
-      FOR EACH ROW EXECUTE FUNCTION update_request_counts();
-    CREATE TRIGGER clear_counts AFTER TRUNCATE ON client_requests EXECUTE FUNCTION clear_counts('request_counts');
 
     CREATE TABLE request_events (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

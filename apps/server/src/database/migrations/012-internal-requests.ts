@@ -29,6 +29,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON internal_requests (assignee_id) WHERE status = 'in_progress';
     CREATE INDEX ON internal_requests (request_id) WHERE request_id IS NOT NULL;
     CREATE INDEX ON internal_requests (property_id) WHERE property_id IS NOT NULL;
+    CREATE TRIGGER update_row_counts AFTER INSERT OR UPDATE OF status, assignee_role OR DELETE ON internal_requests
+      FOR EACH ROW EXECUTE FUNCTION update_row_counts('status', 'assignee_role');
+    CREATE TRIGGER clear_row_counts AFTER TRUNCATE ON internal_requests EXECUTE FUNCTION clear_row_counts();
 
     -- Only the assignee can finish a request, so it returns to the queue when they leave their role.
     CREATE FUNCTION release_internal_requests() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -52,10 +52,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON mortgage_applications (request_id, created_at);
     CREATE INDEX ON mortgage_applications (status, created_at, id);
-    -- Deduplication makes this index a fraction of the size of the one above, and faster to count.
-    CREATE INDEX ON mortgage_applications (status);
     CREATE INDEX ON mortgage_applications (request_owner_id, status, created_at, id);
     CREATE INDEX ON mortgage_applications (program_id);
+    CREATE TRIGGER update_row_counts AFTER INSERT OR UPDATE OF status OR DELETE ON mortgage_applications
+      FOR EACH ROW EXECUTE FUNCTION update_row_counts('status');
+    CREATE TRIGGER clear_row_counts AFTER TRUNCATE ON mortgage_applications EXECUTE FUNCTION clear_row_counts();
     CREATE TRIGGER renew_request_revision AFTER INSERT OR UPDATE OR DELETE ON mortgage_applications
       FOR EACH ROW EXECUTE FUNCTION renew_parent_revision('client_requests', 'request_id');
 

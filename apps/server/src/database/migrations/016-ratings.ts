@@ -12,33 +12,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         CASE WHEN score >= 70 THEN 'green'::rating_light
           WHEN score >= 40 THEN 'yellow'::rating_light
           ELSE 'red'::rating_light END) STORED,
-      PRIMARY KEY (staff_id, period)
+      PRIMARY KEY (staff_id, period) INCLUDE (score)
     );
     CREATE INDEX ON ratings (period, score);
+    CREATE TRIGGER update_row_counts AFTER INSERT OR UPDATE OF period, score OR DELETE ON ratings
+      FOR EACH ROW EXECUTE FUNCTION update_row_counts('period', 'score');
+    CREATE TRIGGER clear_row_counts AFTER TRUNCATE ON ratings EXECUTE FUNCTION clear_row_counts();
     -- The order of the rating list by name.
     CREATE INDEX staff_by_name ON staff (replace(full_name, 'Ё', 'Е'), id);
-
-    -- Gives ranks and the total without reading a month's ratings.
-    CREATE TABLE rating_counts (
-      period text NOT NULL,
-      score smallint NOT NULL,
-      rating_count integer NOT NULL,
-      PRIMARY KEY (period, score)
-    );
-
-    CREATE FUNCTION update_rating_counts() RETURNS trigger LANGUAGE plpgsql AS $$
-    BEGIN
-      IF TG_OP <> 'INSERT' THEN
-        UPDATE rating_counts SET rating_count = rating_count - 1 WHERE period = OLD.period AND score = OLD.score;
-      END IF;
-      IF TG_OP <> 'DELETE' THEN
-        INSERT INTO rating_counts VALUES (NEW.period, NEW.score, 1)
-        ON CONFLICT (period, score) DO UPDATE SET rating_count = rating_counts.rating_count + 1;
-      END IF;
-      RETURN NULL;
-    END $$;
-    CREATE TRIGGER update_counts AFTER INSERT OR UPDATE OR DELETE ON ratings
-      FOR EACH ROW EXECUTE FUNCTION update_rating_counts();
-    CREATE TRIGGER clear_counts AFTER TRUNCATE ON ratings EXECUTE FUNCTION clear_counts('rating_counts');
   `.execute(database);
 }

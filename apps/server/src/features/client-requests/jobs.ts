@@ -1,6 +1,5 @@
 import { ACTIVE_FIELDS } from '@realtor/domain/client-requests/status-transitions';
 import type { Job } from '../../jobs/job-queue.ts';
-import { mergeRequestCountsJob } from './request-counts.ts';
 
 export const resumeRequestsJob: Job = {
   name: 'resume-postponed-requests',
@@ -35,4 +34,4 @@ export const resumeRequestsJob: Job = {
   },
 };
 
-export const clientRequestJobs: Job[] = [resumeRequestsJob, mergeRequestCountsJob];
+export const clientRequestJobs: Job[] = [resumeRequestsJob];

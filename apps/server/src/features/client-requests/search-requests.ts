@@ -8,9 +8,9 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { countRows } from '../../database/count-rows.ts';
 import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/generated-types.ts';
+import { selectRowCount } from '../../database/row-counts.ts';
 import { hasWordPrefixes } from '../../database/text-search.ts';
 import { canReadRequest } from './request-access.ts';
-import { countAgencyRequests } from './request-counts.ts';
 import { selectRequestHeaders } from './request-records.ts';
 
 type RequestSearch = ParsedInput<typeof searchRequestsEndpoint>;
@@ -47,12 +47,27 @@ function createSearchCondition(user: StaffMember, search: RequestSearch): Expres
   return builder.and(conditions.filter((condition) => condition !== false));
 }
 
-/** True when only the status and the type narrow the search, as `request_counts` requires. */
+/** True when only the status and the type narrow the search, as `countAgencyRequests` requires. */
 function isAgencyWide(user: StaffMember, search: RequestSearch): boolean {
   const { query, createdFrom, createdBefore, ownerId, formerStaffOnly } = search;
   return (
     user.officeRole === 'manager' && !(query || createdFrom || createdBefore || ownerId || formerStaffOnly)
   );
+}
+
+async function countAgencyRequests(
+  database: Database,
+  { statusGroup, types = [] }: RequestSearch,
+): Promise<number> {
+  const statuses = statusGroup === undefined ? [] : STATUSES_BY_GROUP[statusGroup];
+  const requestCount = selectRowCount('client_requests')
+    .$if(statuses.length > 0, (query) => query.where('category', 'in', statuses))
+    .$if(types.length > 0, (query) => query.where('subcategory', 'in', types));
+  const { rowCount } = await database
+    .selectFrom(requestCount.as('counts'))
+    .select('rowCount')
+    .executeTakeFirstOrThrow();
+  return rowCount;
 }
 
 export async function searchRequests(
@@ -67,7 +82,6 @@ export async function searchRequests(
     .orderBy('id', 'desc')
     .limit(search.limit)
     .offset(search.offset);
-  const statuses = search.statusGroup === undefined ? [] : STATUSES_BY_GROUP[search.statusGroup];
   const [items, totalCount] = await Promise.all([
     selectRequestHeaders(database)
       .select(
@@ -77,9 +91,7 @@ export async function searchRequests(
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
       .execute(),
-    isAgencyWide(user, search)
-      ? countAgencyRequests(database, statuses, search.types ?? [])
-      : countRows(matches),
+    isAgencyWide(user, search) ? countAgencyRequests(database, search) : countRows(matches),
   ]);
   return { items, totalCount };
 }

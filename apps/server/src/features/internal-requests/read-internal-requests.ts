@@ -9,6 +9,7 @@ import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
+import { selectRowCount } from '../../database/row-counts.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { canReadRequest } from '../client-requests/request-access.ts';
 import { FILE_URL_LIFETIME_SECONDS } from '../media/url-signer.ts';
@@ -83,16 +84,19 @@ export async function listInternalRequests(
   return rows.map((row) => ({ ...row, property: cards.find(({ id }) => id === row.propertyId) ?? null }));
 }
 
-/** Counts the two branches of `canReadInternalRequest` apart, because their `OR` rules out an index-only scan. */
+/** Counts the two branches of `canReadInternalRequest` apart, because a role's requests are too many to read. */
 export async function countInternalRequests(
   database: Database,
   { id, officeRole }: StaffMember,
 ): Promise<Record<InternalRequestStatus, number>> {
-  const countWithStatus = sql`SELECT count(*) FROM internal_requests WHERE status = listed_status`;
+  const roleCount = selectRowCount('internal_requests')
+    .where('category', '=', sql<string>`listed_status::text`)
+    .where('subcategory', '=', officeRole);
   const { rows } = await sql<{ status: InternalRequestStatus; count: number }>`
-    SELECT listed_status AS status,
-      (${countWithStatus} AND assignee_role = ${officeRole})
-      + (${countWithStatus} AND author_id = ${id} AND assignee_role IS DISTINCT FROM ${officeRole}) AS count
+    SELECT listed_status AS status, ${roleCount} + (
+      SELECT count(*) FROM internal_requests
+      WHERE status = listed_status AND author_id = ${id} AND assignee_role IS DISTINCT FROM ${officeRole}
+    ) AS count
     FROM unnest(enum_range(NULL::internal_request_status)) AS listed_status
   `.execute(database);
   const counts = { open: 0, in_progress: 0, done: 0 };

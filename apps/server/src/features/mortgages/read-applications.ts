@@ -4,13 +4,18 @@ import type { ApplicationDetail, listApplicationsEndpoint } from '@realtor/domai
 import type { StaffMember } from '@realtor/domain/staff/staff-member';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { selectRowCount } from '../../database/row-counts.ts';
 import { canReadRequest } from '../client-requests/request-access.ts';
 import { selectStaffSummary } from '../staff/select-staff-summary.ts';
 import { APPLICATION_COLUMNS } from './request-applications.ts';
 
+function canListAllApplications({ officeRole }: StaffMember): boolean {
+  return officeRole === 'broker' || officeRole === 'manager';
+}
+
 /** A condition on `mortgage_applications`. An application follows its request when that is transferred. */
 function canListApplication(user: StaffMember): Expression<SqlBool> {
-  if (user.officeRole === 'broker' || user.officeRole === 'manager') {
+  if (canListAllApplications(user)) {
     return sql<SqlBool>`TRUE`;
   }
   return sql<SqlBool>`mortgage_applications.request_owner_id = ${user.id}`;
@@ -67,13 +72,15 @@ export function listApplications(
     .execute();
 }
 
-/** One index-only count for each status is faster than one pass over the table. */
+/** The whole agency's applications are too many to read, so their counts come from `row_counts`. */
 export function countApplications(
   database: Database,
   user: StaffMember,
 ): Promise<Record<ApplicationStatus, number>> {
   const selectCount = (status: ApplicationStatus) =>
-    sql<number>`(SELECT count(*) FROM mortgage_applications WHERE status = ${status} AND ${canListApplication(user)})`;
+    canListAllApplications(user)
+      ? sql<number>`${selectRowCount('mortgage_applications').where('category', '=', status)}`
+      : sql<number>`(SELECT count(*) FROM mortgage_applications WHERE status = ${status} AND ${canListApplication(user)})`;
   return database
     .selectNoFrom([
       selectCount('submitted').as('submitted'),

@@ -4,6 +4,7 @@ import { getPeriod, HISTORY_MONTH_COUNT, type Rating } from '@realtor/domain/rat
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Database } from '../../database/database.ts';
+import { selectRowCount } from '../../database/row-counts.ts';
 
 /** The time zone in which a month starts first. */
 const EARLIEST_TIME_ZONE = 'UTC+14';
@@ -29,19 +30,22 @@ export function readLatestRatings(database: Database, staffId: string, now: Date
     .execute();
 }
 
-/** `rating_counts` includes former staff, so their ratings are subtracted. */
+/** `row_counts` includes former staff, so their ratings are subtracted. */
 async function countActiveStaffByScore(
   database: Database,
   period: string,
 ): Promise<{ score: number; count: number }[]> {
+  const everyone = selectRowCount('ratings')
+    .select(sql`subcategory::smallint`.as('score'))
+    .where('category', '=', period)
+    .groupBy('subcategory');
   const { rows } = await sql<{ score: number; count: number }>`
-    SELECT score, rating_count - coalesce(former.count, 0) AS count
-    FROM rating_counts
+    SELECT score, everyone.row_count - coalesce(former.count, 0) AS count
+    FROM ${everyone} AS everyone
     LEFT JOIN (
       SELECT score, count(*) FROM ratings JOIN staff ON staff.id = staff_id
       WHERE period = ${period} AND NOT is_active GROUP BY score
     ) AS former USING (score)
-    WHERE period = ${period}
   `.execute(database);
   return rows;
 }
@@ -57,10 +61,7 @@ export async function listRankedSpecialists(
   if (period === null) {
     return { period, items: [], totalCount: 0 };
   }
-  const scoreCounts = await countActiveStaffByScore(database, period);
-  const countAbove = (score: number): number =>
-    scoreCounts.reduce((sum, row) => (row.score > score ? sum + row.count : sum), 0);
-  const specialists = await database
+  const page = database
     .selectFrom('ratings')
     .innerJoin('staff', 'staff.id', 'staffId')
     .select(['id', 'fullName', 'avatarUrl', 'score', 'light'])
@@ -68,8 +69,13 @@ export async function listRankedSpecialists(
     .where('isActive', '=', true)
     .orderBy(ORDER_BY_SORT_ORDER[sortOrder])
     .limit(limit)
-    .offset(offset)
-    .execute();
+    .offset(offset);
+  const [specialists, scoreCounts] = await Promise.all([
+    page.execute(),
+    countActiveStaffByScore(database, period),
+  ]);
+  const countAbove = (score: number): number =>
+    scoreCounts.reduce((sum, row) => (row.score > score ? sum + row.count : sum), 0);
   const items = specialists.map((specialist) => ({ ...specialist, rank: countAbove(specialist.score) + 1 }));
   return { period, items, totalCount: countAbove(-Infinity) };
 }

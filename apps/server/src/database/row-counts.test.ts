@@ -1,10 +1,10 @@
 import { searchRequestsEndpoint } from '@realtor/domain/client-requests/endpoints';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
-import { createClientRequest } from '../../../test/factories/client-requests.ts';
-import { createStaff } from '../../../test/factories/staff.ts';
-import { setUpTestApi } from '../../../test/test-api.ts';
-import { mergeRequestCountsJob } from './request-counts.ts';
+import { createClientRequest } from '../../test/factories/client-requests.ts';
+import { createStaff } from '../../test/factories/staff.ts';
+import { setUpTestApi } from '../../test/test-api.ts';
+import { mergeRowCountsJob } from './row-counts.ts';
 
 const api = setUpTestApi();
 let manager;
@@ -58,7 +58,7 @@ test('the count is 0 after TRUNCATE', async () => {
 test('merging keeps a change that commits after it', async () => {
   await api.database.transaction().execute(async (transaction) => {
     await transaction.deleteFrom('clientRequests').where('type', '=', 'buy').execute();
-    await mergeRequestCountsJob.run(api.dependencies, {});
+    await mergeRowCountsJob.run(api.dependencies, {});
   });
 
   expect(await getTotalCount()).toBe(2);
@@ -67,10 +67,10 @@ test('merging keeps a change that commits after it', async () => {
 test('merging leaves one row for a status and type', async () => {
   await createClientRequest(api, { ownerId: (await createStaff(api)).id, type: 'buy' });
 
-  await mergeRequestCountsJob.run(api.dependencies, {});
+  await mergeRowCountsJob.run(api.dependencies, {});
 
-  const counts = api.database.selectFrom('requestCounts').select('requestCount');
-  expect(await counts.where('status', '=', 'active').where('type', '=', 'buy').execute()).toEqual([
-    { requestCount: 2 },
+  const counts = api.database.selectFrom('rowCounts').select('rowCount');
+  expect(await counts.where('category', '=', 'active').where('subcategory', '=', 'buy').execute()).toEqual([
+    { rowCount: 2 },
   ]);
 });
