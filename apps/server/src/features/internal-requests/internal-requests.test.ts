@@ -125,6 +125,17 @@ describe('reading', () => {
 
     expect(body).toEqual({ open: 0, in_progress: 1, done: 0 });
   });
+
+  test("a lawyer's counts cover their role's queue and what they asked of other roles", async () => {
+    const { id } = await createInternalRequest(api, { assigneeRole: 'lawyer' });
+    await createInternalRequest(api, { assigneeRole: 'drafter' });
+    await createInternalRequest(api, { assigneeRole: 'drafter', authorId: lawyer.id });
+    await api.callAs(lawyer, takeInternalRequestEndpoint, { id });
+
+    const { body } = await api.callAs(lawyer, countInternalRequestsEndpoint, {});
+
+    expect(body).toEqual({ open: 1, in_progress: 1, done: 0 });
+  });
 });
 
 describe('taking', () => {
