@@ -42,7 +42,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         num_nonnulls(postponed_until, resume_at) = CASE WHEN status = 'postponed' THEN 2 ELSE 0 END),
       CONSTRAINT client_requests_refused_has_reason CHECK ((status = 'refused') = (refuse_reason IS NOT NULL))
     );
-    CREATE INDEX ON client_requests (owner_id, status);
+    CREATE INDEX ON client_requests (owner_id, status) INCLUDE (created_at, id);
     -- A date range is counted by an index-only scan, which needs a current visibility map.
     CREATE INDEX ON client_requests (created_at, id) INCLUDE (status, type);
     ALTER TABLE client_requests SET (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);

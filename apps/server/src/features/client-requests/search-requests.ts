@@ -76,7 +76,12 @@ export async function searchRequests(
   search: RequestSearch,
 ): Promise<Page<FoundRequest>> {
   const matches = database.selectFrom('clientRequests').where(createSearchCondition(user, search));
-  const pageIds = matches
+  // Few requests match these filters. `OFFSET 0` makes the planner sort them, instead of scanning all by date.
+  const candidates = matches
+    .select(['id', 'createdAt'])
+    .$if(search.query !== '' || search.formerStaffOnly, (query) => query.offset(sql.lit(0)));
+  const pageIds = database
+    .selectFrom(candidates.as('candidates'))
     .select('id')
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
