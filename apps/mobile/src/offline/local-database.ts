@@ -20,6 +20,7 @@ const MIGRATIONS: SqliteMigration[] = [
       PRIMARY KEY (collection, id)
     )`,
     'CREATE INDEX list_order ON list_entries (collection, sort_key, id, revision)',
+    'CREATE INDEX list_revisions ON list_entries (collection, revision)',
     'CREATE TABLE pulled_collections (collection TEXT PRIMARY KEY)',
     `CREATE TABLE pending_mutations (
       position INTEGER PRIMARY KEY,

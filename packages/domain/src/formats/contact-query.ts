@@ -46,6 +46,14 @@ export interface Contact {
   number?: number | null;
 }
 
+const joinedTexts = new WeakMap<readonly Contact[], string>();
+
+function getJoinedText(contacts: readonly Contact[]): string {
+  const joinedText = joinedTexts.get(contacts) ?? contacts.map(({ searchText }) => searchText).join(' ');
+  joinedTexts.set(contacts, joinedText);
+  return joinedText;
+}
+
 /** Makes one short pass for each condition: without a JIT, nested callbacks are several times slower. */
 export function filterContacts<Item extends Contact>(
   contacts: readonly Item[],
@@ -57,15 +65,21 @@ export function filterContacts<Item extends Contact>(
     matches = matches.filter((contact) => contact.searchText.includes(word));
   }
   const numericWords = words.filter((word) => !nameWords.includes(word));
-  const [firstNumericWord] = numericWords;
-  if (firstNumericWord === undefined) {
+  if (numericWords.length === 0) {
     return matches;
   }
-  const phonePattern = new RegExp(phoneFragments.join('|').replaceAll('+', '\\+'));
+  const phonePattern =
+    phoneFragments.length > 0 ? new RegExp(phoneFragments.join('|').replaceAll('+', '\\+')) : null;
+  const containsNumericWords = (text: string): boolean => numericWords.every((word) => text.includes(word));
+  // A phone number is in nobody's text, and one scan of all texts shows that sooner than a call for each.
+  const canMatchText = containsNumericWords(getJoinedText(contacts));
+  const [firstNumericWord = ''] = numericWords;
   return matches.filter(
-    ({ searchText, phone = '', number }) =>
-      (phoneFragments.length > 0 && phonePattern.test(phone)) ||
-      (recordNumber !== null && number === recordNumber) ||
-      (searchText.includes(firstNumericWord) && numericWords.every((word) => searchText.includes(word))),
+    (contact) =>
+      phonePattern?.test(contact.phone ?? '') ||
+      (recordNumber !== null && contact.number === recordNumber) ||
+      (canMatchText &&
+        contact.searchText.includes(firstNumericWord) &&
+        containsNumericWords(contact.searchText)),
   );
 }

@@ -20,6 +20,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       CONSTRAINT staff_office_role_matches_role CHECK ((role = 'staff') = (office_role IS NOT NULL))
     );
     CREATE INDEX staff_former ON staff (id) WHERE NOT is_active;
+    -- Every phone asks for the sum of these revisions.
+    CREATE INDEX staff_revisions ON staff (revision) WHERE is_active;
     CREATE TRIGGER renew_revision BEFORE UPDATE ON staff FOR EACH ROW EXECUTE FUNCTION renew_revision();
 
     CREATE FUNCTION normalize_staff_email() RETURNS trigger LANGUAGE plpgsql AS $$
