@@ -9,6 +9,8 @@ const backendOptions = {
 
 export default defineConfig({
   test: {
+    // The tests mostly wait for PostgreSQL, so two cores can serve three workers. Each holds its own connections.
+    maxWorkers: 3,
     projects: [
       { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], isolate: false } },
       { test: { name: 'server', include: ['apps/server/**/*.test.ts'], ...backendOptions } },

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -38,6 +40,8 @@ module.exports = {
   globalSetup: '<rootDir>/test/global-setup.js',
   globalTeardown: '<rootDir>/test/global-teardown.js',
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createProject('ios', ['<rootDir>/src/**/*.test.ts?(x)']),
     createProject('android', ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts']),
