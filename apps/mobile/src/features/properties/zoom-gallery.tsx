@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -42,6 +42,11 @@ export function ZoomGallery({ gallery, initialIndex, onClose }: ZoomGalleryProps
   const isMotionReduced = useReducedMotion();
   const hasClosed = useSharedValue(false);
 
+  // The library's touch area gets its size a frame after layout. An image shown sooner would ignore a touch.
+  function showImages({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    requestAnimationFrame(() => setSize(layout));
+  }
+
   // The library reports `released` on each frame of its return animation: many times, or never with reduced motion.
   function closeOnLongPull({ released, translateY }: VerticalPullOptions): void {
     'worklet';
@@ -53,23 +58,21 @@ export function ZoomGallery({ gallery, initialIndex, onClose }: ZoomGalleryProps
 
   return (
     <IsDarkContext value>
-      <View style={styles.backdrop} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-        {size && (
-          <Gallery
-            ref={galleryRef}
-            data={gallery}
-            initialIndex={initialIndex}
-            keyExtractor={({ id }) => id}
-            renderItem={(image) => (
-              <FullImage image={image} label={getImageLabel(image)} containerSize={size} />
-            )}
-            windowSize={3}
-            gap={SPACING.lg}
-            maxScale={MAX_ZOOM_SCALE}
-            onIndexChange={setIndex}
-            onVerticalPull={closeOnLongPull}
-          />
-        )}
+      <View style={styles.backdrop} onLayout={showImages}>
+        <Gallery
+          ref={galleryRef}
+          data={gallery}
+          initialIndex={initialIndex}
+          keyExtractor={({ id }) => id}
+          renderItem={(image) =>
+            size ? <FullImage image={image} label={getImageLabel(image)} containerSize={size} /> : <View />
+          }
+          windowSize={3}
+          gap={SPACING.lg}
+          maxScale={MAX_ZOOM_SCALE}
+          onIndexChange={setIndex}
+          onVerticalPull={closeOnLongPull}
+        />
         <View style={[styles.bar, styles.header, { top: top + SPACING.sm }]}>
           <IconButton variant="surface" icon={X} label={t('close')} onPress={onClose} />
           <Text role="heading" variant="bodyStrong" style={styles.title}>
